@@ -1,0 +1,20 @@
+const onNode = {
+  testEnvironment: "node",
+  transform: { "\\.tsx?$": "@swc/jest" },
+};
+
+module.exports = {
+  projects: [
+    {
+      ...onNode,
+      displayName: "node",
+      testMatch: ["<rootDir>/{src,dev,functions/src,test/unit}/**/*.test.ts"],
+    },
+    {
+      ...onNode,
+      displayName: "emulators",
+      testMatch: ["<rootDir>/test/{rules,functions,sync}/**/*.test.ts"],
+    },
+  ],
+  testTimeout: 60_000,
+};
