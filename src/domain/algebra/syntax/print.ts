@@ -1,0 +1,111 @@
+import { needsBrackets, readsAsCall } from "./brackets";
+import type { Expr, MathNode, NumberNode, Product, Sum } from "./nodes";
+import { HIGHLIGHT } from "./tokenize";
+
+type Marks = readonly MathNode[];
+
+const ROOT_SIGNS = { 2: "sqrt", 3: "cbrt", 4: "∜" } as const;
+const NO_MARKS: Marks = [];
+
+/** Plain text that `parse` reads back. The `highlighted` nodes are put between ⟦ and ⟧. */
+export function print(node: MathNode, highlighted: Marks = NO_MARKS): string {
+  return highlighted.includes(node)
+    ? HIGHLIGHT.open + printBare(node, NO_MARKS) + HIGHLIGHT.close
+    : printBare(node, highlighted);
+}
+
+export function printNumber({ value, places }: NumberNode): string {
+  if (places === 0) return value.n.toString();
+  const scaled = (value.n * BigInt(`1${"0".repeat(places)}`)) / value.d;
+  const digits = scaled.toString().padStart(places + 1, "0");
+  return `${digits.slice(0, -places)}.${digits.slice(-places)}`;
+}
+
+function printBare(node: MathNode, marks: Marks): string {
+  switch (node.kind) {
+    case "number":
+      return printNumber(node);
+    case "mixed":
+      return `${node.whole} ${node.numerator}/${node.denominator}`;
+    case "variable":
+      return node.name;
+    case "percent":
+      return `${printChild(node, node.operand, 0, marks)}%`;
+    case "negation":
+      return `-${printChild(node, node.operand, 0, marks)}`;
+    case "plusMinus":
+      return `±${printChild(node, node.operand, 0, marks)}`;
+    case "sum":
+      return printSum(node, marks);
+    case "product":
+      return printProduct(node, marks);
+    case "quotient": {
+      const top = printChild(node, node.numerator, 0, marks);
+      return (
+        top + (node.style === "bar" ? "/" : "÷") + printChild(node, node.denominator, 1, marks)
+      );
+    }
+    case "power":
+      return `${printChild(node, node.base, 0, marks)}^${printChild(node, node.exponent, 1, marks)}`;
+    case "root":
+      return `${ROOT_SIGNS[node.index]}(${print(node.radicand, marks)})`;
+    case "absolute":
+      return `|${print(node.operand, marks)}|`;
+    case "call":
+      return `${node.name}(${print(node.argument, marks)})`;
+    case "relation":
+      return node.sides
+        .map((side, at) => print(side, marks) + (node.comparators[at] ?? ""))
+        .join("");
+    case "tuple":
+      return `(${node.items.map((item) => print(item, marks)).join(", ")})`;
+    case "list":
+      return node.items
+        .map((item) => print(item, marks))
+        .join(node.joiner === "," ? ", " : ` ${node.joiner} `);
+    case "phrase":
+      return node.phrase;
+  }
+}
+
+function needsBracketsOnOneLine(parent: Expr, child: Expr, index: number): boolean {
+  if (parent.kind === "power" && index === 1) {
+    return child.kind !== "number" && child.kind !== "variable";
+  }
+  if (parent.kind === "quotient" && parent.style === "bar") {
+    return !["number", "variable", "power", "root", "absolute", "call"].includes(child.kind);
+  }
+  const isUnwrittenProduct = parent.kind === "product" && parent.style === "implicit";
+  if (isUnwrittenProduct && (child.kind === "quotient" || child.kind === "mixed")) return true;
+  return needsBrackets(parent, child, index);
+}
+
+function printChild(parent: Expr, child: Expr, index: number, marks: Marks): string {
+  const text = print(child, marks);
+  return needsBracketsOnOneLine(parent, child, index) ? `(${text})` : text;
+}
+
+function printSum(node: Sum, marks: Marks): string {
+  return node.terms.reduce((text, term, index) => {
+    const hasOwnSign = term.kind === "plusMinus" || (term.kind === "negation" && !term.bracketed);
+    return text + (index === 0 || hasOwnSign ? "" : "+") + printChild(node, term, index, marks);
+  }, "");
+}
+
+function printProduct(node: Product, marks: Marks): string {
+  const factors = node.factors.map((factor, index) => printChild(node, factor, index, marks));
+  if (node.style === "cross") return factors.join("×");
+  return factors.join(node.style === "dot" || wouldReadAsCall(node) ? "*" : "");
+}
+
+function wouldReadAsCall(node: Product): boolean {
+  return node.factors.some((factor, index) => {
+    const previous = node.factors[index - 1];
+    const last = previous?.kind === "power" ? previous.exponent : previous;
+    return (
+      last?.kind === "variable" &&
+      needsBracketsOnOneLine(node, factor, index) &&
+      readsAsCall(last.name, print(factor))
+    );
+  });
+}
