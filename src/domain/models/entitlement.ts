@@ -1,0 +1,13 @@
+import * as v from "valibot";
+
+/** Only the server writes it. Times are milliseconds since the epoch. */
+export const entitlementSchema = v.object({
+  productId: v.string(),
+  period: v.picklist(["month", "year"]),
+  status: v.picklist(["active", "grace", "expired"]),
+  expiresAt: v.number(),
+  /** Every stretch of Premium, oldest first and the current one included. */
+  premiumPeriods: v.array(v.object({ from: v.number(), to: v.number() })),
+});
+
+export type Entitlement = Readonly<v.InferOutput<typeof entitlementSchema>>;
