@@ -1,0 +1,24 @@
+import Feather from "@expo/vector-icons/Feather";
+import type { ReactElement } from "react";
+import type { ColorName, Tone } from "../../constants/theme";
+import { useTheme } from "./theme";
+
+export type IconName = keyof typeof Feather.glyphMap;
+
+export const ICON_FONT = Feather.font;
+
+interface Props {
+  readonly name: IconName;
+  readonly size?: number;
+  readonly color?: ColorName;
+  /** Takes the place of `color`. */
+  readonly tone?: Tone;
+}
+
+/** Hidden from screen readers: the text or the control around it carries the meaning. */
+export function Icon({ name, size = 20, color = "ink", tone }: Props): ReactElement {
+  const { colors, tones } = useTheme();
+  return (
+    <Feather aria-hidden name={name} size={size} color={tone ? tones[tone].ink : colors[color]} />
+  );
+}
