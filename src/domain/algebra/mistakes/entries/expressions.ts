@@ -1,0 +1,180 @@
+import type { MistakeEntry } from "./entry";
+
+export const EXPRESSION_MISTAKES = {
+  "left-to-right": {
+    skillId: "number-operations",
+    title: "Working left to right",
+    cause: "An addition or subtraction was done before a multiplication or division.",
+    advice: "Multiply and divide first, then add and subtract.",
+  },
+  "subtract-negative-as-subtract": {
+    skillId: "number-operations",
+    title: "Subtracting a negative",
+    cause: "A negative was taken away as if it were positive.",
+    advice: "Subtracting a negative is the same as adding.",
+  },
+  "negative-sum-made-positive": {
+    skillId: "number-operations",
+    title: "Adding two negatives",
+    cause: "Two negatives were added and came out positive.",
+    advice:
+      "Two negatives make a positive only when you multiply or divide. Added, they stay negative.",
+  },
+  "negative-product-kept-negative": {
+    skillId: "number-operations",
+    title: "Multiplying two negatives",
+    cause: "Two negatives were multiplied or divided, and the result was left negative.",
+    advice: "A negative times a negative is positive, and so is a negative divided by a negative.",
+  },
+  "minus-taken-into-power": {
+    skillId: "number-operations",
+    title: "A minus outside a power",
+    cause: "The minus sign was raised to the power too, but it is not part of the base.",
+    advice:
+      "With no brackets around the negative, work out the power first and keep the minus in front.",
+  },
+  "add-fractions-across": {
+    skillId: "number-operations",
+    title: "Adding fractions straight across",
+    cause: "The tops were combined, and so were the bottoms.",
+    advice: "Give the fractions a common denominator, then combine only the tops.",
+  },
+  "divide-fractions-no-flip": {
+    skillId: "number-operations",
+    title: "Dividing without flipping",
+    cause: "The fractions were multiplied as they stand, but this is a division.",
+    advice: "To divide by a fraction, multiply by its reciprocal.",
+  },
+  "distribute-first-term-only": {
+    skillId: "expressions",
+    title: "Distributing to one term",
+    cause: "Only the first term in the brackets was multiplied.",
+    advice: "The factor outside multiplies every term inside.",
+  },
+  "minus-not-distributed": {
+    skillId: "expressions",
+    title: "A minus before brackets",
+    cause: "The minus in front of the brackets changed only the first sign.",
+    advice: "A minus before brackets changes the sign of every term inside.",
+  },
+  "negative-factor-sign-lost": {
+    skillId: "expressions",
+    title: "Distributing a negative",
+    cause: "Every term was multiplied, but the minus reached only the first.",
+    advice: "The sign belongs to the factor. Take it along to each term inside.",
+  },
+  "distribute-over-product": {
+    skillId: "expressions",
+    title: "Distributing over a product",
+    cause: "The number outside multiplied each factor inside, so it was used more than once.",
+    advice: "Distribute only over adding and subtracting. A product is multiplied once.",
+  },
+  "combine-unlike-terms": {
+    skillId: "expressions",
+    title: "Combining unlike terms",
+    cause: "Two terms that are not alike were combined into one.",
+    advice: "Combine terms only when they have the same letters with the same exponents.",
+  },
+  "bare-variable-counts-zero": {
+    skillId: "expressions",
+    title: "The invisible 1",
+    cause: "A letter with no number in front was counted as nothing.",
+    advice: "A letter on its own has a coefficient of 1.",
+  },
+  "like-terms-add-exponents": {
+    skillId: "polynomial-operations",
+    title: "Changing the exponent when adding",
+    cause: "The exponents were added when like terms were combined.",
+    advice: "Combine the coefficients and leave the letter and its exponent as they are.",
+  },
+  "subtraction-removes-variable": {
+    skillId: "expressions",
+    title: "Losing the letter when subtracting",
+    cause: "The letter disappeared when like terms were subtracted.",
+    advice: "Subtract the coefficients and keep the letter.",
+  },
+  "cancel-one-term": {
+    skillId: "expressions",
+    title: "Dividing one term of a sum",
+    cause: "Only part of the top was divided by the bottom.",
+    advice: "The fraction bar divides every term above it.",
+  },
+  "power-as-multiplication": {
+    skillId: "number-operations",
+    title: "A power read as times",
+    cause: "The base was multiplied by the exponent.",
+    advice: "An exponent counts how many copies of the base are multiplied together.",
+  },
+  "product-multiplies-exponents": {
+    skillId: "exponent-rules",
+    title: "Multiplying powers",
+    cause: "The exponents were multiplied when powers of one base were multiplied.",
+    advice: "To multiply powers of the same base, add the exponents.",
+  },
+  "product-multiplies-bases": {
+    skillId: "exponent-rules",
+    title: "Multiplying the bases",
+    cause: "The bases were multiplied as well as the exponents added.",
+    advice: "When you multiply powers of the same base, the base stays the same.",
+  },
+  "quotient-divides-exponents": {
+    skillId: "exponent-rules",
+    title: "Dividing powers",
+    cause: "The exponents were divided when powers of one base were divided.",
+    advice: "To divide powers of the same base, subtract the exponents.",
+  },
+  "power-of-power-adds": {
+    skillId: "exponent-rules",
+    title: "A power of a power",
+    cause: "The exponents were added for a power of a power.",
+    advice: "For a power of a power, multiply the exponents.",
+  },
+  "power-skips-coefficient": {
+    skillId: "exponent-rules",
+    title: "A power that skips the number",
+    cause: "The letter was raised to the power, but the number beside it was not.",
+    advice: "An exponent outside brackets applies to every factor inside.",
+  },
+  "zero-power-is-zero": {
+    skillId: "exponent-rules",
+    title: "The zero exponent",
+    cause: "A zero exponent was taken to give zero.",
+    advice: "Any number but zero, raised to the power zero, is 1.",
+  },
+  "negative-power-is-negative": {
+    skillId: "exponent-rules",
+    title: "Negative exponents",
+    cause: "A negative exponent was turned into a negative value.",
+    advice: "A negative exponent means a reciprocal. It never changes the sign.",
+  },
+  "root-of-sum-split": {
+    skillId: "real-numbers",
+    title: "Splitting the root of a sum",
+    cause: "The root was taken of each term separately.",
+    advice: "Work out everything under the root first. Roots split over products, never over sums.",
+  },
+  "add-radicands": {
+    skillId: "real-numbers",
+    title: "Adding under the roots",
+    cause: "The numbers under two roots were combined.",
+    advice: "Only like roots combine, and then only the numbers in front of them change.",
+  },
+  "root-as-half": {
+    skillId: "real-numbers",
+    title: "Halving for a square root",
+    cause: "The number was halved, but its square root was needed.",
+    advice: "Ask which number, times itself, gives this one.",
+  },
+  "square-factor-not-rooted": {
+    skillId: "real-numbers",
+    title: "Taking a square out whole",
+    cause: "A perfect square came out from under the root unchanged.",
+    advice: "It is the square root of that factor that goes in front.",
+  },
+  "root-factors-swapped": {
+    skillId: "real-numbers",
+    title: "Inside and outside swapped",
+    cause: "The numbers inside and outside the root changed places.",
+    advice: "The root of the perfect square goes outside, and the leftover factor stays under.",
+  },
+} satisfies Record<string, MistakeEntry>;

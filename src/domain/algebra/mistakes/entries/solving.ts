@@ -1,0 +1,173 @@
+import type { MistakeEntry } from "./entry";
+
+export const SOLVING_MISTAKES = {
+  "move-term-keep-sign": {
+    skillId: "two-step-equations",
+    title: "Moving a term with its sign",
+    cause: "A term went to the other side and kept its sign.",
+    advice: "Undo a term by doing its opposite to both sides.",
+  },
+  "change-one-side-only": {
+    skillId: "two-step-equations",
+    title: "Changing only one side",
+    cause: "A term was removed from one side, and the other side was left alone.",
+    advice: "Whatever you do to one side, do to the other.",
+  },
+  "subtract-coefficient": {
+    skillId: "two-step-equations",
+    title: "Subtracting the coefficient",
+    cause: "The coefficient was subtracted, but it multiplies the letter.",
+    advice: "Undo multiplying by dividing.",
+  },
+  "multiply-instead-of-divide": {
+    skillId: "two-step-equations",
+    title: "Multiplying instead of dividing",
+    cause: "The other side was multiplied by the coefficient.",
+    advice: "Undo multiplying by dividing.",
+  },
+  "divide-instead-of-multiply": {
+    skillId: "two-step-equations",
+    title: "Dividing instead of multiplying",
+    cause: "The letter was already divided, and the other side was divided too.",
+    advice: "Undo dividing by multiplying.",
+  },
+  "divide-upside-down": {
+    skillId: "two-step-equations",
+    title: "Dividing upside down",
+    cause: "The division was done the wrong way round.",
+    advice: "You divide by the coefficient, so it goes on the bottom.",
+  },
+  "drop-negative-coefficient": {
+    skillId: "two-step-equations",
+    title: "Dropping a negative coefficient",
+    cause: "The minus sign on the coefficient was lost.",
+    advice: "The sign is part of the coefficient, so divide by the negative number.",
+  },
+  "divide-some-terms": {
+    skillId: "multi-step-equations",
+    title: "Dividing only some terms",
+    cause: "Some terms were divided, but not all of them.",
+    advice: "When you divide, divide every term on both sides.",
+  },
+  "clear-fraction-some-terms": {
+    skillId: "multi-step-equations",
+    title: "Clearing fractions from some terms",
+    cause: "Some terms were multiplied to clear the fraction, but not all of them.",
+    advice: "Multiply every term on both sides, whole numbers too.",
+  },
+  "cross-multiply-straight": {
+    skillId: "formulas-proportions",
+    title: "Multiplying a proportion straight across",
+    cause: "Top was multiplied by top, and bottom by bottom.",
+    advice: "In a proportion, multiply each top by the bottom on the other side.",
+  },
+  "no-flip-on-negative": {
+    skillId: "linear-inequalities",
+    title: "Forgetting to flip the symbol",
+    cause: "Both sides were multiplied or divided by a negative, and the symbol stayed the same.",
+    advice: "Multiplying or dividing by a negative reverses an inequality.",
+  },
+  "needless-flip": {
+    skillId: "linear-inequalities",
+    title: "Flipping the symbol for no reason",
+    cause: "The symbol was reversed, but nothing was multiplied or divided by a negative.",
+    advice: "Adding, subtracting and dividing by a positive all keep the direction.",
+  },
+  "swap-sides-keep-symbol": {
+    skillId: "linear-inequalities",
+    title: "Swapping sides but not the symbol",
+    cause: "The sides changed places, and the symbol kept pointing the same way.",
+    advice: "The open end has to keep facing the same quantity.",
+  },
+  "boundary-changed": {
+    skillId: "linear-inequalities",
+    title: "Gaining or losing “or equal”",
+    cause: "The “or equal” part of the symbol changed.",
+    advice: "Solving never adds or removes the line under the symbol.",
+  },
+  "absolute-value-one-case": {
+    skillId: "compound-inequalities",
+    title: "Only one case of an absolute value",
+    cause: "This covers only one of the two cases.",
+    advice: "What is between the bars can be positive or negative. Work through both.",
+  },
+  "and-or-swapped": {
+    skillId: "compound-inequalities",
+    title: "Mixing up “and” and “or”",
+    cause: "The two parts are joined the wrong way.",
+    advice: "“And” keeps the numbers that fit both parts. “Or” keeps those that fit either.",
+  },
+  "square-each-term": {
+    skillId: "polynomial-operations",
+    title: "Squaring term by term",
+    cause: "Each term was squared by itself, which loses the middle term.",
+    advice: "Write the bracket twice and multiply every term by every term.",
+  },
+  "firsts-and-lasts-only": {
+    skillId: "polynomial-operations",
+    title: "Missing the middle products",
+    cause: "Only the first terms and the last terms were multiplied.",
+    advice: "Two binomials make four products. Include the outer and inner ones.",
+  },
+  "factor-signs-swapped": {
+    skillId: "factoring",
+    title: "Wrong signs in the factors",
+    cause: "The numbers in the factors are right, but their signs are not.",
+    advice: "Multiply the factors back out and compare each term.",
+  },
+  "difference-of-squares-as-square": {
+    skillId: "factoring",
+    title: "A difference of squares as a square",
+    cause: "A difference of squares was written as one bracket squared.",
+    advice:
+      "A squared bracket has a middle term. To lose it, the two brackets need opposite signs.",
+  },
+  "root-sign-copied": {
+    skillId: "solving-quadratics",
+    title: "Copying signs from the factors",
+    cause: "A solution was read from its factor with the sign unchanged.",
+    advice: "Set each factor equal to zero and solve it.",
+  },
+  "negative-root-lost": {
+    skillId: "solving-quadratics",
+    title: "Losing the negative root",
+    cause: "Only one of the two square roots was taken.",
+    advice: "A positive number has two square roots, one positive and one negative.",
+  },
+  "divide-by-variable": {
+    skillId: "solving-quadratics",
+    title: "Dividing away a solution",
+    cause: "Dividing both sides by the letter loses a solution.",
+    advice: "Bring everything to one side and factor.",
+  },
+  "zero-product-without-zero": {
+    skillId: "solving-quadratics",
+    title: "Splitting a product that is not zero",
+    cause: "The factors were split up, but their product is not zero.",
+    advice: "Get zero on one side before you set the factors equal to it.",
+  },
+  "complete-square-one-side": {
+    skillId: "solving-quadratics",
+    title: "Completing the square on one side",
+    cause: "The number that completes the square was added without being balanced.",
+    advice: "Add the same number to the other side, or take it away again.",
+  },
+  "formula-b-sign": {
+    skillId: "solving-quadratics",
+    title: "The sign of b in the formula",
+    cause: "The quadratic formula was started with $b$ in place of $-b$.",
+    advice: "The formula starts with the opposite of $b$.",
+  },
+  "discriminant-sign": {
+    skillId: "solving-quadratics",
+    title: "A sign slip under the root",
+    cause: "A sign went wrong in $b^2-4ac$.",
+    advice: "Put negative values in brackets, and work out $b^2$ and $4ac$ separately.",
+  },
+  "formula-denominator": {
+    skillId: "solving-quadratics",
+    title: "The bottom of the quadratic formula",
+    cause: "The top of the formula was not all divided by $2a$.",
+    advice: "The bar runs under the whole top, and the bottom is twice $a$.",
+  },
+} satisfies Record<string, MistakeEntry>;
