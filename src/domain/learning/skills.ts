@@ -30,9 +30,16 @@ export function listSkills(skills: SkillTable, chapterIds?: readonly ChapterId[]
   );
 }
 
-/** Sorts by mastery, and ties by course order. */
+function inCourseOrder(a: SkillProgress, b: SkillProgress): number {
+  return SKILL_IDS.indexOf(a.skillId) - SKILL_IDS.indexOf(b.skillId);
+}
+
 export function weakestFirst(a: SkillProgress, b: SkillProgress): number {
-  return a.mastery - b.mastery || SKILL_IDS.indexOf(a.skillId) - SKILL_IDS.indexOf(b.skillId);
+  return a.mastery - b.mastery || inCourseOrder(a, b);
+}
+
+export function stalestFirst(a: SkillProgress, b: SkillProgress): number {
+  return (a.lastPracticedAt ?? 0) - (b.lastPracticedAt ?? 0) || inCourseOrder(a, b);
 }
 
 export function missingPrerequisites(skills: SkillTable, skillId: SkillId): SkillId[] {
