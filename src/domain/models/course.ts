@@ -1,3 +1,4 @@
+import type { MistakeId } from "../algebra/mistakes/catalog";
 import type { Markup } from "../typeset/markup";
 import type { AnswerKey } from "./answer";
 import type { Figure, Playground } from "./figure";
@@ -89,4 +90,17 @@ export interface Question extends AnswerKey {
   readonly extraKeys: readonly string[];
   /** The problem as the engine reads it ("Solve: 2x+3=7"), where the engine can solve it. */
   readonly problem?: string;
+}
+
+/** What choosing a question needs to know of a template, without making one. */
+export interface TemplateInfo extends Pick<
+  Question,
+  "skillId" | "kind" | "difficulty" | "placement" | "chapterTest"
+> {
+  /** The skill's id and the template's name, such as "slope.two-points". */
+  readonly id: string;
+  /** Quick enough for timed fluency. */
+  readonly timed: boolean;
+  /** The mistakes that it gives practice against. */
+  readonly mistakes: readonly MistakeId[];
 }

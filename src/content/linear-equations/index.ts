@@ -1,0 +1,3 @@
+import type { SkillContent } from "../authoring/types";
+
+export const linearEquations: readonly SkillContent[] = [];
