@@ -15,3 +15,11 @@ export function workedSteps(problem: string): Markup[] {
   const solved = read.ok ? solve(read.value) : read;
   return solved.ok ? solved.value.steps.map(stepMarkup) : [];
 }
+
+/** The move that takes a term away: "Subtract 3x from both sides", "Add 5 to both sides". */
+export function undoAdding(term: MathPart, where = "both sides"): Markup {
+  const source = written(term);
+  return source.startsWith("-")
+    ? `Add $${source.slice(1)}$ to ${where}`
+    : `Subtract $${source}$ from ${where}`;
+}
