@@ -85,7 +85,8 @@ function itemsOf(
     reviews > 0 ? [{ kind: "review", ...ticked(reviews, dayLog.reviewed) }] : [];
   let left = budget - reviews;
   for (const { skill, reason } of targets) {
-    if (left < SHORTEST_SET) break;
+    // A new skill is only begun when a whole set of it fits.
+    if (left < (reason === "new" ? SET_SIZE : SHORTEST_SET)) continue;
     const { skillId } = skill;
     const wanted = isPassed(skill) ? SHORTEST_SET : Math.max(answersToMaster(skill), SHORTEST_SET);
     const questions = Math.min(wanted, left);

@@ -28,7 +28,8 @@ function faceOf({ stem, figure, choices = [] }: Question): string {
 function templatesFor(plan: SetPlan, slot: Slot, source: QuestionSource): readonly TemplateInfo[] {
   const all = source.templatesOf(slot.skillId);
   if (plan.mode === "timed") return preferring(all, (template) => template.timed);
-  return plan.mode === "test" ? preferring(all, (template) => template.chapterTest) : all;
+  if (plan.mode === "test") return preferring(all, (template) => template.chapterTest);
+  return preferring(all, (template) => template.mistakes.some((id) => id === slot.mistakeId));
 }
 
 function fillSlot(

@@ -5,7 +5,7 @@ import { nearestTo, preferring, type QuestionSource } from "./question-source";
 import { LAST_CHAPTER } from "./skills";
 
 /** Each group gets one question, in this order, and a right answer places its skills. */
-const GROUPS: readonly (readonly SkillId[])[] = [
+export const PLACEMENT_GROUPS: readonly (readonly SkillId[])[] = [
   ["number-operations", "expressions"],
   ["real-numbers"],
   ["two-step-equations", "multi-step-equations", "formulas-proportions"],
@@ -22,7 +22,7 @@ const GROUPS: readonly (readonly SkillId[])[] = [
   ["data-problems"],
 ];
 
-export const PLACEMENT_LENGTH = GROUPS.length;
+export const PLACEMENT_LENGTH = PLACEMENT_GROUPS.length;
 const MISSES_THAT_END = 3;
 
 export interface PlacementQuestion {
@@ -45,7 +45,7 @@ export function nextPlacementQuestion(
   seed: number,
   source: QuestionSource,
 ): PlacementQuestion | undefined {
-  const skillIds = GROUPS[results.length];
+  const skillIds = PLACEMENT_GROUPS[results.length];
   const missesInARow = results.length - 1 - results.lastIndexOf(true);
   if (!skillIds || missesInARow >= MISSES_THAT_END) return undefined;
 
@@ -62,7 +62,7 @@ export function nextPlacementQuestion(
 }
 
 export function placementResult(results: readonly boolean[]): PlacementResult {
-  const placedSkillIds = GROUPS.filter((_, index) => results[index]).flat();
+  const placedSkillIds = PLACEMENT_GROUPS.filter((_, index) => results[index]).flat();
   const firstUnplaced = SKILLS.find(({ id }) => !placedSkillIds.includes(id));
   return { startChapter: firstUnplaced?.chapterId ?? LAST_CHAPTER, placedSkillIds };
 }

@@ -32,6 +32,8 @@ export interface Slot {
   readonly difficulty?: Difficulty;
   /** A question to ask again: as it was, or with new numbers. */
   readonly after?: { readonly questionId: string; readonly sameNumbers: boolean };
+  /** The mistake to give practice against. */
+  readonly mistakeId?: string;
 }
 
 /** Plain JSON, so that an interrupted set can be stored and resumed. */
@@ -88,11 +90,14 @@ function mixedSkills(skills: SkillTable): SkillProgress[] {
     .slice(0, MIXED_SIZE);
 }
 
-/** The kinds of question on which she made the mistake. */
+/** The questions that she made it on, with new numbers, in turn with others that invite it. */
 function mistakeSlots({ misses }: Progress, mistakeId: string): Slot[] {
   return misses
     .filter((miss) => miss.mistakeId === mistakeId)
-    .map(({ skillId, questionId }) => ({ skillId, after: { questionId, sameNumbers: false } }));
+    .flatMap(({ skillId, questionId }): Slot[] => [
+      { skillId, after: { questionId, sameNumbers: false } },
+      { skillId, mistakeId },
+    ]);
 }
 
 export function planSet(request: SetRequest, progress: Progress, seed: number): SetPlan {
