@@ -35,6 +35,14 @@ export function readMarkup(markup: Markup): Span[][] {
     .filter((spans) => spans.length > 0);
 }
 
+/** The words alone, for searching. */
+export function proseOf(markup: Markup): string {
+  return readMarkup(markup)
+    .flat()
+    .map((span) => (span.kind === "text" ? span.text : ""))
+    .join(" ");
+}
+
 /** Makes any text, a student's included, show exactly as written. */
 export function escapeMarkup(text: string): Markup {
   return text.replace(/[$*\\]/g, "\\$&");

@@ -1,0 +1,52 @@
+import { beside, stacked, type Box } from "./box";
+import { DISPLAY, INLINE, joinCells, layoutCells, layoutRow } from "./layout";
+import { breakLines } from "./line-breaks";
+import type { Row } from "./notation";
+import { paint, type Drawing } from "./paint";
+import { readNotation } from "./read";
+import { splitSystem, systemBox } from "./systems";
+
+/* Every width here is in ems. */
+
+/** Keeps strokes that lean out of their boxes, such as the tail of a p, inside the drawing. */
+const BLEED = 0.05;
+/** A line this little too wide reads better slightly shrunk than broken. */
+const SQUEEZE = 1.18;
+const CONTINUATION_INDENT = 1;
+
+function finish(box: Box): Drawing {
+  return paint({
+    ...beside([BLEED, box, BLEED]),
+    ascent: Math.max(box.ascent, 0.8) + BLEED,
+    descent: Math.max(box.descent, 0.22) + BLEED,
+  });
+}
+
+/** A formula within a sentence, in as many pieces as it needs to wrap at `width`. */
+export function typesetInline(source: string, width: number): Drawing[] {
+  const cells = layoutCells(readNotation(source), INLINE);
+  return breakLines(cells, width - 2 * BLEED).map((line, index) => {
+    const gap = index > 0 ? (line[0]?.gapBefore ?? 0) : 0;
+    return finish(beside([gap, joinCells(line, INLINE)]));
+  });
+}
+
+/** A formula that stands alone. It can still be wider than `width`, for the view to shrink. */
+export function typesetDisplay(source: string, width: number): Drawing {
+  const cells = layoutCells(readNotation(source), DISPLAY);
+  const system = splitSystem(cells);
+  if (system) return finish(systemBox(system, width));
+  const whole = joinCells(cells, DISPLAY);
+  if (whole.width <= width * SQUEEZE) return finish(whole);
+
+  const lines = breakLines(cells, width - CONTINUATION_INDENT / 2).map((line, index) => ({
+    box: joinCells(line, DISPLAY),
+    x: index > 0 ? CONTINUATION_INDENT : 0,
+  }));
+  return finish(stacked(lines, 0.4));
+}
+
+/** An entry on one line, with its cursor stops. */
+export function typesetEntry(row: Row): Drawing {
+  return finish(layoutRow(row, { ...DISPLAY, editable: true }));
+}
