@@ -46,3 +46,19 @@ export function decimalPlaces(denominator: bigint): number | undefined {
   }
   return places;
 }
+
+/** The root of a whole number, when that is a whole number too. */
+export function exactRoot(whole: bigint, index = 2): bigint | undefined {
+  if (whole < 2n) return whole < 0n ? undefined : whole;
+  const n = BigInt(index);
+  // Newton's method, falling from a start that is certainly too high.
+  let guess = 1n << BigInt(Math.ceil(whole.toString(2).length / index));
+  while (guess ** n > whole) guess = ((n - 1n) * guess + whole / guess ** (n - 1n)) / n;
+  return guess ** n === whole ? guess : undefined;
+}
+
+/** The two integers with this product and this sum, the lower one first. */
+export function pairWith(product: bigint, sum: bigint): [bigint, bigint] | undefined {
+  const gap = exactRoot(sum * sum - 4n * product);
+  return gap === undefined ? undefined : [(sum - gap) / 2n, (sum + gap) / 2n];
+}

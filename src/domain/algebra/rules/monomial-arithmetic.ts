@@ -1,0 +1,206 @@
+import type Fraction from "fraction.js";
+import type { Pairs } from "../steps/reason";
+import { earlyRule, rule, type Rewrite } from "../steps/rule";
+import { negation, power, product, quotient, rational, sum } from "../syntax/build";
+import type { Expr, Product } from "../syntax/nodes";
+import { childrenOf } from "../syntax/traverse";
+import { withFractionSign } from "./fractions";
+import {
+  factorIn,
+  mergeFactors,
+  monomialIn,
+  writeFactor,
+  writeFraction,
+  writeMonomial,
+  writeTerm,
+  type Factor,
+  type Monomial,
+} from "./monomial";
+import {
+  addedTerm,
+  hasDecimal,
+  isNegated,
+  isOne,
+  numberIn,
+  readAll,
+  signedLike,
+  unsigned,
+  writerFor,
+} from "./read";
+import * as say from "./wording/monomials";
+
+/** At most one number, in front, and then each base once. 3 · 2ⁿ may keep its dot. */
+function isTidy(parts: readonly Expr[], { style }: Product): boolean {
+  const [first] = parts;
+  const hasCoefficient = first && !isNegated(first) && !isOne(first) && numberIn(first);
+  const letters = hasCoefficient ? parts.slice(1) : parts;
+  const monomial = letters.every(factorIn) && monomialIn(product(letters));
+  if (!monomial || mergeFactors(monomial).factors.length < letters.length) return false;
+  return style === "implicit" || monomial.factors.some(({ base }) => base.kind === "power");
+}
+
+/** The small products that make up a product of monomials: its numbers, each letter, its roots. */
+function productsWithin(parts: readonly Monomial[], term: Expr): Pairs {
+  const write = writerFor(term);
+  const numbers = parts
+    .map(({ coefficient }, at) =>
+      write(at === 0 && isNegated(term) ? coefficient.neg() : coefficient),
+    )
+    .filter((number) => !isOne(number));
+  const byBase = new Map<string, Expr[]>();
+  for (const factor of parts.flatMap(({ factors }) => factors)) {
+    const key = factor.base.kind === "root" ? "roots" : factor.key;
+    byBase.set(key, [...(byBase.get(key) ?? []), writeFactor(factor)]);
+  }
+  return [numbers, ...byBase.values()].flatMap((group) => {
+    const written = product(group, "dot");
+    const monomial = group.length > 1 && monomialIn(written);
+    if (!monomial) return [];
+    const { coefficient, factors } = mergeFactors(monomial);
+    return [[written, writeTerm(write(coefficient), factors.map(writeFactor))] as const];
+  });
+}
+
+/** Multiplies the monomials of a product. Sums among its factors wait to be distributed over. */
+export const multiplyMonomials = rule("multiply", "product", (node, term) => {
+  const written = node.factors.filter(monomialIn);
+  const waiting = node.factors.filter((factor) => !written.includes(factor));
+  if (written.length < 2 || isTidy(written, node)) return undefined;
+  const whole = monomialIn(signedLike(term, product(written)));
+  const parts = readAll(written, monomialIn);
+  if (!whole || !parts) return undefined;
+
+  const { coefficient, factors } = mergeFactors(whole);
+  const number = writerFor(node)(coefficient);
+  const after = writeTerm(number, [...factors.map(writeFactor), ...waiting]);
+  const reason = say.multiplyMonomials(productsWithin(parts, term), written.some(isOne));
+  const unadded = factors.map((factor) => {
+    const exponents = whole.factors.filter(({ key }) => key === factor.key);
+    if (exponents.length < 2 || factor.base.kind === "root") return writeFactor(factor);
+    return power(factor.base, sum(exponents.map(({ exponent }) => addedTerm(rational(exponent)))));
+  });
+  const hasAddedExponents = unadded.some(
+    (part) => part.kind === "power" && part.exponent.kind === "sum",
+  );
+  const smaller = [
+    {
+      after: writeTerm(number, [...unadded, ...waiting]),
+      reason: say.addExponents(!isOne(unsigned(number))),
+    },
+    { after, reason: say.WORK_OUT_EXPONENTS },
+  ];
+  return { after, reason, smaller: hasAddedExponents ? smaller : undefined, takesSign: true };
+});
+
+/** Where a base ends up when it is divided by itself, with its exponents not yet subtracted. */
+interface Leftover {
+  readonly isBelow: boolean;
+  readonly unsubtracted: readonly Expr[];
+  readonly worked: readonly Expr[];
+}
+
+function leftover(above: Factor, below: Factor | undefined): Leftover {
+  const alone = [writeFactor(above)];
+  if (!below) return { isBelow: false, unsubtracted: alone, worked: alone };
+  if (above.exponent.equals(below.exponent))
+    return { isBelow: false, unsubtracted: [], worked: [] };
+  const isBelow = above.exponent.gt(0) && below.exponent.gt(above.exponent);
+  const [from, taken] = isBelow
+    ? [below.exponent, above.exponent]
+    : [above.exponent, below.exponent];
+  return {
+    isBelow,
+    unsubtracted: [power(above.base, sum([rational(from), negation(rational(taken))]))],
+    worked: [writeFactor({ ...above, exponent: from.sub(taken) })],
+  };
+}
+
+function fractionOf(
+  number: Expr,
+  leftovers: readonly Leftover[],
+  form: "unsubtracted" | "worked",
+): Expr {
+  const side = (isBelow: boolean): Expr[] =>
+    leftovers.flatMap((part) => (part.isBelow === isBelow ? part[form] : []));
+  const [top, bottom] =
+    number.kind === "quotient" ? [number.numerator, number.denominator] : [number, rational(1)];
+  return writeFraction(writeTerm(top, side(false)), writeTerm(bottom, side(true)));
+}
+
+function isInLowestTerms(top: Fraction, bottom: Fraction, node: Expr): boolean {
+  return bottom.equals(1) || (!hasDecimal(node) && top.div(bottom).d === bottom.n);
+}
+
+export const divideMonomials = rule("divide", "quotient", (node, term) => {
+  const top = monomialIn(unsigned(node.numerator));
+  const bottom = monomialIn(unsigned(node.denominator));
+  if (!top || !bottom) return undefined;
+  const write = writerFor(node);
+  const number = write(top.coefficient.div(bottom.coefficient));
+  const divisions: [Expr, Expr][] = isInLowestTerms(top.coefficient, bottom.coefficient, node)
+    ? []
+    : [
+        [
+          signedLike(
+            term,
+            quotient(
+              signedLike(node.numerator, write(top.coefficient)),
+              signedLike(node.denominator, write(bottom.coefficient)),
+            ),
+          ),
+          withFractionSign(number, node, term),
+        ],
+      ];
+  const leftovers = top.factors.map((above) => {
+    const below = bottom.factors.find(({ key }) => key === above.key);
+    const part = leftover(above, below);
+    if (below)
+      divisions.push([
+        quotient(writeFactor(above), writeFactor(below)),
+        fractionOf(rational(1), [part], "worked"),
+      ]);
+    return part;
+  });
+  if (divisions.length === 0) return undefined;
+  for (const below of bottom.factors) {
+    if (top.factors.every(({ key }) => key !== below.key))
+      leftovers.push({ ...leftover(below, undefined), isBelow: true });
+  }
+
+  const after = withFractionSign(fractionOf(number, leftovers, "worked"), node, term);
+  const subtracted = leftovers.filter(({ unsubtracted, worked }) => unsubtracted[0] !== worked[0]);
+  const smaller = [
+    {
+      after: withFractionSign(fractionOf(number, leftovers, "unsubtracted"), node, term),
+      reason: say.subtractExponents(
+        !bottom.coefficient.equals(1),
+        subtracted.some(({ isBelow }) => isBelow),
+      ),
+    },
+    { after, reason: say.WORK_OUT_EXPONENTS },
+  ];
+  return {
+    after,
+    reason: say.divideMonomials(divisions, subtracted.length > 0),
+    smaller: subtracted.length > 0 ? smaller : undefined,
+    takesSign: true,
+  };
+});
+
+function negativePowersIn(expr: Expr): Expr[] {
+  const factor = factorIn(expr);
+  if (!factor) return childrenOf(expr).flatMap(negativePowersIn);
+  return factor.exponent.lt(0) ? [expr] : [];
+}
+
+function withPositiveExponents(node: Expr): Rewrite | undefined {
+  const powers = negativePowersIn(node);
+  const monomial = powers.length > 0 && monomialIn(node);
+  if (!monomial) return undefined;
+  return { after: writeMonomial(monomial, writerFor(node)), reason: say.positiveExponents(powers) };
+}
+
+/** These run last, so that the other exponent rules have done their work before anything moves. */
+export const POSITIVE_EXPONENTS = (["power", "product", "quotient"] as const).map((kind) =>
+  earlyRule("negative-exponent", kind, withPositiveExponents),
+);

@@ -1,0 +1,185 @@
+import { extractRoot } from "../exact/integers";
+import { signOf } from "../exact/surds";
+import { surdOf } from "../exact/value";
+import { earlyRule, rule } from "../steps/rule";
+import { absolute, power, product, quotient, rational, root, sum } from "../syntax/build";
+import type { Expr, Quotient, Root } from "../syntax/nodes";
+import { factorsOf } from "../syntax/traverse";
+import { monomialIn, writeFactor, writeTerm, type Factor } from "./monomial";
+import {
+  contains,
+  hasDecimal,
+  isFraction,
+  isOne,
+  numberIn,
+  opposite,
+  rationalRoot,
+  signedLike,
+  unsigned,
+  wholeIn,
+  writerFor,
+} from "./read";
+import * as say from "./wording/roots";
+
+export const rootOfNegative = rule("root-of-negative", "root", (node) => {
+  const value = node.index !== 3 && surdOf(node.radicand);
+  if (!value || signOf(value) >= 0) return undefined;
+  return { verdict: "not a real number", reason: say.rootOfNegative(node) };
+});
+
+export const perfectRoot = rule("simplify-root", "root", (node) => {
+  const radicand = numberIn(node.radicand);
+  const size = radicand && rationalRoot(radicand.abs(), node.index);
+  if (!size) return undefined;
+  const after = signedLike(node.radicand, writerFor(node)(size));
+  return { after, reason: say.perfectRoot(node, after) };
+});
+
+export const rootOfFraction = rule("root-of-fraction", "root", ({ radicand, index }) => {
+  const value = numberIn(radicand);
+  if (!value) return undefined;
+  if (hasDecimal(radicand)) {
+    const fraction = rational(value);
+    return {
+      after: root(fraction, index),
+      changed: [fraction],
+      reason: say.decimalAsFraction(radicand, fraction),
+    };
+  }
+  const size = unsigned(radicand);
+  if (!isFraction(size)) return undefined;
+  const after = quotient(
+    root(signedLike(radicand, size.numerator), index),
+    root(size.denominator, index),
+  );
+  return { after, reason: say.ROOT_OF_FRACTION };
+});
+
+/**
+ * What comes out of a root for one letter. An odd power needs bars, as in √(x²) = |x|, unless the
+ * root exists only where the letter is not negative, as in √(x³) = x√x.
+ */
+function rootOfFactor(factor: Factor, all: readonly Factor[], index: Root["index"]): Expr[] {
+  const exponent = factor.exponent.div(index).floor();
+  if (exponent.n === 0n) return [];
+  const odd = all.filter((other) => other.exponent.n % 2n === 1n);
+  const isSignKnown = index === 3 || (odd.length === 1 && odd[0] === factor) || factor.key === "π";
+  const taken = writeFactor({ ...factor, exponent });
+  return [isSignKnown || exponent.n % 2n === 0n ? taken : absolute(taken)];
+}
+
+export const simplifyRoot = rule("simplify-root", "root", (node) => {
+  const { radicand, index } = node;
+  const { coefficient, factors } = monomialIn(radicand) ?? {};
+  const isPlain = factors?.every(
+    ({ base, exponent }) => base.kind === "variable" && exponent.d === 1n && exponent.gt(0),
+  );
+  if (coefficient?.d !== 1n || !factors || !isPlain) return undefined;
+  const { outside, inside } = extractRoot(coefficient.n, index);
+  const [signOutside, signInside] = index === 3 ? [coefficient.s, 1n] : [1n, coefficient.s];
+  const taken = writeTerm(
+    rational(signOutside * outside),
+    factors.flatMap((factor) => rootOfFactor(factor, factors, index)),
+  );
+  if (isOne(taken)) return undefined;
+
+  const letters = (share: (factor: Factor) => Factor["exponent"]): Expr[] =>
+    factors.flatMap((factor) =>
+      share(factor).n === 0n ? [] : writeFactor({ ...factor, exponent: share(factor) }),
+    );
+  const perfect = writeTerm(
+    rational(signOutside * outside ** BigInt(index)),
+    letters(({ exponent }) => exponent.sub(exponent.mod(index))),
+  );
+  const rest = writeTerm(
+    rational(signInside * inside),
+    letters(({ exponent }) => exponent.mod(index)),
+  );
+  const takeRoot = say.perfectRoot(root(perfect, index), taken);
+  if (isOne(rest)) return { after: taken, reason: takeRoot };
+
+  const outsideFactors = factorsOf(unsigned(taken)).filter((factor) => !isOne(factor));
+  const after = signedLike(taken, product([...outsideFactors, root(rest, index)]));
+  const split = product([perfect, rest], "dot");
+  const smaller = [
+    { after: root(split, index), reason: say.findPerfectFactor(node, split) },
+    {
+      after: product([root(perfect, index), root(rest, index)], "dot"),
+      reason: say.ROOT_OF_PRODUCT,
+    },
+    { after, reason: takeRoot },
+  ];
+  return { after, reason: say.simplifyRoot(node, split, after), smaller };
+});
+
+/** Early, so that (√8)² is 8 without a detour through 2√2. */
+export const undoRoot = earlyRule("undo-root", "power", (node) => {
+  const { base, exponent } = node;
+  if (base.kind !== "root" || wholeIn(exponent) !== BigInt(base.index)) return undefined;
+  const isReal = base.index === 3 || numberIn(base.radicand)?.gte(0);
+  return isReal ? { after: base.radicand, reason: say.undoRoot(node, base) } : undefined;
+});
+
+export const powerOfRoot = rule("power-of-root", "power", (node) => {
+  const { base } = node;
+  const exponent = wholeIn(node.exponent);
+  if (base.kind !== "root" || !exponent) return undefined;
+  if (exponent === BigInt(base.index))
+    return { after: base.radicand, reason: say.undoRoot(node, base) };
+  return {
+    after: root(power(base.radicand, node.exponent), base.index),
+    reason: say.POWER_UNDER_ROOT,
+  };
+});
+
+function rootAmongFactors(term: Expr): Root | undefined {
+  return factorsOf(unsigned(term)).find((factor) => factor.kind === "root");
+}
+
+/** √6/√2 is √(6/2), which saves rationalizing. */
+export const divideRoots = rule("divide-roots", "quotient", ({ numerator, denominator }) => {
+  if (numerator.kind !== "root" || denominator.kind !== "root") return undefined;
+  const top = wholeIn(numerator.radicand);
+  const bottom = wholeIn(denominator.radicand);
+  if (!top || !bottom || top % bottom !== 0n || numerator.index !== denominator.index)
+    return undefined;
+  return {
+    after: root(quotient(numerator.radicand, denominator.radicand), numerator.index),
+    reason: say.DIVIDE_ROOTS,
+  };
+});
+
+function scaledBy({ numerator, denominator }: Quotient, multiplier: Expr): Expr {
+  const style = multiplier.kind === "sum" ? "implicit" : "dot";
+  const top = isOne(numerator) ? multiplier : product([numerator, multiplier], style);
+  return quotient(top, product([denominator, multiplier], style));
+}
+
+export const rationalize = rule("rationalize", "quotient", (node) => {
+  const below = rootAmongFactors(node.denominator);
+  if (!below || contains(below.radicand, "root")) return undefined;
+  const whole = wholeIn(below.radicand);
+  if (below.index > 2 && !whole) return undefined;
+  const missing = whole
+    ? rational(extractRoot(whole ** BigInt(below.index - 1), below.index).inside)
+    : below.radicand;
+  const multiplier = root(missing, below.index);
+  return {
+    after: scaledBy(node, multiplier),
+    changed: [multiplier],
+    reason: say.rationalize(multiplier),
+  };
+});
+
+export const rationalizeWithConjugate = rule("conjugate", "quotient", (node) => {
+  const { denominator } = node;
+  const [first, second, third] = denominator.kind === "sum" ? denominator.terms : [];
+  if (!first || !second || third || contains(denominator, "plusMinus") || !surdOf(denominator))
+    return undefined;
+  const conjugate = sum([first, opposite(second)]);
+  return {
+    after: scaledBy(node, conjugate),
+    changed: [conjugate],
+    reason: say.conjugate(conjugate),
+  };
+});

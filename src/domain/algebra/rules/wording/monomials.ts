@@ -1,0 +1,55 @@
+import { formula, type Markup } from "../../../typeset/markup";
+import { equalities, listInWords, type Pairs, type Reason } from "../../steps/reason";
+import type { Expr } from "../../syntax/nodes";
+import { contains } from "../read";
+import { TIMES_ONE } from "./polynomials";
+
+const ADD_EXPONENTS = "To multiply powers of the same base, keep the base and add the exponents";
+const SUBTRACT_EXPONENTS =
+  "To divide powers of the same base, keep the base and subtract the exponents";
+
+export const WORK_OUT_EXPONENTS: Reason = { action: "Work out each exponent" };
+
+function whyProduct(products: Pairs): Markup | undefined {
+  if (products.some(([written]) => contains(written, "root")))
+    return "To multiply roots, multiply what is under them.";
+  return products.some(([written]) => contains(written, "variable"))
+    ? `${ADD_EXPONENTS}.`
+    : undefined;
+}
+
+export function multiplyMonomials(products: Pairs, hasFactorOfOne: boolean): Reason {
+  if (products.length > 0)
+    return { action: "Multiply:", details: equalities(products), why: whyProduct(products) };
+  return hasFactorOfOne
+    ? TIMES_ONE
+    : { action: "Write the product as one term, with its sign and number in front" };
+}
+
+export function addExponents(hasCoefficients: boolean): Reason {
+  return { action: `${hasCoefficients ? "Multiply the coefficients. " : ""}${ADD_EXPONENTS}` };
+}
+
+export function divideMonomials(divisions: Pairs, hasPowers: boolean): Reason {
+  return {
+    action: "Divide:",
+    details: equalities(divisions),
+    why: hasPowers ? `${SUBTRACT_EXPONENTS}.` : undefined,
+  };
+}
+
+export function subtractExponents(hasCoefficients: boolean, endsBelow: boolean): Reason {
+  return {
+    action: `${hasCoefficients ? "Divide the coefficients. " : ""}${SUBTRACT_EXPONENTS}`,
+    why: endsBelow
+      ? "When the larger exponent is below the bar, the leftover factors stay there."
+      : undefined,
+  };
+}
+
+export function positiveExponents(powers: readonly Expr[]): Reason {
+  return {
+    action: "A negative exponent means a reciprocal. To make it positive, move",
+    details: [`${listInWords(powers.map((part) => formula(part)))} across the fraction bar`],
+  };
+}

@@ -1,0 +1,94 @@
+import { formula, type Markup } from "../../../typeset/markup";
+import { equality, type Reason } from "../../steps/reason";
+import { power, rational, root } from "../../syntax/build";
+import type { Expr, Power, Root } from "../../syntax/nodes";
+import { contains } from "../read";
+import { evenRootOfNegative } from "./powers";
+
+const ROOT_NAMES = { 2: "square root", 3: "cube root", 4: "fourth root" } as const;
+const PERFECT_NAMES = {
+  2: "perfect square",
+  3: "perfect cube",
+  4: "perfect fourth power",
+} as const;
+const RAISING = { 2: "Squaring", 3: "Cubing", 4: "The fourth power" } as const;
+
+export const ROOT_OF_FRACTION: Reason = {
+  action: "The root of a fraction is the root of the top over the root of the bottom",
+};
+export const ROOT_OF_PRODUCT: Reason = {
+  action: "The root of a product is the product of the roots",
+};
+export const DIVIDE_ROOTS: Reason = { action: "To divide roots, divide what is under them" };
+export const POWER_UNDER_ROOT: Reason = { action: "A power of a root is the root of that power" };
+
+export function rootOfNegative({ radicand, index }: Root): Reason {
+  if (index > 2) return evenRootOfNegative(radicand);
+  return {
+    action: `No real number times itself gives ${formula(radicand)}`,
+    why: "A square is never negative.",
+  };
+}
+
+function whyBars(after: Expr): Markup | undefined {
+  return contains(after, "absolute")
+    ? "The bars keep the root from being negative. Leave them out if your book says that variables are positive."
+    : undefined;
+}
+
+export function perfectRoot(before: Root, after: Expr): Reason {
+  const check = equality(power(after, rational(before.index)), before.radicand);
+  return {
+    action: `Take the ${ROOT_NAMES[before.index]}:`,
+    details: [`${equality(before, after)} because ${check}`],
+    why: whyBars(after),
+  };
+}
+
+export function findPerfectFactor({ radicand, index }: Root, split: Expr): Reason {
+  return {
+    action: `Find the largest factor that is a ${PERFECT_NAMES[index]}:`,
+    details: [equality(radicand, split)],
+  };
+}
+
+export function simplifyRoot(before: Root, split: Expr, after: Expr): Reason {
+  return {
+    action: `Take the largest ${PERFECT_NAMES[before.index]} out of the root:`,
+    details: [
+      formula({
+        kind: "relation",
+        sides: [before, root(split, before.index), after],
+        comparators: ["=", "="],
+      }),
+    ],
+    why: whyBars(after),
+  };
+}
+
+export function decimalAsFraction(before: Expr, after: Expr): Reason {
+  return { action: "Write the decimal as a fraction:", details: [equality(before, after)] };
+}
+
+export function undoRoot(before: Power, { radicand, index }: Root): Reason {
+  return {
+    action: `${RAISING[index]} undoes a ${ROOT_NAMES[index]}:`,
+    details: [equality(before, radicand)],
+  };
+}
+
+export function rationalize(multiplier: Expr): Reason {
+  return {
+    action: "To clear the root from the denominator, multiply the top and bottom by",
+    details: [formula(multiplier)],
+    why: "That is multiplying by $1$, so the value stays the same.",
+  };
+}
+
+export function conjugate(multiplier: Expr): Reason {
+  return {
+    action: "Multiply the top and bottom by the conjugate of the denominator,",
+    details: [formula(multiplier)],
+    why: "That makes a difference of squares below the bar, which has no root.",
+  };
+}

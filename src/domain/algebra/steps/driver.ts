@@ -1,0 +1,107 @@
+import { MathError } from "../errors";
+import { LIMITS, tooLarge } from "../limits";
+import { START_WITHIN } from "../rules/wording/order";
+import { phrase } from "../syntax/build";
+import { isExpr, type Expr, type MathNode } from "../syntax/nodes";
+import { print } from "../syntax/print";
+import { variablesOf } from "../syntax/traverse";
+import { Matcher, type Match } from "./matcher";
+import { wordReasons } from "./reason";
+import { replaceIn } from "./replace";
+import type { DeadEnd, Rule, Stage } from "./rule";
+import type { Step, Worked } from "./step";
+
+const MOST_STEPS = 60;
+
+/** The stages that one node of a line goes through. */
+type Track = readonly [target: Expr, stages: readonly Stage[]];
+
+export function cannotFinish(): MathError {
+  return new MathError("unsupported", "That one goes beyond the steps that I can show.");
+}
+
+/** Moves the tracks on side by side, one step for each stage. A shorter track waits at its end. */
+function stepsAlong(line: MathNode, rule: string, tracks: readonly Track[]): Step[] {
+  const steps: Step[] = [];
+  const reached = new Map<Expr, Stage>();
+  for (let at = 0; tracks.some(([, stages]) => at < stages.length); at += 1) {
+    for (const [target, stages] of tracks) {
+      const waiting = reached.get(target);
+      const stage = stages[at] ?? (waiting && { ...waiting, changed: [] });
+      if (stage) reached.set(target, stage);
+    }
+    const reason = wordReasons(tracks.flatMap(([, stages]) => stages[at]?.reason ?? []));
+    steps.push({ rule, reason, before: steps[at - 1]?.after ?? line, ...replaceIn(line, reached) });
+  }
+  return steps;
+}
+
+function deadEndStep(line: MathNode, rule: string, { verdict, reason }: DeadEnd): Step {
+  // One item without a value says nothing about the rest of a list.
+  if (line.kind === "list") throw cannotFinish();
+  return { rule, reason: wordReasons([reason]), before: line, after: phrase(verdict), changed: [] };
+}
+
+function stepsFor(line: MathNode, rule: string, matches: readonly Match[]): Step[] {
+  const shown: Track[] = [];
+  const smaller: Track[] = [];
+  for (const { target, result } of matches) {
+    if ("verdict" in result) return [deadEndStep(line, rule, result)];
+    shown.push([target, [...(result.leadUp ?? []), result]]);
+    smaller.push([target, result.smaller ?? [result]]);
+  }
+  const steps = stepsAlong(line, rule, shown);
+  if (steps.length > 1 || smaller.every(([, stages]) => stages.length === 1)) return steps;
+  const substeps = stepsAlong(line, rule, smaller).filter(
+    ({ before, after }) => print(before) !== print(after),
+  );
+  return substeps.length > 1 ? steps.map((step) => ({ ...step, substeps })) : steps;
+}
+
+/** Arithmetic that starts inside a grouping says so, since that is the order of operations. */
+function withStartingPlace(step: Step, { within: [grouping] }: Match): Step {
+  if (!grouping || !isExpr(step.after) || variablesOf(step.before).length > 0) return step;
+  return { ...step, reason: `${START_WITHIN[grouping]} ${step.reason}` };
+}
+
+/** Applies `rules` to a line until none fits, or until `isDone` says that the work so far will do. */
+export function applyRules(
+  start: MathNode,
+  rules: readonly Rule[],
+  isDone?: (soFar: Worked) => boolean,
+): Worked {
+  const matcher = new Matcher(rules);
+  const steps: Step[] = [];
+  const written = [print(start)];
+  let answer = start;
+  for (let moves = 0; !isDone?.({ steps, answer }); moves += 1) {
+    const matches = matcher.nextMatches(answer);
+    const [first] = matches;
+    if (!first) break;
+    if (moves === MOST_STEPS) throw cannotFinish();
+    for (const step of stepsFor(answer, first.rule.name, matches)) {
+      answer = step.after;
+      const text = print(answer);
+      // A move that changes only the tree, not what is written, is no step for a reader.
+      if (text === written[written.length - 1]) continue;
+      if (written.includes(text)) throw cannotFinish();
+      // A line is stored as text with two marks around each highlight, and must parse again.
+      if (text.length + 2 * step.changed.length > LIMITS.characters) throw tooLarge();
+      written.push(text);
+      steps.push(steps.length === 0 ? withStartingPlace(step, first) : step);
+    }
+  }
+  return { steps, answer };
+}
+
+/** Carries on from where `first` ended. */
+export function andThen(first: Worked, next: (line: MathNode) => Worked): Worked {
+  const { steps, answer } = next(first.answer);
+  return { steps: [...first.steps, ...steps], answer };
+}
+
+/** A solution of one step would jump to the answer, so its smaller steps stand in for it. */
+export function unfoldLoneStep(worked: Worked): Worked {
+  const substeps = worked.steps.length === 1 ? worked.steps[0]?.substeps : undefined;
+  return substeps ? { ...worked, steps: substeps } : worked;
+}
