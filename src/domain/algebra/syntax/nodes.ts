@@ -132,7 +132,9 @@ export type Phrase =
   | "infinitely many solutions"
   | "undefined"
   | "prime"
-  | "not a real number";
+  | "not a real number"
+  | "yes"
+  | "no";
 
 /** An answer that is given in words. */
 export interface PhraseNode {

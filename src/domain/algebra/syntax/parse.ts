@@ -33,13 +33,13 @@ export function parseExpression(text: string): Expr {
   return node;
 }
 
+export function refuseLongText(text: string): void {
+  if (text.length <= LIMITS.characters) return;
+  throw new MathError("too-long", `That is too long. Use at most ${LIMITS.characters} characters.`);
+}
+
 export function parseHighlighted(text: string, options: ParseOptions = {}): ParsedLine {
-  if (text.length > LIMITS.characters) {
-    throw new MathError(
-      "too-long",
-      `That is too long. Use at most ${LIMITS.characters} characters.`,
-    );
-  }
+  refuseLongText(text);
   const plain = normalizeMath(text);
   const words = readPhrase(plain);
   if (words) return { node: phrase(words), highlighted: new Set() };

@@ -14,8 +14,8 @@ export interface Token {
 const NUMBER = /\d+\.?\d*|\.\d+/y;
 const GROUPED_NUMBER = /[1-9]\d{0,2}(?:,\d{3})+(?!\d)\.?\d*/y;
 const LETTER = /([A-Za-zπ])(?:_(?:(\d+|[a-z])|[({]([\da-z+-]+)[)}]))?/y;
-const SPELLED_SYMBOL = /sqrt|cbrt|abs(?= ?\()|[<>!=] ?=|=[<>]|\+ ?\/ ?-/iy;
-const WORD = /(?:or|and|pi)(?![a-z])/iy;
+const SPELLED_SYMBOL = /sqrt|cbrt|abs(?= ?\()|[<>!=] ?=|=[<>]|\+ ?\/ ?-|\*\*/iy;
+const WORD = /(?:or|and)(?![a-z]{2})|pi(?![a-z])/iy;
 const SYMBOLS = "+-±*×/÷^√∛∜%()[]{}|=<>,;";
 
 const SYMBOL_SPELLINGS: Readonly<Record<string, string>> = {
@@ -25,6 +25,7 @@ const SYMBOL_SPELLINGS: Readonly<Record<string, string>> = {
   "=>": ">=",
   "==": "=",
   "+/-": "±",
+  "**": "^",
   ";": ",",
 };
 

@@ -126,3 +126,25 @@ export function signChoices(expr: Expr): Expr[] {
   };
   return [choose(expr, true), choose(expr, false)];
 }
+
+/** Every expression within a line, each before its own parts. */
+export function expressionsIn(node: MathNode): Expr[] {
+  const found: Expr[] = [];
+  const visit = (part: MathNode): void => {
+    if (isExpr(part)) found.push(part);
+    childrenOf(part).forEach(visit);
+  };
+  visit(node);
+  return found;
+}
+
+/** A copy of `expr` in which that very `target` node has given way to `replacement`. */
+export function replaceExpr(expr: Expr, target: Expr, replacement: Expr): Expr {
+  if (expr === target) return replacement;
+  return mapChildren(expr, (child) => replaceExpr(child, target, replacement));
+}
+
+/** The items of a line, however they are joined. A line that is no list is its own one item. */
+export function itemsOf(node: MathNode): MathNode[] {
+  return node.kind === "list" ? node.items.flatMap(itemsOf) : [node];
+}
