@@ -1,0 +1,48 @@
+import type { AnswerKey, CheckResult, Verdict } from "../../models/answer";
+import { MathError, tryMath } from "../errors";
+import { parse, refuseLongText } from "../syntax/parse";
+import { grade } from "./grade";
+import { otherReadings } from "./readings";
+import { tidyAnswer } from "./tidy";
+
+const KINDEST_FIRST: readonly Verdict[] = ["correct", "wrong-form", "incorrect", "unreadable"];
+const DECIMAL_COMMA = /^(?:[a-z]\s*=\s*)?[-+]?\d+,\d+%?$/i;
+
+function orUnreadable(check: () => CheckResult): CheckResult {
+  const outcome = tryMath(check);
+  return outcome.ok ? outcome.value : { verdict: "unreadable", message: outcome.message };
+}
+
+function checkAgainst(answer: string, key: AnswerKey, typed: string): CheckResult {
+  const { form } = key;
+  const isList = form === "roots" || form === "pair" || form === "any-pair";
+  const expected = parse(answer.replace("$", ""), { commasSeparate: isList });
+  const check = (text: string): CheckResult =>
+    orUnreadable(() => {
+      const node = parse(text);
+      if (!isList && node.kind === "list" && DECIMAL_COMMA.test(text)) {
+        throw new MathError("ambiguous", "That comma is unclear. Use a point for a decimal.");
+      }
+      return grade(node, expected, key);
+    });
+
+  return orUnreadable(() => {
+    refuseLongText(typed);
+    const text = tidyAnswer(typed, form, answer);
+    const result = check(text);
+    if (result.verdict === "correct" || result.verdict === "wrong-form") return result;
+    const meant = otherReadings(text, form).find(
+      (other) => check(other.text).verdict === "correct",
+    );
+    if (meant?.doubt) throw new MathError("ambiguous", meant.doubt);
+    return meant ? { verdict: "correct" } : result;
+  });
+}
+
+/** Checks what a student typed: first its value, then whether it has the form that was asked for. */
+export function checkAnswer(key: AnswerKey, typed: string): CheckResult {
+  const rank = ({ verdict }: CheckResult): number => KINDEST_FIRST.indexOf(verdict);
+  return [key.answer, ...(key.acceptForms ?? [])]
+    .map((answer) => checkAgainst(answer, key, typed))
+    .reduce((best, result) => (rank(result) < rank(best) ? result : best));
+}

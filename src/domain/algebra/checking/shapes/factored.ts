@@ -1,0 +1,37 @@
+import { degree } from "../../exact/polynomial";
+import { rationalOf, valueOf } from "../../exact/value";
+import type { Expr } from "../../syntax/nodes";
+import { isPlainNumber } from "./numbers";
+import { firstFault, partsOf, shareAFactor, simplifiedFault, type FormFault } from "./simplified";
+
+/** Each factor as often as it is used: 3x²(x + 1) has 3, x, x and x + 1. */
+function repeatedFactors(expr: Expr): Expr[] {
+  return partsOf(expr).top.flatMap((factor) => {
+    const times = factor.kind === "power" ? rationalOf(factor.exponent) : undefined;
+    if (factor.kind !== "power" || times?.d !== 1n || times.lt(1)) return [factor];
+    return Array.from({ length: times.valueOf() }, () => repeatedFactors(factor.base)).flat();
+  });
+}
+
+function countWithLetters(factors: readonly Expr[]): number {
+  return factors.filter((factor) => degree(valueOf(factor).top) > 0).length;
+}
+
+function bracketFault(factor: Expr): FormFault {
+  if (factor.kind !== "sum") return undefined;
+  if (simplifiedFault(factor)) return "Simplify inside the brackets.";
+  return shareAFactor(valueOf(factor).top) ? "A bracket still has a common factor." : undefined;
+}
+
+/** Factoring is unique, so an equal product with as many factors as the key goes as far as it does. */
+export function factoredFault(expr: Expr, key: Expr): FormFault {
+  const factors = repeatedFactors(expr);
+  if (countWithLetters(factors) < countWithLetters(repeatedFactors(key))) {
+    return factors.length === 1 ? "Write it as a product of factors." : "It factors further.";
+  }
+  if (factors.length === 1 && bracketFault(expr)) return "Take out the common factor.";
+  const numbers = factors.filter(
+    (factor) => isPlainNumber(factor) && !rationalOf(factor)?.equals(1),
+  );
+  return numbers.length > 1 ? "Multiply the numbers together." : firstFault(factors, bracketFault);
+}
