@@ -1,7 +1,7 @@
 import MiniSearch from "minisearch";
 import type { SkillId, SkillOutline } from "../domain/models/course";
 import { skillOutline } from "../domain/models/outline";
-import { readMarkup, type Markup } from "../domain/typeset/markup";
+import { proseOf } from "../domain/typeset/markup";
 import type { SkillContent } from "./authoring/types";
 import { SKILL_CONTENTS } from "./chapters";
 
@@ -20,13 +20,6 @@ const SHARE_OF_BEST_SCORE = 0.25;
 const FILLER = "a an and are by do does for how i in is it me my of on the to what why with";
 
 let index: MiniSearch<Entry> | undefined;
-
-function proseOf(markup: Markup): string {
-  return readMarkup(markup)
-    .flat()
-    .map((span) => (span.kind === "text" ? span.text : ""))
-    .join(" ");
-}
 
 function entryOf({ id, summary, keywords, lesson }: SkillContent): Entry {
   return {

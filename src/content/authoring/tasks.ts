@@ -1,3 +1,5 @@
+import { parse } from "../../domain/algebra/syntax/parse";
+import { variablesOf } from "../../domain/algebra/syntax/traverse";
 import type { Markup } from "../../domain/typeset/markup";
 
 /** A stem that shows its math on a line of its own, and the same problem for the engine. */
@@ -29,4 +31,17 @@ export function equationTask(equation: string): Task {
 
 export function inequalityTask(inequality: string): Task {
   return task("Solve for $x$. Write your answer as an inequality.", "Solve", inequality);
+}
+
+export function compoundTask(inequality: string): Task {
+  return task("Solve for $x$. Write your answer as a compound inequality.", "Solve", inequality);
+}
+
+/** Solving a formula for one letter. All of its letters get keys, but x has one already. */
+export function formulaTask(letter: string, formula: string): Task & { letters: string[] } {
+  const instruction = `Solve for $${letter}$. Write an equation with $${letter}$ alone on one side.`;
+  return {
+    ...task(instruction, `Solve for ${letter}`, formula),
+    letters: variablesOf(parse(formula)).filter((name) => name !== "x"),
+  };
 }

@@ -145,7 +145,7 @@ const multiplyFractions: Template = {
   difficulty: 2,
   form: "number",
   suits: ["chapterTest"],
-  mistakes: ["negative-product-kept-negative"],
+  mistakes: ["negative-product-kept-negative", "divide-fractions-no-flip"],
   make(random) {
     const a = properFraction(random, 9).mul(random.sign());
     const b = properFraction(random, 9).mul(a.s > 0 ? -1 : random.sign());
