@@ -55,8 +55,8 @@ export function MathDrawing({ drawing, size, color = "ink", tone }: Props): Reac
           {...inUnits(area)}
           rx={90}
           fill={colors.sunken}
-          stroke={colors.outline}
-          strokeWidth={45}
+          stroke={colors.muted}
+          strokeWidth={55}
         />
       ))}
       <Glyphs path={drawing.ink} color={colors[color]} />
