@@ -2,7 +2,7 @@ import type { Markup } from "../../domain/typeset/markup";
 
 /** 12500 is "12,500". */
 export function grouped(amount: number | string): string {
-  return String(amount).replace(/^\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ","));
+  return String(amount).replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ","));
 }
 
 /** Dollars, with cents only where there are any: $12, $1,250.50. */

@@ -1,5 +1,5 @@
 import { shuffledChoices, spotTheError } from "../../authoring/choices";
-import { bracketed, inline, math } from "../../authoring/math";
+import { bracketed, math } from "../../authoring/math";
 import { valueTask } from "../../authoring/tasks";
 import type { Template } from "../../authoring/types";
 

@@ -1,0 +1,34 @@
+import { describeFigure } from "../../../../src/domain/figures/describe";
+import { markupFaults } from "../../../../src/domain/typeset/faults";
+import { formulasIn } from "./reading";
+
+const UGLY_MATH = [/(?<![\d.,^_/])[01][a-z]/i, /[+-] ?[+-]/, /(^|[(=<>,] ?)-0(?![.\d])/, /\d\.\(/];
+
+const UGLY_TEXT = [
+  /NaN|Infinity|\bnull\b|\[object/,
+  /\d\.\d*[1-9]\d*(0{7}|9{7})\d|\d\.(0{12}|\d{14})|\de[+-]\d/,
+  /(?<![\d.,/$-]|(?:[Ll]ine|[Ss]tep|[Ee]quation|[Tt]erm|[Yy]ear|[Dd]ay|[Rr]ow) )\b1 (?!(is|was|has|as|plus|minus|times|gives|means)\b)[a-z]+[^\Ws]s\b/,
+  /\$1\$ (units|steps|points|places|terms|solutions|boxes|dollars|hours|years)\b/,
+  /\b[Aa] (\\\$)?(8\d*|11|18)\b/,
+];
+
+function matchesOf(patterns, text) {
+  return patterns.flatMap((pattern) => pattern.exec(text)?.[0] ?? []);
+}
+
+/** What would not render, or would read badly, in the pieces of one question or card. */
+export function textFaults(markups, figure) {
+  const cells = figure?.kind === "table" ? [figure.head, ...figure.rows].flat() : [];
+  const pieces = [...markups, ...cells];
+  const whole = [...pieces, figure ? describeFigure(figure) : ""].join("\n");
+  const ugly = [
+    ...matchesOf(UGLY_TEXT, whole),
+    ...pieces.flatMap(formulasIn).flatMap((source) => matchesOf(UGLY_MATH, source)),
+    // "Undefined" is a word of the course only where a slope or a division is.
+    ...(/slope|divi/i.test(whole) ? [] : matchesOf([/undefined/], whole)),
+  ];
+  return [
+    ...pieces.flatMap((piece) => markupFaults(piece)),
+    ...ugly.map((text) => `reads “${text}”`),
+  ];
+}
