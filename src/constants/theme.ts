@@ -58,6 +58,9 @@ const LIGHT_COLORS = {
   onSolid: "#ffffff",
   /** A pill on a gradient: darkening keeps white text readable, where lightening would not. */
   shade: "rgba(0, 0, 0, 0.17)",
+  glow: "rgba(255, 255, 255, 0.14)",
+  /** The green for what stays white in both themes. */
+  brand: "#008055",
   scrim: "rgba(2, 6, 23, 0.55)",
 };
 
@@ -124,6 +127,7 @@ export const TYPE = {
   body: { fontSize: 15, lineHeight: 22, fontWeight: "400" },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: "400" },
   captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: "600" },
+  fine: { fontSize: 11, lineHeight: 15, fontWeight: "500" },
   label: {
     fontSize: 11,
     lineHeight: 15,

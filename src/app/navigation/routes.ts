@@ -1,13 +1,9 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { ChapterId, SkillId } from "../../domain/models/course";
+import type { ParamsOf } from "./params";
 
-export type PracticeParams =
-  | { set: "drill" | "timed"; skillId: SkillId; count?: number }
-  | { set: "test"; chapterId: ChapterId }
-  | { set: "mistake"; mistakeId: string; count?: number }
-  | { set: "review" | "mixed" | "gap" | "exam"; count?: number };
+export type PracticeParams = ParamsOf<"Practice">;
 
 export type TabParams = {
   Home: undefined;
@@ -19,15 +15,14 @@ export type RootParams = {
   Welcome: undefined;
   Placement: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Skill: { skillId: SkillId };
-  Lesson: { skillId: SkillId };
+  Skill: ParamsOf<"Skill">;
+  Lesson: ParamsOf<"Lesson">;
   Practice: PracticeParams;
-  /** `work` holds the learner's lines, one to a line of text. */
-  Tutor: { questionId?: string; answer?: string; work?: string; threadId?: string } | undefined;
+  Tutor: ParamsOf<"Tutor">;
   TutorHistory: undefined;
-  CheckWork: { problem?: string } | undefined;
+  CheckWork: ParamsOf<"CheckWork">;
   Paywall: undefined;
-  WeeklyReport: { weekStart?: string } | undefined;
+  WeeklyReport: ParamsOf<"WeeklyReport">;
   ExamPlan: undefined;
   Settings: undefined;
   LinkAccount: undefined;

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import type { ColorName, TextVariant, Tone } from "../../constants/theme";
-import { useTheme } from "./theme";
+import { inkOf, useTheme } from "./theme";
 
 interface Props extends TextProps {
   readonly variant?: TextVariant;
@@ -21,7 +21,7 @@ export function AppText({
   style,
   ...rest
 }: Props): ReactElement {
-  const { colors, tones, type } = useTheme();
+  const theme = useTheme();
   return (
     <Text
       // The theme has applied the system's text size already.
@@ -29,8 +29,8 @@ export function AppText({
       role={heading && "heading"}
       aria-level={heading}
       style={[
-        type[variant],
-        { color: tone ? tones[tone].ink : colors[color] },
+        theme.type[variant],
+        { color: inkOf(theme, color, tone) },
         center && styles.center,
         style,
       ]}

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, type ViewStyle } from "react-native";
-import { MIN_TARGET, RADIUS, SPACE, type Tone } from "../../constants/theme";
+import { MIN_TARGET, RADIUS, SPACE, type ColorName, type Tone } from "../../constants/theme";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
-import { useTheme } from "./theme";
+import { inkOf, useTheme, type Theme } from "./theme";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 type Variant = "primary" | "secondary" | "tinted" | "text";
@@ -13,6 +13,8 @@ interface Props extends Omit<TouchableProps, "children"> {
   readonly onPress: () => void;
   readonly variant?: Variant;
   readonly tone?: Tone;
+  /** White, for a gradient or a coloured card. */
+  readonly onSolid?: boolean;
   readonly icon?: IconName;
   readonly compact?: boolean;
   /** Shows a spinner and ignores presses. */
@@ -25,11 +27,41 @@ export interface Action {
   readonly onPress: () => void;
 }
 
+interface Look {
+  readonly surface: ViewStyle;
+  readonly content: { readonly color: ColorName; readonly tone?: Tone };
+}
+
+function lookOf(variant: Variant, tone: Tone, onSolid: boolean, { colors, tones }: Theme): Look {
+  const filled = (backgroundColor: string, color: ColorName): Look => ({
+    surface: { backgroundColor },
+    content: { color },
+  });
+  const content = { color: "onSolid", tone: onSolid ? undefined : tone } as const;
+  switch (variant) {
+    case "primary":
+      if (onSolid) return filled(colors.onSolid, "brand");
+      return tone === "accent"
+        ? filled(colors.accent, "onAccent")
+        : filled(tones[tone].solid, "onSolid");
+    case "secondary":
+      return {
+        content,
+        surface: { borderWidth: 1.5, borderColor: onSolid ? colors.onSolid : tones[tone].ink },
+      };
+    case "tinted":
+      return { content, surface: { backgroundColor: onSolid ? colors.shade : tones[tone].tint } };
+    case "text":
+      return { content, surface: {} };
+  }
+}
+
 export function Button({
   label,
   onPress,
   variant = "primary",
   tone = "accent",
+  onSolid = false,
   icon,
   compact,
   busy,
@@ -37,31 +69,19 @@ export function Button({
   style,
   ...rest
 }: Props): ReactElement {
-  const { colors, tones } = useTheme();
-  const surfaces: Record<Variant, ViewStyle> = {
-    primary: { backgroundColor: tone === "accent" ? colors.accent : tones[tone].solid },
-    secondary: { borderWidth: 1.5, borderColor: tones[tone].ink },
-    tinted: { backgroundColor: tones[tone].tint },
-    text: {},
-  };
-  const color = tone === "accent" ? "onAccent" : "onSolid";
-  const inkTone = variant === "primary" ? undefined : tone;
+  const theme = useTheme();
+  const { surface, content } = lookOf(variant, tone, onSolid, theme);
   return (
     <Touchable
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[
-        styles.button,
-        (compact || variant === "text") && styles.compact,
-        surfaces[variant],
-        style,
-      ]}
+      style={[styles.button, (compact || variant === "text") && styles.compact, surface, style]}
       {...rest}
     >
-      {busy && <ActivityIndicator aria-hidden color={inkTone ? tones[tone].ink : colors[color]} />}
-      {icon && !busy && <Icon name={icon} size={18} color={color} tone={inkTone} />}
-      <AppText variant="strong" center color={color} tone={inkTone} style={styles.label}>
+      {busy && <ActivityIndicator aria-hidden color={inkOf(theme, content.color, content.tone)} />}
+      {icon && !busy && <Icon name={icon} size={18} {...content} />}
+      <AppText variant="strong" center {...content} style={styles.label}>
         {label}
       </AppText>
     </Touchable>

@@ -1,7 +1,7 @@
 import Feather from "@expo/vector-icons/Feather";
 import type { ReactElement } from "react";
 import type { ColorName, Tone } from "../../constants/theme";
-import { useTheme } from "./theme";
+import { inkOf, useTheme } from "./theme";
 
 export type IconName = keyof typeof Feather.glyphMap;
 
@@ -17,8 +17,6 @@ interface Props {
 
 /** Hidden from screen readers: the text or the control around it carries the meaning. */
 export function Icon({ name, size = 20, color = "ink", tone }: Props): ReactElement {
-  const { colors, tones } = useTheme();
-  return (
-    <Feather aria-hidden name={name} size={size} color={tone ? tones[tone].ink : colors[color]} />
-  );
+  const theme = useTheme();
+  return <Feather aria-hidden name={name} size={size} color={inkOf(theme, color, tone)} />;
 }

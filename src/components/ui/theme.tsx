@@ -1,6 +1,14 @@
 import { createContext, use, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, useColorScheme, type TextStyle } from "react-native";
-import { DARK, LIGHT, TYPE, type Palette, type TextVariant } from "../../constants/theme";
+import {
+  DARK,
+  LIGHT,
+  TYPE,
+  type ColorName,
+  type Palette,
+  type TextVariant,
+  type Tone,
+} from "../../constants/theme";
 import { useFontScale } from "./font-scale";
 
 type TypeStyle = TextStyle & { readonly fontSize: number; readonly lineHeight: number };
@@ -39,6 +47,10 @@ export function ThemeProvider({ children }: { readonly children: ReactNode }): R
 
 export function useTheme(): Theme {
   return use(ThemeContext);
+}
+
+export function inkOf({ colors, tones }: Theme, color: ColorName, tone?: Tone): string {
+  return tone ? tones[tone].ink : colors[color];
 }
 
 /** Makes a hook that gives a stylesheet, built once for each theme. */

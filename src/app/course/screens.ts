@@ -1,0 +1,2 @@
+export { default as Course } from "./course";
+export { default as Skill } from "./skill";

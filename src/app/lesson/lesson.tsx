@@ -1,0 +1,82 @@
+import type { ReactElement } from "react";
+import { LessonReader } from "../../components/lesson/LessonReader";
+import { QuestionScreen } from "../../components/practice/QuestionScreen";
+import { SetHeader } from "../../components/practice/SetHeader";
+import { Verdict } from "../../components/practice/Verdict";
+import { AppText } from "../../components/ui/AppText";
+import { Button } from "../../components/ui/Button";
+import { Screen } from "../../components/ui/Screen";
+import { getSkill } from "../../content/catalog";
+import { useLesson } from "../../hooks/lesson/use-lesson";
+import { useSavedAnswer } from "../../hooks/practice/use-saved-answer";
+import type { ScreenProps } from "../navigation/routes";
+import { AskAfterwards } from "../practice/ask-afterwards";
+
+export default function Lesson({ navigation, route }: ScreenProps<"Lesson">): ReactElement {
+  const { skillId } = route.params;
+  const skill = getSkill(skillId);
+  const lesson = useLesson(skill);
+  const savedAnswer = useSavedAnswer("lesson");
+  if (!lesson || !savedAnswer.loaded) return <Screen />;
+
+  const { card, index, stepsShown, result, turnTo, revealStep, submit } = lesson;
+  const { question } = card;
+  const total = skill.lessonCards.length;
+  const previous = { label: "Previous", onPress: () => turnTo(index - 1) };
+  const header = (
+    <SetHeader
+      label={`Lesson · ${index + 1} of ${total}`}
+      title={question ? card.title : skill.title}
+      tone={skill.chapterId}
+      done={result ? total : index}
+      total={total}
+    />
+  );
+
+  if (!question) {
+    return (
+      <LessonReader
+        header={header}
+        card={card}
+        chapterId={skill.chapterId}
+        stepsShown={stepsShown}
+        previous={index > 0 ? previous : undefined}
+        onRevealStep={revealStep}
+        onNext={() => turnTo(index + 1)}
+      />
+    );
+  }
+
+  const drill = {
+    label: "Start drill",
+    onPress: () => navigation.replace("Practice", { set: "drill", skillId }),
+  };
+  return (
+    <QuestionScreen
+      header={header}
+      question={question}
+      savedAnswer={savedAnswer}
+      onSubmit={submit}
+      help={
+        <>
+          <AppText variant="caption" color="muted" center>
+            {card.body}
+          </AppText>
+          <Button
+            label="Look at the lesson again"
+            icon="book-open"
+            variant="text"
+            onPress={previous.onPress}
+          />
+        </>
+      }
+      feedback={
+        result && {
+          result,
+          more: <AskAfterwards questionId={question.id} answer={result.answer} />,
+          footer: <Verdict correct={result.correct} next={drill} />,
+        }
+      }
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from "react";
+import { LIMITS, setHeading } from "../../components/practice/wording";
+import { DetailHeader } from "../../components/ui/DetailHeader";
+import { Screen } from "../../components/ui/Screen";
+import type { SetRequest } from "../../domain/learning/set-plan";
+import { setName, sittingSchema, type Sitting } from "../../domain/practice/sitting";
+import { usePracticeSet } from "../../hooks/practice/use-practice-set";
+import { useSavedAnswer, type SavedAnswer } from "../../hooks/practice/use-saved-answer";
+import { useDraft } from "../../hooks/use-draft";
+import { useAllowances, useLearner } from "../../hooks/use-record";
+import type { PracticeParams, ScreenProps } from "../navigation/routes";
+import { LimitReached } from "./limit-reached";
+import { NothingDue } from "./nothing-due";
+import { SetQuestion } from "./set-question";
+import { SetResult } from "./set-result";
+import { TimedRound } from "./timed-round";
+
+function useSetRequest(params: PracticeParams): SetRequest {
+  const { fullChapterTests } = useAllowances();
+  const { exam } = useLearner();
+  if (params.set === "test" && !fullChapterTests) return { ...params, set: "sample" };
+  return params.set === "exam" ? { set: "exam", chapterIds: exam?.chapterIds } : params;
+}
+
+export default function Practice({ route }: ScreenProps<"Practice">): ReactElement {
+  const request = useSetRequest(route.params);
+  const { practiceExam, readinessDetail } = useAllowances();
+  const targeted = request.set === "gap" || request.set === "mistake";
+  if (targeted && !readinessDetail) {
+    return <LimitReached request={request} limit={LIMITS.targeted} />;
+  }
+  if (request.set === "exam" && !practiceExam) {
+    return <LimitReached request={request} limit={LIMITS.exam} />;
+  }
+  return <StoredSet key={setName(request)} request={request} />;
+}
+
+function StoredSet({ request }: { readonly request: SetRequest }): ReactElement {
+  const name = setName(request);
+  const stored = useDraft(name, sittingSchema);
+  const savedAnswer = useSavedAnswer(name);
+  if (!stored.loaded || !savedAnswer.loaded)
+    return <Screen header={<DetailHeader {...setHeading(request)} />} />;
+  return <RunningSet request={request} stored={stored.value} savedAnswer={savedAnswer} />;
+}
+
+interface RunningSetProps {
+  readonly request: SetRequest;
+  readonly stored: Sitting | undefined;
+  readonly savedAnswer: SavedAnswer;
+}
+
+function RunningSet({ request, stored, savedAnswer }: RunningSetProps): ReactElement {
+  const set = usePracticeSet(request, stored);
+  const { sitting, current, answers, limit } = set;
+  if (current) {
+    const Asking = request.set === "timed" ? TimedRound : SetQuestion;
+    return <Asking key={sitting.id} set={set} current={current} savedAnswer={savedAnswer} />;
+  }
+  if (answers.length > 0) return <SetResult set={set} />;
+  return limit ? (
+    <LimitReached request={request} limit={LIMITS[limit]} />
+  ) : (
+    <NothingDue request={request} />
+  );
+}

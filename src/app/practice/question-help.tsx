@@ -1,0 +1,70 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import Toast from "react-native-toast-message";
+import { Help } from "../../components/practice/Help";
+import { Dialog } from "../../components/ui/Dialog";
+import type { Question } from "../../domain/models/course";
+import type { Turn } from "../../domain/practice/sitting";
+import type { AnswerStore } from "../../domain/practice/submission";
+import { useOnline } from "../../hooks/use-online";
+import { useRemaining } from "../../hooks/use-record";
+
+interface Props {
+  readonly question: Question;
+  readonly turn: Turn;
+  readonly savedAnswer: AnswerStore;
+  readonly onChange: (change: Partial<Turn>) => void;
+}
+
+export function QuestionHelp({ question, turn, savedAnswer, onChange }: Props): ReactElement {
+  const navigation = useNavigation();
+  const online = useOnline();
+  const { tutorAsks } = useRemaining();
+  const [overlay, setOverlay] = useState<"no-asks" | "work">();
+  const close = (): void => setOverlay(undefined);
+
+  // Opening the tutor costs credit, so it stays shut when it could not answer.
+  const askTutor = (): void => {
+    if (!turn.tutorOpened && !online) {
+      Toast.show({
+        type: "info",
+        text1: "The tutor needs a connection",
+        text2: "Hints and steps still work.",
+      });
+    } else if (!turn.tutorOpened && tutorAsks === 0) {
+      setOverlay("no-asks");
+    } else {
+      onChange({ tutorOpened: true });
+      navigation.navigate("Tutor", {
+        questionId: question.id,
+        answer: savedAnswer.read(question.id),
+        work: turn.work.join("\n"),
+      });
+    }
+  };
+
+  const openPaywall = (): void => {
+    close();
+    navigation.navigate("Paywall");
+  };
+
+  return (
+    <>
+      <Help
+        question={question}
+        turn={turn}
+        onChange={onChange}
+        onAskTutor={askTutor}
+        onWorkItOut={question.problem ? () => setOverlay("work") : undefined}
+      />
+      <Dialog
+        visible={overlay === "no-asks"}
+        title="No tutor asks left today"
+        message="More arrive at midnight, and Premium has no limit. Hints and steps still work."
+        confirm={{ label: "Get Premium", onPress: openPaywall }}
+        cancelLabel="Not now"
+        onCancel={close}
+      />
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "../../constants/theme";
+import { skillOutline } from "../../domain/models/outline";
+import type { SkillTable } from "../../domain/models/progress";
+import { tallyBySkill, type Answered } from "../../domain/practice/summary";
+import { MasteryBar } from "../course/MasteryBar";
+import { FigureView } from "../figures/FigureView";
+import { MathText } from "../math/MathText";
+import { Card } from "../ui/Card";
+import { Disclosure } from "../ui/Disclosure";
+import { Entrance } from "../ui/Entrance";
+import { ListRow } from "../ui/ListRow";
+import { SectionTitle } from "../ui/SectionTitle";
+import { Explanation } from "./Explanation";
+import { ScoreCard, type Score } from "./ScoreCard";
+
+interface Props {
+  readonly score: Score;
+  readonly answers: readonly Answered[];
+  readonly skills: SkillTable;
+  /** Shown under the score. */
+  readonly children?: ReactNode;
+}
+
+export function SetSummary({ score, answers, skills, children }: Props): ReactElement {
+  const misses = answers.filter(({ correct }) => !correct);
+  return (
+    <>
+      <Entrance>
+        <ScoreCard {...score} />
+        {children}
+      </Entrance>
+      <Entrance order={1}>
+        <SectionTitle>Results by skill</SectionTitle>
+        <Card flush>
+          {tallyBySkill(answers).map(({ skillId, right, asked, masteryBefore }, index) => (
+            <ListRow
+              key={skillId}
+              title={skillOutline(skillId).title}
+              subtitle={`${right} of ${asked} right`}
+              divider={index > 0}
+            >
+              <MasteryBar skill={skills[skillId]} from={masteryBefore} />
+            </ListRow>
+          ))}
+        </Card>
+      </Entrance>
+      {misses.length > 0 && (
+        <Entrance order={2}>
+          <SectionTitle>Worth another look</SectionTitle>
+          {misses.map((miss) => (
+            <Miss key={miss.question.id} miss={miss} />
+          ))}
+        </Entrance>
+      )}
+    </>
+  );
+}
+
+function Miss({ miss }: { readonly miss: Answered }): ReactElement {
+  const { question } = miss;
+  return (
+    <Card flush>
+      <Disclosure summary={<MathText markup={question.stem} align="left" />} style={styles.stem}>
+        <View style={styles.details}>
+          {question.figure && <FigureView figure={question.figure} />}
+          <Explanation question={question} result={miss} showAnswers />
+        </View>
+      </Disclosure>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  stem: { padding: SPACE.lg },
+  details: { gap: SPACE.sm, padding: SPACE.sm, paddingTop: 0 },
+});
