@@ -34,7 +34,6 @@ export type PlanItem = { readonly done: boolean } & (
 export interface ExamPlan {
   /** 0 on the day of the exam, and negative after it. */
   readonly daysLeft: number;
-  readonly skillsCovered: number;
   readonly skillsLeft: number;
   readonly questionsPerDay: number;
   /** An estimate, at that many questions a day. */
@@ -131,7 +130,6 @@ export function examPlanFor(exam: Exam, progress: Progress, allowances: Allowanc
 
   return {
     daysLeft,
-    skillsCovered: targets.length,
     skillsLeft: listSkills(progress.skills, exam.chapterIds).filter((skill) => !isPassed(skill))
       .length,
     questionsPerDay,

@@ -7,13 +7,12 @@ import { toDayNumber } from "./days";
 import { examSkills } from "./exam-weights";
 import type { Progress } from "./progress";
 import { preferring } from "./question-source";
-import { readinessOf } from "./readiness";
+import { gapSkills } from "./readiness";
 import { TEST_SIZES } from "./scores";
-import { listSkills, stalestFirst, weakestFirst } from "./skills";
+import { listSkills, stalestFirst } from "./skills";
 
 export const SET_SIZE = 8;
 const MIXED_SIZE = 10;
-const GAP_SKILLS = 3;
 const GAP_SIZE = 12;
 
 export type SetRequest =
@@ -72,14 +71,6 @@ function reviewSlots({ dueReviews }: Progress, count: number): Slot[] {
       skillId,
       after: { questionId, sameNumbers: !reviewed },
     }));
-}
-
-/** The weakest skills that are open to her, or with no gap left, the least certain ones. */
-export function gapSkills(skills: SkillTable): SkillProgress[] {
-  const { belowMastery, unconfirmed, ready } = readinessOf(skills);
-  const open = belowMastery.filter(({ state }) => state !== "locked");
-  const candidates = open.length > 0 ? open : [...unconfirmed, ...[...ready].sort(weakestFirst)];
-  return candidates.slice(0, GAP_SKILLS);
 }
 
 /** The skills that she has met, those longest left alone first. */
