@@ -1,13 +1,4 @@
-import type { Entitlement } from "../domain/models/entitlement";
-
-export interface Plan {
-  readonly productId: string;
-  readonly period: Entitlement["period"];
-  /** The price as the store words it, such as "$4.99". */
-  readonly price: string;
-  /** The same price in the currency's smallest unit, for comparing plans. */
-  readonly priceInMinorUnits: number;
-}
+import type { Entitlement, Plan } from "../domain/models/entitlement";
 
 /**
  * A store's billing. A call rejects when the store fails. It grants nothing on the device: by the

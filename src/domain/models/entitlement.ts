@@ -11,3 +11,13 @@ export const entitlementSchema = v.object({
 });
 
 export type Entitlement = Readonly<v.InferOutput<typeof entitlementSchema>>;
+
+/** A subscription on sale. */
+export interface Plan {
+  readonly productId: string;
+  readonly period: Entitlement["period"];
+  /** The price as the store words it, such as "$4.99". */
+  readonly price: string;
+  /** The same price in the currency's smallest unit, for comparing plans. */
+  readonly priceInMinorUnits: number;
+}

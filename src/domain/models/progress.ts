@@ -1,4 +1,4 @@
-import type { SkillId } from "./course";
+import type { Question, SkillId } from "./course";
 import type { DayKey } from "./day";
 
 export type SkillState = "locked" | "new" | "learning" | "mastered" | "placed";
@@ -49,6 +49,10 @@ export interface Miss {
   readonly answer: string;
   readonly day: DayKey;
   readonly mistakeId?: string;
+}
+
+export interface MissedQuestion extends Miss {
+  readonly question: Question;
 }
 
 export interface TestResult {
