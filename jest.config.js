@@ -1,6 +1,7 @@
 const onNode = {
   testEnvironment: "node",
-  transform: { "\\.tsx?$": "@swc/jest" },
+  transform: { "\\.[jt]sx?$": "@swc/jest" },
+  transformIgnorePatterns: ["/node_modules/(?!stemmer/)"],
 };
 
 module.exports = {
