@@ -23,13 +23,20 @@ export function divideTerms(dividend: Term, divisor: Term): Term | undefined {
   };
 }
 
-/** The positive term that leaves whole coefficients with nothing in common when divided out. */
-export function greatestCommonFactor(terms: readonly Term[]): Term {
+/** What is left of each term when a factor that they all share is taken out. */
+export function divideEach(terms: readonly Term[], common: Term): Term[] {
+  return terms.flatMap((term) => divideTerms(term, common) ?? []);
+}
+
+/** The greatest common factor, fractions included, with the sign of the first term. */
+export function leadingCommonFactor(terms: readonly Term[]): Term {
+  const [first] = terms;
+  const size = terms.reduce((shared, term) => shared.gcd(term.coefficient), new Fraction(0));
   const lowest = (name: string): number => Math.min(...terms.map((term) => termDegree(term, name)));
   return {
-    coefficient: terms.reduce((shared, term) => shared.gcd(term.coefficient), new Fraction(0)),
+    coefficient: first?.coefficient.lt(0) ? size.neg() : size,
     radicand: 1n,
-    powers: (terms[0]?.powers ?? [])
+    powers: (first?.powers ?? [])
       .map(([name]) => [name, lowest(name)] as const)
       .filter(([, exponent]) => exponent > 0),
   };

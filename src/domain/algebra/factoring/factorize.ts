@@ -1,6 +1,6 @@
 import Fraction from "fraction.js";
 import { MathError } from "../errors";
-import { divideExactly, divideTerms, greatestCommonFactor } from "../exact/division";
+import { divideEach, divideExactly, leadingCommonFactor } from "../exact/division";
 import { pairWith, primeFactors } from "../exact/integers";
 import {
   add,
@@ -51,11 +51,8 @@ export function factorize(polynomial: Polynomial): Factorization {
 
 function factorWithin(polynomial: Polynomial, budget: Budget): Factorization {
   const terms = sortedTerms(polynomial);
-  const common = greatestCommonFactor(terms);
-  const coefficient = common.coefficient.mul(terms[0]?.coefficient.s ?? 1n);
-  const rest = fromTerms(
-    terms.flatMap((term) => divideTerms(term, { ...common, coefficient }) ?? []),
-  );
+  const common = leadingCommonFactor(terms);
+  const rest = fromTerms(divideEach(terms, common));
   const factors = common.powers.map(([name, multiplicity]) => ({
     polynomial: symbol(name),
     multiplicity,
@@ -65,13 +62,12 @@ function factorWithin(polynomial: Polynomial, budget: Budget): Factorization {
     if (known) known.multiplicity += 1;
     else factors.push({ polynomial: prime, multiplicity: 1 });
   }
-  return { constant: coefficient, factors };
+  return { constant: common.coefficient, factors };
 }
 
 function primitive(polynomial: Polynomial): Polynomial {
   const terms = sortedTerms(polynomial);
-  const { coefficient } = greatestCommonFactor(terms);
-  return scale(polynomial, coefficient.inverse().mul(terms[0]?.coefficient.s ?? 1n));
+  return scale(polynomial, leadingCommonFactor(terms).coefficient.inverse());
 }
 
 /** The irreducible factors of a polynomial whose terms have nothing in common. */

@@ -3,6 +3,7 @@ import type { NumberWriter } from "../exact/to-expression";
 import { negation, power, product, quotient, rational, root } from "../syntax/build";
 import type { Expr } from "../syntax/nodes";
 import { print } from "../syntax/print";
+import { factorsOf } from "../syntax/traverse";
 import { contains, isOne, numberIn, readAll, wholeIn } from "./read";
 
 /** A letter to a power. A root, |x| or 2ⁿ is carried along as a letter is. */
@@ -135,10 +136,10 @@ export function writeFactor({ base, exponent }: Factor): Expr {
   return exponent.equals(1) ? base : power(base, rational(exponent));
 }
 
-/** A coefficient in front of its factors, with its sign first and no 1 written. */
-export function writeTerm(coefficient: Expr, factors: readonly Expr[]): Expr {
-  if (coefficient.kind === "negation") return negation(writeTerm(coefficient.operand, factors));
-  return product(isOne(coefficient) ? factors : [coefficient, ...factors]);
+/** A number or term in front of further factors, with its sign first and no 1 written. */
+export function writeTerm(front: Expr, factors: readonly Expr[]): Expr {
+  if (front.kind === "negation") return negation(writeTerm(front.operand, factors));
+  return product(isOne(front) ? factors : [...factorsOf(front), ...factors]);
 }
 
 /** A fraction with its sign in front, or only its top when the bottom is 1. */

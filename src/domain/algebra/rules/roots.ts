@@ -98,8 +98,7 @@ export const simplifyRoot = rule("simplify-root", "root", (node) => {
   const takeRoot = say.perfectRoot(root(perfect, index), taken);
   if (isOne(rest)) return { after: taken, reason: takeRoot };
 
-  const outsideFactors = factorsOf(unsigned(taken)).filter((factor) => !isOne(factor));
-  const after = signedLike(taken, product([...outsideFactors, root(rest, index)]));
+  const after = writeTerm(taken, [root(rest, index)]);
   const split = product([perfect, rest], "dot");
   const smaller = [
     { after: root(split, index), reason: say.findPerfectFactor(node, split) },

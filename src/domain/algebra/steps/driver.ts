@@ -6,7 +6,7 @@ import { isExpr, type Expr, type MathNode } from "../syntax/nodes";
 import { print } from "../syntax/print";
 import { variablesOf } from "../syntax/traverse";
 import { Matcher, type Match } from "./matcher";
-import { wordReasons } from "./reason";
+import { wordReasons, type Reason } from "./reason";
 import { replaceIn } from "./replace";
 import type { DeadEnd, Rule, Stage } from "./rule";
 import type { Step, Worked } from "./step";
@@ -98,6 +98,20 @@ export function applyRules(
 export function andThen(first: Worked, next: (line: MathNode) => Worked): Worked {
   const { steps, answer } = next(first.answer);
   return { steps: [...first.steps, ...steps], answer };
+}
+
+/** Adds a step that rewrites the whole line. */
+export function withStep<Answer extends MathNode>(
+  { steps, answer }: Worked,
+  rule: string,
+  after: Answer,
+  reason: Reason,
+): Worked<Answer> {
+  const changed = isExpr(after) ? [after] : [];
+  return {
+    steps: [...steps, { rule, reason: wordReasons([reason]), before: answer, after, changed }],
+    answer: after,
+  };
 }
 
 /** A solution of one step would jump to the answer, so its smaller steps stand in for it. */

@@ -35,7 +35,8 @@ function distinct(items: readonly Markup[]): Markup[] {
 export function wordReasons(reasons: readonly Reason[]): Markup {
   const sentences = distinct(reasons.map(({ action }) => action)).map((action) => {
     const details = reasons.flatMap((reason) => (reason.action === action && reason.details) || []);
-    return `${`${action} ${listInWords(distinct(details))}`.trim()}.`;
+    const sentence = `${action} ${listInWords(distinct(details))}`.trim();
+    return sentence.endsWith(".") ? sentence : `${sentence}.`;
   });
   return [...sentences, ...distinct(reasons.flatMap(({ why }) => why ?? []))].join(" ");
 }

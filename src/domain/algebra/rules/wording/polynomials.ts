@@ -1,4 +1,4 @@
-import { formula } from "../../../typeset/markup";
+import { formula, type Markup } from "../../../typeset/markup";
 import { equalities, equality, type Pairs, type Reason } from "../../steps/reason";
 import { rational } from "../../syntax/build";
 import type { Expr } from "../../syntax/nodes";
@@ -80,10 +80,14 @@ export function foil(products: Pairs): Reason {
   };
 }
 
+export function patternParts(a: Expr, b: Expr): Markup[] {
+  return [`$A$ is ${formula(a)} and $B$ is ${formula(b)}`];
+}
+
 export function conjugatePattern(a: Expr, b: Expr): Reason {
   return {
     action: "A sum times a difference follows the pattern $(A+B)(A-B)=A^2-B^2$. Here",
-    details: [`$A$ is ${formula(a)} and $B$ is ${formula(b)}`],
+    details: patternParts(a, b),
   };
 }
 
@@ -91,7 +95,7 @@ export function squarePattern(a: Expr, b: Expr, isDifference: boolean): Reason {
   const sign = isDifference ? "-" : "+";
   return {
     action: `Square the binomial with the pattern $(A${sign}B)^2=A^2${sign}2AB+B^2$. Here`,
-    details: [`$A$ is ${formula(a)} and $B$ is ${formula(b)}`],
+    details: patternParts(a, b),
   };
 }
 

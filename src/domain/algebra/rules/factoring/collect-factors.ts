@@ -1,0 +1,50 @@
+import { polynomialToExpr } from "../../exact/to-expression";
+import { polynomialOf, sameValue } from "../../exact/value";
+import { rule, type Rewrite } from "../../steps/rule";
+import { power, product, rational } from "../../syntax/build";
+import type { Expr } from "../../syntax/nodes";
+import { print } from "../../syntax/print";
+import { writeTerm } from "../monomial";
+import { wholeIn, writerFor } from "../read";
+import * as say from "../wording/factoring";
+
+interface RepeatedFactor {
+  readonly base: Expr;
+  readonly times: bigint;
+}
+
+/** Everything that a term multiplies together, through any signs, powers and nesting. */
+export function flatFactors(expr: Expr, times = 1n): RepeatedFactor[] {
+  if (expr.kind === "negation")
+    return [{ base: rational(-1), times }, ...flatFactors(expr.operand, times)];
+  if (expr.kind === "product") return expr.factors.flatMap((factor) => flatFactors(factor, times));
+  const exponent = expr.kind === "power" && wholeIn(expr.exponent);
+  return exponent ? flatFactors(expr.base, times * exponent) : [{ base: expr, times }];
+}
+
+function writeRepeated({ base, times }: RepeatedFactor): Expr {
+  return times === 1n ? base : power(base, rational(times));
+}
+
+function collect(_: Expr, term: Expr): Rewrite | undefined {
+  const sums: RepeatedFactor[] = [];
+  const singles: RepeatedFactor[] = [];
+  let hasRepeat = false;
+  for (const factor of flatFactors(term)) {
+    const earlier =
+      factor.base.kind === "sum" && sums.find(({ base }) => sameValue(base, factor.base));
+    if (earlier) sums[sums.indexOf(earlier)] = { ...earlier, times: earlier.times + factor.times };
+    else (factor.base.kind === "sum" ? sums : singles).push(factor);
+    hasRepeat ||= !!earlier;
+  }
+  const monomial = sums.length > 0 && polynomialOf(product(singles.map(writeRepeated)));
+  if (!monomial) return undefined;
+  const after = writeTerm(polynomialToExpr(monomial, writerFor(term)), sums.map(writeRepeated));
+  if (print(after) === print(term)) return undefined;
+  return { after, reason: hasRepeat ? say.REPEATED_FACTOR : say.COLLECT_FACTORS, takesSign: true };
+}
+
+/** One monomial in front, and each other factor once. */
+export const COLLECT_FACTORS = (["negation", "product", "power"] as const).map((kind) =>
+  rule("collect-factors", kind, collect),
+);

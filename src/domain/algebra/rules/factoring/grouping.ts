@@ -1,0 +1,75 @@
+import { divideEach, leadingCommonFactor } from "../../exact/division";
+import { equals, fromTerms, likeKey, type Term } from "../../exact/polynomial";
+import { sortedTerms } from "../../exact/to-expression";
+import { negation, power, product, rational, sum } from "../../syntax/build";
+import type { Expr } from "../../syntax/nodes";
+import { factorsOf } from "../../syntax/traverse";
+import { signedLike, unsigned } from "../read";
+import * as say from "../wording/factoring";
+import { squaredBinomialIn } from "./special-products";
+import { factoringMethod, rootOfTerm, scaleTerm, sizeOf } from "./written-sum";
+
+interface Pairing {
+  readonly pairs: readonly Term[][];
+  /** What each pair has in common. */
+  readonly outside: readonly Term[];
+  /** The binomial that both pairs then share. */
+  readonly inside: readonly Term[];
+}
+
+export function pairingOf(terms: readonly Term[]): Pairing | undefined {
+  if (terms.length !== 4) return undefined;
+  for (const partner of [1, 2, 3]) {
+    const front = terms.filter((_, at) => at === 0 || at === partner);
+    const back = terms.filter((_, at) => at !== 0 && at !== partner);
+    const first = leadingCommonFactor(front);
+    const inside = divideEach(front, first);
+    const binomial = fromTerms(inside);
+    const second = [1n, -1n]
+      .map((sign) => scaleTerm(leadingCommonFactor(back), sign))
+      .find((common) => equals(fromTerms(divideEach(back, common)), binomial));
+    if (second && binomial.size === 2 && likeKey(first) !== likeKey(second)) {
+      return { pairs: [front, back], outside: [first, second], inside };
+    }
+  }
+  return undefined;
+}
+
+export const groupInPairs = factoringMethod("grouping", ({ terms, write }) => {
+  const pairing = pairingOf(terms);
+  if (!pairing) return undefined;
+  const binomial = write(...pairing.inside);
+  const commons = pairing.outside.map((term) => write(term));
+  // A common factor of 1 is written, or it would seem to come from nowhere in the next line.
+  const factored = (common: Expr): Expr =>
+    signedLike(common, product([...factorsOf(unsigned(common)), binomial]));
+  return {
+    leadUp: [
+      { after: sum(pairing.pairs.map((pair) => write(...pair))), reason: say.PAIR_UP },
+      { after: sum(commons.map(factored)), reason: say.factorPairs(commons) },
+    ],
+    after: product([binomial, write(...pairing.outside)]),
+    reason: say.sharedBinomial(binomial),
+  };
+});
+
+/** x² − 10x + 25 − y² is (x − 5)² − y², which is then a difference of squares. */
+export const groupPerfectSquare = factoringMethod("group-perfect-square", ({ terms, write }) => {
+  for (const lone of terms.length === 4 ? terms : []) {
+    const rest = terms.filter((term) => term !== lone);
+    const trinomial = sortedTerms(
+      fromTerms(rest.map((term) => scaleTerm(term, -lone.coefficient.s))),
+    );
+    const binomial = rootOfTerm(sizeOf(lone), 2) && squaredBinomialIn(trinomial);
+    if (!binomial) continue;
+    const square = power(write(...binomial), rational(2));
+    const isLoneFirst = lone.coefficient.gt(0);
+    const grouped = isLoneFirst ? negation(square) : square;
+    return {
+      after: sum(isLoneFirst ? [write(lone), grouped] : [grouped, write(lone)]),
+      changed: [grouped],
+      reason: say.groupPerfectSquare(write(...rest), grouped),
+    };
+  }
+  return undefined;
+});

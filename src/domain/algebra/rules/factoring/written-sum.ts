@@ -1,0 +1,73 @@
+import { fingerprint, type Term } from "../../exact/polynomial";
+import { termToExpr } from "../../exact/to-expression";
+import { polynomialOf, valueOf } from "../../exact/value";
+import { earlyRule, type Rewrite, type Rule } from "../../steps/rule";
+import { sum, variable } from "../../syntax/build";
+import type { Expr, Sum } from "../../syntax/nodes";
+import { mapChildren, substitute } from "../../syntax/traverse";
+import { rationalRoot, readAll, writerFor } from "../read";
+
+/**
+ * The terms of a sum in their written order, like ones still apart. A sum in parentheses counts as
+ * one letter, so (x − 5)² + 6(x − 5) + 8 is a trinomial like any other.
+ */
+export interface WrittenSum {
+  readonly node: Sum;
+  readonly terms: readonly Term[];
+  /** Writes terms as a sum, with the parentheses back in place of their letters. */
+  readonly write: (...terms: Term[]) => Expr;
+}
+
+function read(node: Sum): WrittenSum | undefined {
+  const groups = new Map<string, Expr>();
+  const hideGroups = (expr: Expr): Expr => {
+    if (expr.kind !== "sum") return mapChildren(expr, hideGroups);
+    // The tilde sorts after the letters, so a group is written last in its term.
+    const name = `~${fingerprint(valueOf(expr).top)}`;
+    if (!groups.has(name)) groups.set(name, expr);
+    return variable(name);
+  };
+  const terms = readAll(node.terms, (term) => {
+    const [only, other] = polynomialOf(hideGroups(term))?.values() ?? [];
+    return other ? undefined : only;
+  });
+  const writeNumber = writerFor(node);
+  const write = (...parts: Term[]): Expr =>
+    substitute(sum(parts.map((part) => termToExpr(part, writeNumber))), groups);
+  return terms && { node, terms, write };
+}
+
+/** Every method is tried on the same sum, which is read once for all of them. */
+const readings = new WeakMap<Sum, WrittenSum | undefined>();
+
+export function readSum(node: Sum): WrittenSum | undefined {
+  if (!readings.has(node)) readings.set(node, read(node));
+  return readings.get(node);
+}
+
+/** Early, so that a repeated group is seen before it is itself factored. */
+export function factoringMethod(
+  name: string,
+  apply: (written: WrittenSum) => Rewrite | undefined,
+): Rule {
+  return earlyRule(name, "sum", (node) => {
+    const written = readSum(node);
+    return written && apply(written);
+  });
+}
+
+export function scaleTerm(term: Term, factor: bigint): Term {
+  return { ...term, coefficient: term.coefficient.mul(factor) };
+}
+
+export function sizeOf(term: Term): Term {
+  return scaleTerm(term, term.coefficient.s);
+}
+
+/** The term whose square or cube this positive term is, if there is one. */
+export function rootOfTerm(term: Term, index: 2 | 3): Term | undefined {
+  if (term.powers.some(([, exponent]) => exponent % index !== 0)) return undefined;
+  const coefficient = rationalRoot(term.coefficient, index);
+  const powers = term.powers.map(([name, exponent]) => [name, exponent / index] as const);
+  return coefficient && { ...term, coefficient, powers };
+}
