@@ -2,7 +2,7 @@ import { createInterface } from "node:readline";
 import { check, type CheckRequest } from "./check";
 import { questions, type QuestionsRequest } from "./questions";
 import { solve, type SolveRequest } from "./solve";
-import { work, type WorkRequest } from "./work";
+import { handleWorkRequest, type WorkRequest } from "./work";
 
 type Request =
   | ({ task: "check" } & CheckRequest)
@@ -17,7 +17,7 @@ function answer(request: Request): object {
     case "solve":
       return solve(request);
     case "work":
-      return work(request);
+      return handleWorkRequest(request);
     case "questions":
       return questions(request);
     default:
