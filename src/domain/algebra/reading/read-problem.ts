@@ -1,19 +1,48 @@
 import { MathError, tryMath, type Outcome } from "../errors";
+import { LIMITS } from "../limits";
 import type { Problem } from "../solvers/problem";
-import { isExpr } from "../syntax/nodes";
-import { parse } from "../syntax/parse";
-import { variablesOf } from "../syntax/traverse";
+import { cleanText } from "./clean";
+import { foldLetterCase } from "./letter-case";
+import { EXPRESSION_READINGS } from "./readings/expressions";
+import { FUNCTION_READINGS } from "./readings/functions";
+import { GRAPH_READINGS } from "./readings/graphs";
+import { LINE_READINGS } from "./readings/lines";
+import { STATEMENT_READINGS } from "./readings/statements";
+import { notUnderstood, toRequest, type Reading, type Request } from "./request";
+import { splitText } from "./split";
 
+/** Room for the longest line of math, and as much again for words. */
+const LONGEST_TEXT = 2 * LIMITS.characters;
+
+const READINGS: readonly Reading[] = [
+  ...FUNCTION_READINGS,
+  ...LINE_READINGS,
+  ...GRAPH_READINGS,
+  ...EXPRESSION_READINGS,
+  ...STATEMENT_READINGS,
+];
+
+function fits({ needs, allows }: Reading, { cues }: Request): boolean {
+  if (needs.length > 0 && !needs.some((cue) => cues.has(cue))) return false;
+  return [...cues].every((cue) => needs.includes(cue) || allows.includes(cue));
+}
+
+/**
+ * Reads a problem as a student types or pastes it. Words or math that no reading accounts for are
+ * refused as "unsupported", because answering around them would answer another question.
+ */
 export function readProblem(text: string): Outcome<Problem> {
-  return tryMath((): Problem => {
-    const [instruction = "", verb, letter] =
-      /^(simplify|factor|solve)(?: for (\w))?:/i.exec(text) ?? [];
-    const node = parse(text.slice(instruction.length));
-    if (isExpr(node)) return { task: verb === "Factor" ? "factor" : "simplify", expr: node };
-    const unknown = letter ?? variablesOf(node)[0];
-    if (unknown && (node.kind === "relation" || node.kind === "list")) {
-      return { task: "solve", statement: node, unknown };
+  return tryMath(() => {
+    if (text.length > LONGEST_TEXT) {
+      throw new MathError("too-long", `That is too long. Use at most ${LONGEST_TEXT} characters.`);
     }
-    throw new MathError("unsupported", "I can't tell what to do with that.");
+    if (!text.trim()) throw new MathError("empty", "Nothing has been entered yet.");
+    const pieces = foldLetterCase(splitText(cleanText(text)), !/[a-z]/.test(text));
+    const request = toRequest(pieces);
+    for (const reading of READINGS) {
+      const problem = fits(reading, request) && reading.read(request);
+      if (problem) return problem;
+    }
+    throw notUnderstood();
   });
 }

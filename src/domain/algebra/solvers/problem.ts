@@ -40,6 +40,8 @@ export type Problem =
       readonly task: "solve";
       readonly statement: Statement;
       readonly unknown: string;
+      /** Values given for the other letters. */
+      readonly values?: Values;
       readonly method?: QuadraticMethod;
     }
   | {

@@ -1,0 +1,75 @@
+import { normalizeMath } from "../syntax/normalize";
+import { fromLatex } from "./latex";
+import { withoutNumbering } from "./numbering";
+
+type Respellings = readonly (readonly [RegExp, string])[];
+
+/** Runs before dashes are taken for minus signs. */
+const DECORATION: Respellings = [
+  [/\r\n?/g, "\n"],
+  [/([a-z]{3}) ?— /gi, "$1: "],
+  [/([a-z])['’](?=[a-z])/gi, "$1"],
+  [/(^|[\s:])['‘]([^'’]+)['’]/g, "$1 $2 "],
+  [/(^|[a-z:]{2}\s)\*\*(\S(?:.*\S)?)\*\*(?=[\s.?!:]|$)/gi, "$1$2"],
+  [/["“”`«»]|[\ud83c-\ud83e][\udc00-\udfff]|[\u2639\u263a\u2764\ufe0f]|[:;]-?[()]+\s*$/g, " "],
+  [/…/g, "..."],
+];
+
+const PUNCTUATION: Respellings = [
+  [/\* ?\*/g, "^"],
+  [/&/g, " and "],
+  [/, ?(?:\.\.\.+|\. \. \.|(?:_+,? ?)+|\?)/g, " sequence "],
+  [/\(([a-z]{2,}(?: [a-z]+)+|[a-z]{5,})\)/gi, ", $1,"],
+  [/\{(?![^{]*\})(?=[^=]*=[^=]*=)/, " "],
+  [/\b[A-Z] ?=? ?(?=\([^(),]+,[^(),]+\))/g, ""],
+  [/(=.*[\w)|])[\s,;]+([a-z]) ?= ?[?_]*$/i, "$1, $2"],
+  [/([^<>!=])= ?(?:[?_]+|what\b|(?=[.!\s]*$|please|pls|when|if\b))/gi, "$1 "],
+];
+
+/** Math said aloud. Only what has one reading: "5 less than x" is left for the word problems. */
+const SPOKEN_MATH: Respellings = [
+  [/ ?\bsquared\b/gi, "^2"],
+  [/ ?\bcubed\b/gi, "^3"],
+  [
+    / (?:raised )?to the (?:power(?: of)? (-?\d+)|(\d+)(?:st|nd|rd|th)(?: power)?(?! term))/gi,
+    "^($1$2)",
+  ],
+  [/\b(?:the )?(?:square root|sqrt) of (?=\(|[\d.]+(?![\d.]| ?[-+*/^×÷(]| ?[a-z]\b))/gi, "√"],
+  [/\bplus\b/gi, "+"],
+  [/\bminus\b|\bnegative (?=\d)/gi, "-"],
+  [/\b(?:times|multiplied by)\b/gi, "*"],
+  [/\bdivided by\b/gi, "÷"],
+  [/\b(?:equals|is equal to)\b(?= (?:[-\d.(|√]|[a-z]\b))/gi, "="],
+  [/\b((?:when|if|where|and) [a-z]) is (?=-?[\d.])/gi, "$1="],
+];
+
+/** Terms of several words, joined so that each is looked up whole. */
+const TERMS: Respellings = [
+  [/\bx[- ]*(?:and|,|\/) ?(?:the )?y[- ]*(?=int)/gi, ""],
+  [/\b([xy]) ?-? ?int(?:e\w+|s)?\b/gi, "$1intercept"],
+  [/\bslope ?-? ?int\w*|\by ?= ?mx ?\+ ?b(?= form)/gi, "slopeintercept"],
+  [/\bpoint ?-? ?slope/gi, "pointslope"],
+  [/\b(vertex|standard|general) (form)\b/gi, "$1$2"],
+  [/\bsquare ?-?roots?\b/gi, "squareroots"],
+  [/\bcomplet\w+ (?:the )?squ\w+/gi, "completingthesquare"],
+  [/\bqua\w+ form[ua]\w+/gi, "quadraticformula"],
+  [/\b(?:axis|line) of sym\w+/gi, "axis"],
+  [/\bfirst term\b/gi, "firstterm"],
+  [/\bzero[- ]product\b/gi, "factoring"],
+  [/\bgreatest common factor|\bdifference of (?:two )?squares/gi, "gcf"],
+  [/\b(?:determine|decide|see|tell me|know) if\b/gi, "whether"],
+  [/\b(?:with|using) (?:only )?positive exponents(?: only)?|\border of operations/gi, "simplify"],
+  [/\bin terms of [a-z](?:(?:,| and|, and) [a-z](?= ?(?:[:,.]|and|$)))*\b/gi, ":"],
+  [/\bstep-by-step\b/gi, "steps"],
+];
+
+function respell(text: string, respellings: Respellings): string {
+  return respellings.reduce((soFar, [pattern, plain]) => soFar.replace(pattern, plain), text);
+}
+
+/** Takes off what typing and pasting add to a problem, and spells what is left one way. */
+export function cleanText(text: string): string {
+  const plain = fromLatex(normalizeMath(respell(text, DECORATION)));
+  const spaced = plain.replace(/[^\S\n]+/g, " ").trim();
+  return [PUNCTUATION, SPOKEN_MATH, TERMS].reduce(respell, withoutNumbering(spaced));
+}

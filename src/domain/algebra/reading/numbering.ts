@@ -1,0 +1,37 @@
+import { MathError } from "../errors";
+
+const NAME = "(?:problem|question|exercise|number|part|page|prob|num|no|ex|pg)";
+const NUMBER = "\\d{1,4}[a-h]?";
+const MARK = "(?: ?[:)]|\\.(?!\\d))";
+
+/** What a worksheet puts before a problem: "12.", "3)", "(b)", "#4", "Problem 5:". */
+const LEADING_LABEL = new RegExp(
+  `^(?:${[
+    `(?:${NAME}\\.? ?#? ?|# ?|q)${NUMBER}(?:${MARK}|,? (?![+*/=^<>]))`,
+    `part [a-h]${MARK}?(?![a-z])`,
+    `(?:${NUMBER}|[a-h]|i{1,3}|iv)\\.?\\)`,
+    `(?:${NUMBER}|[a-h])[.:](?=\\s|[a-z]{3})`,
+    `[([](?:${NUMBER}|[a-h]|i{1,3}|iv)[)\\]](?=\\s(?:[\\da-z|√]|-\\S))`,
+    `\\([a-h]\\)(?=\\s[-([])`,
+    "[•▪◦]|\\* ",
+  ].join("|")})\\s*`,
+  "i",
+);
+
+/** The same in the middle of a sentence: "help with number 5, 2x=8". */
+const INNER_LABEL = new RegExp(
+  `(?:\\b${NAME} #?|#)\\d{1,4}(?:${MARK}|,|$| (?=\\d|[a-z]{4}))`,
+  "gi",
+);
+
+export function withoutNumbering(text: string): string {
+  const rest = text.replace(LEADING_LABEL, "").replace(LEADING_LABEL, "");
+  const [unclear] = /^\(\d+\)(?= [-([].*[a-z])/i.exec(rest) ?? [];
+  if (unclear) {
+    throw new MathError(
+      "ambiguous",
+      `Is ${unclear} the problem's number? If so, leave it out. If not, remove the space after it.`,
+    );
+  }
+  return rest.replace(INNER_LABEL, ": ");
+}

@@ -1,0 +1,95 @@
+import type { Problem } from "../../solvers/problem";
+import { negation, product, quotient, sum } from "../../syntax/build";
+import { isExpr, type Expr } from "../../syntax/nodes";
+import { someNode, variablesOf } from "../../syntax/traverse";
+import { onlyNode, takeValues } from "../items";
+import type { Reading, Request } from "../request";
+import type { Cue } from "../vocabulary";
+
+const OPERATIONS: readonly (readonly [Cue, link: string, (a: Expr, b: Expr) => Expr])[] = [
+  ["add", "and", (a, b) => sum([a, asAddend(b)])],
+  ["add", "to", (a, b) => sum([b, asAddend(a)])],
+  ["subtract", "from", (a, b) => sum([b, negation(a)])],
+  ["difference", "and", (a, b) => sum([a, negation(b)])],
+  ["multiply", "and", (a, b) => product([a, b], "dot")],
+  ["multiply", "by", (a, b) => product([a, b], "dot")],
+  ["divide", "and", (a, b) => quotient(a, b, "obelus")],
+  ["divide", "by", (a, b) => quotient(a, b, "obelus")],
+];
+const OPERATION_CUES: readonly Cue[] = ["add", "subtract", "difference", "multiply", "divide"];
+
+function asAddend(expr: Expr): Expr {
+  return expr.kind === "negation" ? { ...expr, bracketed: true } : expr;
+}
+
+function oneExpression(
+  task: "simplify" | "factor" | "scientific" | "standard-notation",
+  { items }: Request,
+): Problem | undefined {
+  const expr = onlyNode(items);
+  return expr && isExpr(expr) ? { task, expr } : undefined;
+}
+
+/** "Subtract 2x from 5x + 1", or "Subtract: (5x + 1) − 2x". */
+function readOperation(request: Request): Problem | undefined {
+  const { cues, items } = request;
+  const [first, second, extra] = items;
+  if (!first || !second) return oneExpression("simplify", request);
+  if (extra || !isExpr(first.node) || !isExpr(second.node)) return undefined;
+  if (OPERATION_CUES.filter((cue) => cues.has(cue)).length > 1) return undefined;
+  const [, , combine] =
+    OPERATIONS.find(([cue, link]) => cues.has(cue) && second.words.join() === link) ?? [];
+  return combine && { task: "simplify", expr: combine(first.node, second.node) };
+}
+
+function readEvaluation({ items }: Request): Problem | undefined {
+  const { values, rest } = takeValues(items);
+  const expr = onlyNode(rest);
+  if (!expr || !isExpr(expr) || expr.kind === "variable") return undefined;
+  const letters = variablesOf(expr);
+  const isGiven = letters.length > 0 && letters.every((letter) => values.has(letter));
+  return isGiven ? { task: "evaluate", expr, values } : undefined;
+}
+
+/** "Standard form" means plain digits for a power of ten, and descending order for a polynomial. */
+function readStandardForm(request: Request): Problem | undefined {
+  const node = onlyNode(request.items);
+  if (!node) return undefined;
+  if (variablesOf(node).length > 0) {
+    return request.cues.has("decimal") ? undefined : oneExpression("simplify", request);
+  }
+  const hasPower = someNode(node, (part) => part.kind === "power");
+  return hasPower ? oneExpression("standard-notation", request) : undefined;
+}
+
+/** A lone number or letter among words is not a problem: "what is x", "help with 5". */
+function readBareExpression(request: Request): Problem | undefined {
+  const kind = onlyNode(request.items)?.kind;
+  return kind === "number" || kind === "variable" ? undefined : oneExpression("simplify", request);
+}
+
+export const EXPRESSION_READINGS: readonly Reading[] = [
+  { needs: [], allows: ["evaluate", "simplify", "solve", "substitution"], read: readEvaluation },
+  {
+    needs: ["factor"],
+    allows: ["technique", "solve", "simplify", "equation"],
+    read: (request) => oneExpression("factor", request),
+  },
+  {
+    needs: ["scientific"],
+    allows: ["simplify", "evaluate", "multiply", "divide"],
+    read: (request) => oneExpression("scientific", request),
+  },
+  {
+    needs: ["standard", "decimal"],
+    allows: ["simplify", "evaluate", ...OPERATION_CUES],
+    read: readStandardForm,
+  },
+  { needs: OPERATION_CUES, allows: ["simplify", "evaluate", "part"], read: readOperation },
+  {
+    needs: ["simplify"],
+    allows: ["evaluate", "solve", "term", "part", "equation"],
+    read: (request) => oneExpression("simplify", request),
+  },
+  { needs: [], allows: ["evaluate", "solve"], read: readBareExpression },
+];

@@ -1,0 +1,101 @@
+import { formula, type Markup } from "../../../typeset/markup";
+import type { Comparator, Expr, MathNode, Phrase, Relation } from "../../syntax/nodes";
+import type { Note } from "../board";
+import type { Statement } from "../problem";
+import { isOrdering } from "./sides";
+
+export const NEVER_NEGATIVE = "An absolute value can't equal a negative number.";
+export const NO_ZERO_DENOMINATOR = "A value that makes a denominator $0$ is not a solution.";
+export const SQUARING_ADDS = "Squaring can bring in values that are not solutions.";
+
+const COMPARED: Readonly<Record<Comparator, string>> = {
+  "=": "equal to",
+  "!=": "different from",
+  "<": "less than",
+  "<=": "at most",
+  ">": "more than",
+  ">=": "at least",
+};
+
+export function removeBars(inside: Expr, comparator: Comparator, bound: Expr): Note {
+  const distance = `${comparator === "=" ? "exactly" : COMPARED[comparator]} ${formula(bound)}`;
+  const cases = comparator.startsWith("<")
+    ? "so it lies between a negative and a positive limit"
+    : "on either side, so there are two cases";
+  return {
+    rule: "remove-bars",
+    reason: `Absolute value is distance from $0$. Here ${formula(inside)} is ${distance} away from $0$, ${cases}.`,
+  };
+}
+
+export function equalDistances(): Note {
+  return {
+    rule: "remove-bars",
+    reason: "Two numbers with the same absolute value are either equal or opposites.",
+  };
+}
+
+export function neverNegative(comparator: Comparator, bound: Expr, isTrue: boolean): Note {
+  return {
+    rule: isTrue ? "always-true" : "never-true",
+    reason: `An absolute value is never negative, so it is ${isTrue ? "always" : "never"} ${COMPARED[comparator]} ${formula(bound)}.`,
+  };
+}
+
+export function zeroDistance(inside: Expr, isZero: boolean): Note {
+  return {
+    rule: "remove-bars",
+    reason: `Every number but $0$ has a positive absolute value, so ${formula(inside)} ${isZero ? "has to be" : "can be anything but"} $0$.`,
+  };
+}
+
+export function rootNeverNegative(value: Expr): Note {
+  return {
+    rule: "never-true",
+    reason: `A square root is never negative, so it can't equal ${formula(value)}.`,
+  };
+}
+
+export function squareSides(): Note {
+  return { rule: "square-both-sides", reason: "Square both sides to undo the square root." };
+}
+
+export function rejectExtraneous(original: Relation, cause: Markup): Note {
+  return {
+    rule: "reject-extraneous",
+    reason: `${cause} Keep only what makes ${formula(original)} true.`,
+  };
+}
+
+export function turnTo(part: Relation, isFirst: boolean): Markup {
+  return `${isFirst ? "Start with" : "Now solve"} ${formula(part)}.`;
+}
+
+export function partIs(part: MathNode, outcome: Phrase): Markup {
+  return `${formula(part)} is ${outcome === "no solution" ? "never" : "always"} true.`;
+}
+
+export function unite(line: Statement): Note {
+  return {
+    rule: "union",
+    reason: isOrdering(line)
+      ? "With “or”, a number only has to fit one part. Picture both on a number line and keep everything they cover."
+      : "List each solution once.",
+  };
+}
+
+export function intersect(): Note {
+  return {
+    rule: "intersection",
+    reason:
+      "A solution has to fit both parts. Picture both on a number line and keep only where they overlap.",
+  };
+}
+
+export function orderChain(): Note {
+  return { rule: "order-chain", reason: "Rewrite it from least to greatest, as on a number line." };
+}
+
+export function splitChain(): Note {
+  return { rule: "split-chain", reason: "Write it as two inequalities that both have to be true." };
+}

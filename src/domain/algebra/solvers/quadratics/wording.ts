@@ -1,0 +1,151 @@
+import { formula, type Markup } from "../../../typeset/markup";
+import type { NumberWriter } from "../../exact/to-expression";
+import { power, rational } from "../../syntax/build";
+import type { Expr } from "../../syntax/nodes";
+import type { Note } from "../board";
+import type { Quadratic } from "./coefficients";
+
+export const DOES_NOT_FACTOR =
+  "This one doesn't factor with whole numbers, so it needs another method.";
+export const FACTOR_LEFT = "Factor the left side.";
+export const MAKE_ROOM = "make room for completing the square";
+export const WRITE_BOTH = "Then write one solution with plus and one with minus.";
+
+export function coefficients({ a, b, c }: Quadratic, write: NumberWriter = rational): Markup {
+  const [first, second, third] = [a, b, c].map((value) => formula(write(value)).slice(1));
+  return `$a=${first}, $b=${second} and $c=${third}`;
+}
+
+export function orderTerms(): Note {
+  return { rule: "order-terms", reason: "Write the terms in order, highest power first." };
+}
+
+export function setToZero(terms: readonly Expr[]): Note {
+  const moves = terms.map((term) =>
+    term.kind === "negation" ? `add ${formula(term.operand)}` : `subtract ${formula(term)}`,
+  );
+  return {
+    rule: "set-to-zero",
+    reason: `One side has to be $0$, so ${moves.join(" and ")} on both sides.`,
+  };
+}
+
+export function divideThrough(divisor: Expr): Note {
+  const goal = divisor.kind === "negation" ? "the first term positive" : "the numbers smaller";
+  return {
+    rule: "divide-both-sides",
+    reason: `Divide every term by ${formula(divisor)} to make ${goal}.`,
+  };
+}
+
+export function zeroProduct(factors: readonly Expr[]): Note {
+  const which = factors.length > 1 ? "each factor" : "the repeated factor";
+  return {
+    rule: "zero-product",
+    reason: `A product is $0$ only when one of its factors is $0$, so set ${which} equal to $0$.`,
+  };
+}
+
+export function solveEach(unknown: string): Note {
+  return { rule: "solve-each", reason: `Solve each small equation for $${unknown}$.` };
+}
+
+export function negativeSquare(value: Expr): Note {
+  return {
+    rule: "square-roots",
+    reason: `The square of a real number is never negative, so it can't be ${formula(value)}.`,
+  };
+}
+
+export function zeroSquare(): Note {
+  return { rule: "square-roots", reason: "Take the square root of both sides. Zero has only one." };
+}
+
+export function takeRoots(value: Expr): Note {
+  return {
+    rule: "square-roots",
+    reason: `Take the square root of both sides. ${formula(value)} has two square roots, one positive and one negative.`,
+  };
+}
+
+export function simplifyAndSplit(radical: Expr): Note {
+  return {
+    rule: "split-signs",
+    reason: `Simplify ${formula(radical)}, and write one equation for each sign.`,
+  };
+}
+
+export function makeMonic(a: Expr, unknown: string): Note {
+  return {
+    rule: "divide-both-sides",
+    reason: `Divide every term by ${formula(a)}, because this method needs a plain $${unknown}^2$.`,
+  };
+}
+
+export function halveAndSquare(b: Expr, half: Expr, added: Expr): Markup {
+  return `Half of ${formula(b)} is ${formula(half)}, and ${formula(power(half, rational(2)))} is ${formula(added)}.`;
+}
+
+export function completeSquare(b: Expr, half: Expr, added: Expr): Note {
+  return {
+    rule: "complete-the-square",
+    reason: `${halveAndSquare(b, half, added)} Add that to both sides to complete the square.`,
+  };
+}
+
+export function writeAsSquare(): Note {
+  return {
+    rule: "write-as-square",
+    reason: "The left side is now a perfect square. Factor it, and add up the right side.",
+  };
+}
+
+export function quadraticFormula(quadratic: Quadratic, unknown: string): Note {
+  const subject = "abc".includes(unknown) ? "" : `${unknown}=`;
+  return {
+    rule: "quadratic-formula",
+    reason: `Put ${coefficients(quadratic)} into the quadratic formula, $${subject}(-b±sqrt(b^2-4ac))/(2a)$.`,
+  };
+}
+
+export function multiplyOut(): Note {
+  return { rule: "work-out", reason: "Work out the square and the products. Watch the signs." };
+}
+
+export function underRoot(radicand: Expr): Note {
+  return { rule: "work-out", reason: `Work out ${formula(radicand)} under the root.` };
+}
+
+export function negativeDiscriminant(discriminant: Expr): Note {
+  return {
+    rule: "negative-discriminant",
+    reason: `The number under the root, ${formula(discriminant)}, is negative, so it has no real square root.`,
+  };
+}
+
+export function simplifyRoot(radical: Expr, size: Expr): Note {
+  const how = size.kind === "number" ? "" : " by taking out its perfect-square factor";
+  return { rule: "simplify-root", reason: `Simplify ${formula(radical)}${how}.` };
+}
+
+export function oneRoot(): Note {
+  return {
+    rule: "work-out",
+    reason: "Adding or subtracting $0$ changes nothing, so there is one solution. Simplify it.",
+  };
+}
+
+export function reduceRoots(): Note {
+  return {
+    rule: "reduce-roots",
+    reason: `Cancel any factor shared by the denominator and both terms above it. ${WRITE_BOTH}`,
+  };
+}
+
+export function splitSigns(): Note {
+  return { rule: "split-signs", reason: "Write one solution with plus and one with minus." };
+}
+
+export function workOutRoots(): Note {
+  return { rule: "work-out", reason: "Work out each fraction." };
+}
