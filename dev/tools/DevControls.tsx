@@ -4,7 +4,7 @@ import { Banner } from "../../src/components/ui/Banner";
 import { Button } from "../../src/components/ui/Button";
 import { Pills } from "../../src/components/ui/Pills";
 import { StatRow } from "../../src/components/ui/StatTile";
-import { longDate } from "../../src/domain/learning/wording";
+import { formatLongDate } from "../../src/domain/learning/wording";
 import type { Credentials } from "../../src/domain/models/credentials";
 import { useField, useObservable } from "../../src/hooks/use-observable";
 import type { AppServices } from "../../src/services/services";
@@ -68,7 +68,7 @@ export function DevControls({ services, clock, billing, onDone }: DevControlsPro
         value={purchaseEnding}
         onChange={billing.purchaseEnding.set}
       />
-      <AppText variant="strong">Date: {longDate(today)}</AppText>
+      <AppText variant="strong">Date: {formatLongDate(today)}</AppText>
       <StatRow>
         {Object.entries(moves).map(([label, days]) => (
           <Button

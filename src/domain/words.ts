@@ -1,4 +1,4 @@
 /** "1 freeze", "2 freezes". */
-export function counted(count: number, noun: string): string {
+export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? "" : "s"}`;
 }

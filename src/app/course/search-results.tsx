@@ -6,7 +6,7 @@ import { EmptyState } from "../../components/ui/EmptyState";
 import { searchSkills } from "../../content/search";
 import type { SkillId } from "../../domain/models/course";
 import type { SkillTable } from "../../domain/models/progress";
-import { counted } from "../../domain/words";
+import { formatCount } from "../../domain/words";
 
 interface Props {
   readonly query: string;
@@ -18,7 +18,7 @@ export function SearchResults({ query, skills, onOpen }: Props): ReactElement {
   const matches = searchSkills(query);
   const found = matches.length;
 
-  useEffect(() => announce(`${counted(found, "skill")} found`), [found]);
+  useEffect(() => announce(`${formatCount(found, "skill")} found`), [found]);
 
   if (found === 0) {
     return (

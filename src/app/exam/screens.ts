@@ -1,1 +1,1 @@
-export {};
+export { default as ExamPlan } from "./exam-plan";

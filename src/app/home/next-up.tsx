@@ -7,7 +7,7 @@ import { continueSkill } from "../../domain/learning/skills";
 import { skillOutline } from "../../domain/models/outline";
 import type { SkillTable } from "../../domain/models/progress";
 import { needsLesson } from "../../domain/practice/next-step";
-import { counted } from "../../domain/words";
+import { formatCount } from "../../domain/words";
 import { useLearner } from "../../hooks/use-record";
 import type { RootParams } from "../navigation/routes";
 
@@ -52,7 +52,7 @@ export function NextUp({ skills, replace }: Props): ReactElement {
       next={
         lessonFirst
           ? "A short lesson first"
-          : `${counted(answersToMaster(skill), "right answer")} from Mastered`
+          : `${formatCount(answersToMaster(skill), "right answer")} from Mastered`
       }
       onPress={() =>
         lessonFirst ? open("Lesson", { skillId }) : open("Practice", { set: "drill", skillId })

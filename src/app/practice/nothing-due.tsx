@@ -6,7 +6,7 @@ import { Screen } from "../../components/ui/Screen";
 import { daysBetween } from "../../domain/learning/days";
 import type { Progress } from "../../domain/learning/progress";
 import type { SetRequest } from "../../domain/learning/set-plan";
-import { counted } from "../../domain/words";
+import { formatCount } from "../../domain/words";
 import { useProgress } from "../../hooks/use-record";
 import { NextUp } from "../home/next-up";
 
@@ -15,7 +15,7 @@ function whatComesBack({ reviews, today }: Progress): string {
     return "When you miss a question, it comes back here the next day so that you can get it right.";
   const waits = reviews.map(({ dueDay }) => daysBetween(today, dueDay));
   const soonest = Math.min(...waits);
-  const questions = counted(waits.filter((wait) => wait === soonest).length, "question");
+  const questions = formatCount(waits.filter((wait) => wait === soonest).length, "question");
   return `${questions} will be ready ${soonest === 1 ? "tomorrow" : `in ${soonest} days`}. The wait helps it stick.`;
 }
 

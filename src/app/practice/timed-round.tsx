@@ -12,7 +12,7 @@ import { StatRow, StatTile } from "../../components/ui/StatTile";
 import { timedBest } from "../../domain/learning/scores";
 import type { Round } from "../../domain/practice/sitting";
 import { countRight } from "../../domain/practice/summary";
-import { counted } from "../../domain/words";
+import { formatCount } from "../../domain/words";
 import { useCountdown } from "../../hooks/practice/use-countdown";
 import { useProgress, useRemaining, useSettings } from "../../hooks/use-record";
 import type { AskingProps } from "./set-question";
@@ -92,7 +92,7 @@ function Ready({
       </StatRow>
       {Number.isFinite(left) && (
         <Banner
-          message={`Each answer counts toward your daily limit. You have ${counted(left, "question")} left today.`}
+          message={`Each answer counts toward your daily limit. You have ${formatCount(left, "question")} left today.`}
         />
       )}
     </Screen>

@@ -1,1 +1,1 @@
-export {};
+export { default as Paywall } from "./paywall";

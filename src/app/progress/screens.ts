@@ -1,1 +1,2 @@
-export {};
+export { default as Progress } from "./progress";
+export { default as WeeklyReport } from "./weekly-report";

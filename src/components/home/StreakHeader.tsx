@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import type { Progress } from "../../domain/learning/progress";
 import { STREAK_GOAL } from "../../domain/learning/streak";
-import { counted } from "../../domain/words";
+import { formatCount } from "../../domain/words";
 import { GradientHeader } from "../ui/GradientHeader";
 import { IconButton } from "../ui/IconButton";
 import { WeekStrip } from "./WeekStrip";
@@ -21,7 +21,7 @@ export function StreakHeader({ progress, showFreezes, onSettings }: Props): Reac
   return (
     <GradientHeader
       title={streak.current > 0 ? `${streak.current}-day streak` : "Start a streak"}
-      subtitle={showFreezes ? `${goal} · ${counted(streak.freezesAvailable, "freeze")}` : goal}
+      subtitle={showFreezes ? `${goal} · ${formatCount(streak.freezesAvailable, "freeze")}` : goal}
       right={<IconButton icon="settings" label="Settings" variant="header" onPress={onSettings} />}
     >
       <WeekStrip week={week} today={today} questionsToday={questionsToday} />

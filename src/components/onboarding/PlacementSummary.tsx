@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from "react";
 import type { PlacementResult } from "../../domain/learning/placement";
 import type { SkillTable } from "../../domain/models/progress";
-import { counted } from "../../domain/words";
+import { formatCount } from "../../domain/words";
 import { SkillRow } from "../course/SkillRow";
 import { chapterTitle } from "../course/wording";
 import { announce } from "../ui/announce";
@@ -20,7 +20,9 @@ export function PlacementSummary({ result, skills }: Props): ReactElement {
   const placed = placedSkillIds.length;
   const title = `Start at Chapter ${startChapter}`;
   const reason =
-    placed > 0 ? `You placed out of ${counted(placed, "skill")}.` : "Everything else builds on it.";
+    placed > 0
+      ? `You placed out of ${formatCount(placed, "skill")}.`
+      : "Everything else builds on it.";
 
   useEffect(() => announce(title), [title]);
 

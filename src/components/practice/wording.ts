@@ -7,7 +7,7 @@ import { skillOutline } from "../../domain/models/outline";
 import type { SkillTable } from "../../domain/models/progress";
 import type { Sitting } from "../../domain/practice/sitting";
 import { countRight, tallyBySkill, type Answered } from "../../domain/practice/summary";
-import { counted } from "../../domain/words";
+import { formatCount } from "../../domain/words";
 import { chapterTitle, masteryAdvice } from "../course/wording";
 import type { Limit } from "./PremiumSheet";
 import type { Score } from "./ScoreCard";
@@ -101,7 +101,7 @@ export function describeScore(
 
   const misses =
     missed > 0
-      ? `Smart Review brings back ${counted(missed, "question")} tomorrow.`
+      ? `Smart Review brings back ${formatCount(missed, "question")} tomorrow.`
       : "Nothing to review.";
   const note = only ? masteryAdvice(skills[only.skillId]) : misses;
   if (!over) return { ...score, icon: "moon", title: "Done for today", note };

@@ -8,7 +8,7 @@ import {
 } from "../../../test/support/learning";
 import { SKILL_IDS } from "../models/course";
 import { shiftDay } from "./days";
-import { examPlanFor } from "./exam-plan";
+import { buildExamPlan } from "./exam-plan";
 import { allowancesFor, FREE } from "./tier";
 
 const PREMIUM = allowancesFor(premium(MONDAY, "2027-01-01"), 0);
@@ -16,7 +16,7 @@ const EXAM = { date: "2026-03-23", chapterIds: [1, 2] };
 const FINAL = { date: "2026-03-09", chapterIds: [1, 2, 3, 4, 5, 6, 7] };
 
 const planOn = (day, history, exam = EXAM, allowances = FREE) =>
-  examPlanFor(exam, progressAfter(history, day), allowances);
+  buildExamPlan(exam, progressAfter(history, day), allowances);
 const outline = ({ items }) =>
   items.map(({ kind, reason, skillId, questions }) =>
     [reason ?? kind, skillId, questions].filter(Boolean).join(" "),

@@ -4,7 +4,7 @@ import type { SkillProgress } from "../models/progress";
 import { daysBetween } from "./days";
 import { answersToMaster, isPassed } from "./mastery";
 import type { Progress } from "./progress";
-import { readinessOf } from "./readiness";
+import { getReadiness } from "./readiness";
 import { SET_SIZE } from "./set-plan";
 import { listSkills, stalestFirst } from "./skills";
 import { FREE, type Allowances } from "./tier";
@@ -49,7 +49,7 @@ interface Target {
 
 /** The exam's skills in the order in which they deserve her time. */
 function targetsOf(exam: Exam, { dayLog }: Progress): Target[] {
-  const { belowMastery, unconfirmed, ready } = readinessOf(dayLog.skillsAtStart, exam.chapterIds);
+  const { belowMastery, unconfirmed, ready } = getReadiness(dayLog.skillsAtStart, exam.chapterIds);
   const because = (reason: PracticeReason, skills: readonly SkillProgress[]): Target[] =>
     skills.map((skill) => ({ skill, reason }));
   return [
@@ -107,7 +107,7 @@ function itemsOf(
  * Today's plan: reviews, then the weakest skills, then the next lessons. It is drawn from where the
  * day began, so answering ticks its items off and never reshuffles them.
  */
-export function examPlanFor(exam: Exam, progress: Progress, allowances: Allowances): ExamPlan {
+export function buildExamPlan(exam: Exam, progress: Progress, allowances: Allowances): ExamPlan {
   const daysLeft = daysBetween(progress.today, exam.date);
   const targets = targetsOf(exam, progress);
   const shortestWay = targets

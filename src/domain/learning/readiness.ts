@@ -14,7 +14,7 @@ export interface Readiness {
   readonly belowMastery: readonly SkillProgress[];
 }
 
-export function readinessOf(skills: SkillTable, chapterIds?: readonly ChapterId[]): Readiness {
+export function getReadiness(skills: SkillTable, chapterIds?: readonly ChapterId[]): Readiness {
   const all = listSkills(skills, chapterIds);
   return {
     ready: all.filter((skill) => isPassed(skill) && skill.attempts > 0),
@@ -24,8 +24,8 @@ export function readinessOf(skills: SkillTable, chapterIds?: readonly ChapterId[
 }
 
 /** The weakest skills that are open to her, or with no gap left, the least certain ones. */
-export function gapSkills(skills: SkillTable): SkillProgress[] {
-  const { belowMastery, unconfirmed, ready } = readinessOf(skills);
+export function selectGapSkills(skills: SkillTable): SkillProgress[] {
+  const { belowMastery, unconfirmed, ready } = getReadiness(skills);
   const open = belowMastery.filter(({ state }) => state !== "locked");
   const candidates = open.length > 0 ? open : [...unconfirmed, ...[...ready].sort(weakestFirst)];
   return candidates.slice(0, GAP_SKILLS);

@@ -1,6 +1,6 @@
 import { attempt, attempts, MONDAY, progressAfter } from "../../../test/support/learning";
 import { reportFor, reportWeeks } from "./reports";
-import { reportSummary, weekDates } from "./wording";
+import { formatReportSummary, formatWeekRange } from "./wording";
 
 const TODAY = "2026-03-11";
 const reportAfter = (history, fromServer = [], weekStart = MONDAY) =>
@@ -36,9 +36,9 @@ test.each([
     "9 questions, 89% correct, 1 skill mastered",
   ],
 ])("summary line %#", (history, weekStart, line) => {
-  expect(reportSummary(reportAfter(history, [], weekStart), TODAY)).toBe(line);
+  expect(formatReportSummary(reportAfter(history, [], weekStart), TODAY)).toBe(line);
 });
 
 test("a week's dates cross the year's end", () => {
-  expect(weekDates("2026-12-28")).toBe("Dec 28 – Jan 3, 2027");
+  expect(formatWeekRange("2026-12-28")).toBe("Dec 28 – Jan 3, 2027");
 });

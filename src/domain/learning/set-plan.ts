@@ -7,7 +7,7 @@ import { toDayNumber } from "./days";
 import { examSkills } from "./exam-weights";
 import type { Progress } from "./progress";
 import { preferring } from "./question-source";
-import { gapSkills } from "./readiness";
+import { selectGapSkills } from "./readiness";
 import { TEST_SIZES } from "./scores";
 import { listSkills, stalestFirst } from "./skills";
 
@@ -110,7 +110,7 @@ export function planSet(request: SetRequest, progress: Progress, seed: number): 
     case "mixed":
       return plan("drill", slotsFor(random.shuffle(mixedSkills(progress.skills))), MIXED_SIZE);
     case "gap":
-      return plan("drill", slotsFor(gapSkills(progress.skills)), GAP_SIZE);
+      return plan("drill", slotsFor(selectGapSkills(progress.skills)), GAP_SIZE);
     case "mistake":
       return plan("drill", mistakeSlots(progress, request.mistakeId), SET_SIZE);
     case "test":

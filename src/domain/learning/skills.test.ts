@@ -1,7 +1,7 @@
 import { attempt, attempts, placed } from "../../../test/support/learning";
 import { SKILL_IDS } from "../models/course";
 import { foldAttempts } from "./fold";
-import { readinessOf } from "./readiness";
+import { getReadiness } from "./readiness";
 import { continueSkill, listSkills, missingPrerequisites } from "./skills";
 
 const skillsAfter = (history) => foldAttempts(history).skills;
@@ -63,7 +63,7 @@ describe("readiness", () => {
   ]);
 
   test("lists the weakest first, and ties in course order", () => {
-    expect(idsOf(readinessOf(skills, [1, 2]).belowMastery)).toEqual([
+    expect(idsOf(getReadiness(skills, [1, 2]).belowMastery)).toEqual([
       "multi-step-equations",
       "formulas-proportions",
       "two-step-equations",
@@ -72,7 +72,7 @@ describe("readiness", () => {
   });
 
   test("counts placed skills apart until they are practised", () => {
-    const { ready, unconfirmed, belowMastery } = readinessOf(skills);
+    const { ready, unconfirmed, belowMastery } = getReadiness(skills);
     expect([idsOf(ready), idsOf(unconfirmed)]).toEqual([["expressions"], ["number-operations"]]);
     expect(belowMastery).toHaveLength(21);
   });

@@ -1,0 +1,11 @@
+import type { DayKey } from "../../domain/models/day";
+
+export interface DateFieldProps {
+  /** What a screen reader calls it. */
+  readonly label: string;
+  /** Empty until a date is selected. */
+  readonly value: DayKey;
+  readonly min: DayKey;
+  readonly max: DayKey;
+  readonly onChange: (day: DayKey) => void;
+}

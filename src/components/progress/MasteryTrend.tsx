@@ -1,0 +1,53 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import type { ChartPoint } from "../../domain/learning/weeks";
+import { formatShortDate } from "../../domain/learning/wording";
+import { formatCount } from "../../domain/words";
+import { BarChart } from "../charts/BarChart";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+
+function describeTrend(points: readonly ChartPoint[]): string {
+  const first = points[0]?.mastery ?? 0;
+  const now = points[points.length - 1]?.mastery ?? 0;
+  if (first === 0 && now === 0) return "Answer a few questions and your first bar appears here.";
+  const level = `Your average across the course is ${now} of 100`;
+  if (now === first) return `${level}.`;
+  return `${level}, ${now > first ? "up" : "down"} ${formatCount(Math.abs(now - first), "point")}.`;
+}
+
+function describePoint({ weekStart, mastery, questions }: ChartPoint): string {
+  return `Week of ${formatShortDate(weekStart)}: mastery ${mastery}, ${formatCount(questions, "question")}`;
+}
+
+export function MasteryTrend({ points }: { readonly points: readonly ChartPoint[] }): ReactElement {
+  const [isListView, setIsListView] = useState(false);
+  const lines = points.map(describePoint);
+  const bars = points.map(({ weekStart, mastery }) => ({
+    label: formatShortDate(weekStart).replace(" ", "\n"),
+    value: mastery,
+  }));
+  return (
+    <Card>
+      <AppText color="muted">{describeTrend(points)}</AppText>
+      {isListView ? (
+        <View role="list">
+          {lines.map((line) => (
+            <AppText key={line} role="listitem" variant="caption">
+              {line}
+            </AppText>
+          ))}
+        </View>
+      ) : (
+        <BarChart bars={bars} description={`Mastery chart. ${lines.join(". ")}.`} />
+      )}
+      <Button
+        variant="text"
+        icon={isListView ? "bar-chart-2" : "list"}
+        label={isListView ? "Show as a chart" : "Show as a list"}
+        onPress={() => setIsListView(!isListView)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { SPACE } from "../../constants/theme";
+import { MISTAKES, type MistakeId } from "../../domain/algebra/mistakes/catalog";
+import { MathText } from "../math/MathText";
+import { Button } from "../ui/Button";
+import { ListRow } from "../ui/ListRow";
+import { ExpandableList } from "./ExpandableList";
+
+interface Props {
+  readonly mistakes: readonly { readonly id: MistakeId; readonly times: number }[];
+  readonly onPractice: (mistakeId: MistakeId) => void;
+}
+
+export function MistakeList({ mistakes, onPractice }: Props): ReactElement {
+  return (
+    <ExpandableList
+      items={mistakes}
+      noun="mistakes"
+      renderRow={({ id, times }, index) => (
+        <ListRow
+          key={id}
+          title={MISTAKES[id].title}
+          subtitle={`${times} times lately`}
+          divider={index > 0}
+        >
+          <MathText markup={MISTAKES[id].advice} variant="body" />
+          <Button
+            compact
+            variant="tinted"
+            icon="crosshair"
+            label="Practice this"
+            aria-label={`Practice this: ${MISTAKES[id].title}`}
+            onPress={() => onPractice(id)}
+            style={styles.action}
+          />
+        </ListRow>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ action: { marginTop: SPACE.sm } });

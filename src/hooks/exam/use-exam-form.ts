@@ -1,0 +1,42 @@
+import { valibotResolver } from "@hookform/resolvers/valibot";
+import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
+import * as v from "valibot";
+import { shiftDay } from "../../domain/learning/days";
+import type { ExamPlan } from "../../domain/learning/exam-plan";
+import type { DayKey } from "../../domain/models/day";
+import { examSchema, type Exam } from "../../domain/models/exam";
+import { CHAPTERS } from "../../domain/models/outline";
+import { useToday } from "../use-today";
+import { useExamPlan } from "./use-exam-plan";
+
+const MAX_DAYS_AHEAD = 365;
+
+interface ExamForm extends Pick<UseFormReturn<Exam>, "control" | "handleSubmit"> {
+  readonly dates: { readonly min: DayKey; readonly max: DayKey };
+  /** The plan that saving would give, while the form is valid. */
+  readonly preview: ExamPlan | undefined;
+}
+
+export function useExamForm(saved: Exam | null): ExamForm {
+  const today = useToday();
+  const dates = { min: today, max: shiftDay(today, MAX_DAYS_AHEAD) };
+  const schema = v.object({
+    ...examSchema.entries,
+    date: v.pipe(
+      v.string(),
+      v.isoDate("Choose the date of your exam."),
+      v.minValue(dates.min, "That date has passed. Choose today or a later day."),
+      v.maxValue(dates.max, "Choose a date within a year."),
+    ),
+  });
+  const { control, handleSubmit } = useForm<Exam>({
+    resolver: valibotResolver(schema),
+    defaultValues: {
+      date: saved && saved.date >= today ? saved.date : "",
+      chapterIds: saved?.chapterIds ?? CHAPTERS.map(({ id }) => id),
+    },
+  });
+  const values = useWatch({ control });
+  const preview = useExamPlan(v.is(schema, values) ? values : null);
+  return { control, handleSubmit, dates, preview };
+}
