@@ -1,14 +1,22 @@
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
 import App from "../src/app/app";
-import { deviceClock } from "../src/services/clock.service";
 import { createDevice } from "../src/services/device.service";
-import { createServices } from "../src/services/services";
+import { createServices, type AppServices } from "../src/services/services";
+import { createDevBilling } from "./billing/dev-billing";
+import { createDevClock } from "./tools/dev-clock";
+import { DevTools } from "./tools/DevTools";
 
-const services = createServices({
+const clock = createDevClock();
+const billing = createDevBilling(() => services);
+
+const services: AppServices = createServices({
   device: createDevice(),
-  clock: deviceClock,
+  clock,
+  billing,
   loadBackend: async () => (await import("./services/connect")).connectEmulators(),
 });
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() =>
+  createElement(DevTools, { services, clock, billing }, createElement(App, { services })),
+);

@@ -4,7 +4,6 @@ import type { Entitlement } from "../domain/models/entitlement";
 import type { Learner } from "../domain/models/learner";
 import type { WeeklyReport } from "../domain/models/report";
 import type { Settings } from "../domain/models/settings";
-import type { DailyUsage } from "../domain/models/usage";
 import type { RecordSnapshot, RecordStatus } from "../services/record.service";
 import { useServices } from "./services-context";
 import { useField } from "./use-observable";
@@ -38,11 +37,16 @@ export function useProgress(): Progress {
   return useField(useServices().today, "progress");
 }
 
-/** Today's counts toward the daily limits. */
-export function useUsage(): DailyUsage {
-  return useField(useServices().today, "usage");
-}
-
 export function useAllowances(): Allowances {
   return useField(useServices().today, "allowances");
+}
+
+/** The unused part of today's limits. A count is `Infinity` when the tier has no limit. */
+export function useRemaining(): { readonly practice: number; readonly tutorAsks: number } {
+  const { practiceCount, tutorAsks } = useField(useServices().today, "usage");
+  const { practicePerDay, tutorAsksPerDay } = useAllowances();
+  return {
+    practice: Math.max(0, practicePerDay - practiceCount),
+    tutorAsks: Math.max(0, tutorAsksPerDay - tutorAsks),
+  };
 }

@@ -1,0 +1,48 @@
+import { useRef, useState } from "react";
+import type { AccountService } from "../../services/account.service";
+import { reasonOf, type FailureReason } from "../../services/backend";
+import { useServices } from "../services-context";
+
+const MESSAGES: Readonly<Record<FailureReason, string>> = {
+  unreachable: "We can't reach the server. Check your connection and try again.",
+  refused: "That didn't work. Try again in a moment.",
+  "signed-out": "Your sign-in has run out. Sign in again from Settings, then try once more.",
+  "email-taken": "That email already has an account. Sign in to it, or use another address.",
+  "invalid-email": "That email address can't be used. Check it for a typo.",
+  "weak-password": "That password is too easy to guess. Choose a longer one.",
+  "wrong-password": "That email and password don't match. Check them and try again.",
+  "too-many-tries": "There have been too many tries. Wait a few minutes and try again.",
+  disabled: "That account has been turned off, so it can't be used.",
+};
+
+interface AccountAction {
+  readonly busy: boolean;
+  /** Why the last try failed, in plain words. */
+  readonly error: string | undefined;
+  /** Resolves to whether it worked. While one action runs, another is ignored. */
+  readonly run: (action: (account: AccountService) => Promise<void>) => Promise<boolean>;
+  readonly clearError: () => void;
+}
+
+export function useAccountAction(): AccountAction {
+  const { account } = useServices();
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+  const [error, setError] = useState<string>();
+
+  const run: AccountAction["run"] = async (action) => {
+    if (running.current) return false;
+    running.current = true;
+    setBusy(true);
+    setError(undefined);
+    const failure = await action(account).then(
+      () => undefined,
+      (cause: unknown) => MESSAGES[reasonOf(cause) ?? "refused"],
+    );
+    running.current = false;
+    setBusy(false);
+    setError(failure);
+    return failure === undefined;
+  };
+  return { busy, error, run, clearError: () => setError(undefined) };
+}
