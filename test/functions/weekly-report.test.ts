@@ -134,7 +134,7 @@ describe("fault 24: Sunday's attempts arrive on Wednesday", () => {
   });
 });
 
-describe("fault 25", () => {
+describe("fault 25: the schedule repeats or stops midway", () => {
   test("a repeated or overlapping run gives the same reports", async () => {
     await upload("ada", attempts(9));
     await Promise.all([runAt(NEXT_MONDAY), runAt(NEXT_MONDAY)]);

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { TodaysPlan } from "../../components/exam/TodaysPlan";
 import { Card } from "../../components/ui/Card";
-import type { PlanItem } from "../../domain/learning/exam-plan";
+import { countUnansweredQuestions, type PlanItem } from "../../domain/learning/exam-plan";
 import { useExamPlan } from "../../hooks/exam/use-exam-plan";
 import { useLearner, useRemaining } from "../../hooks/use-record";
 import { ExamRow } from "./exam-row";
@@ -13,9 +13,9 @@ export function ExamPlanCard(): ReactElement {
   const plan = useExamPlan(useLearner().exam);
   const remaining = useRemaining();
 
-  function start(item: PlanItem): void {
+  function startItem(item: PlanItem): void {
     if (item.kind === "lesson") return navigation.navigate("Lesson", { skillId: item.skillId });
-    const count = item.questions - item.answered;
+    const count = countUnansweredQuestions(item);
     if (item.kind === "review") return navigation.navigate("Practice", { set: "review", count });
     navigation.navigate("Practice", { set: "drill", skillId: item.skillId, count });
   }
@@ -24,7 +24,7 @@ export function ExamPlanCard(): ReactElement {
     <Card flush>
       <ExamRow />
       {plan && plan.items.length > 0 && (
-        <TodaysPlan plan={plan} outOfQuestions={remaining.practice === 0} onStart={start} />
+        <TodaysPlan plan={plan} remainingAllowance={remaining.practice} onStart={startItem} />
       )}
     </Card>
   );

@@ -18,22 +18,22 @@ import type { ScreenProps } from "../navigation/routes";
 
 export default function ExamPlan({ navigation }: ScreenProps<"ExamPlan">): ReactElement {
   const { record } = useServices();
-  const { exam: saved } = useLearner();
-  const { control, handleSubmit, dates, preview } = useExamForm(saved);
+  const { exam: savedExam } = useLearner();
+  const { control, handleSubmit, dateRange, preview } = useExamForm(savedExam);
   const scrollRef = useRef<ScrollView>(null);
 
-  async function save(exam: Exam | null): Promise<void> {
+  async function saveExam(exam: Exam | null): Promise<void> {
     await record.updateLearner({ exam });
     navigation.popTo("Tabs", { screen: "Home" });
   }
-  const submit = (): Promise<void> =>
-    handleSubmit(save, () => scrollRef.current?.scrollTo({ y: 0 }))();
+  const submitForm = (): Promise<void> =>
+    handleSubmit(saveExam, () => scrollRef.current?.scrollTo({ y: 0 }))();
 
   return (
     <Screen
       scrollRef={scrollRef}
       header={<DetailHeader title="Exam plan" />}
-      footer={<Button label="Save plan" onPress={submit} />}
+      footer={<Button label="Save plan" onPress={submitForm} />}
     >
       <SectionTitle>When is your exam?</SectionTitle>
       <Controller
@@ -41,7 +41,7 @@ export default function ExamPlan({ navigation }: ScreenProps<"ExamPlan">): React
         name="date"
         render={({ field: { value, onChange }, fieldState: { error } }) => (
           <>
-            <DateField label="Exam date" value={value} onChange={onChange} {...dates} />
+            <DateField label="Exam date" value={value} onChange={onChange} {...dateRange} />
             {error && <Banner tone="danger" message={error.message} />}
           </>
         )}
@@ -65,8 +65,8 @@ export default function ExamPlan({ navigation }: ScreenProps<"ExamPlan">): React
           and the next lesson.
         </AppText>
       )}
-      {saved && (
-        <Button variant="text" tone="danger" label="Remove plan" onPress={() => save(null)} />
+      {savedExam && (
+        <Button variant="text" tone="danger" label="Remove plan" onPress={() => saveExam(null)} />
       )}
     </Screen>
   );

@@ -6,29 +6,26 @@ import { formatCount } from "../../domain/words";
 import { useExamPlan } from "../../hooks/exam/use-exam-plan";
 import { useLearner } from "../../hooks/use-record";
 
-/** The countdown, or an invitation to set a date. It opens the plan's form. */
-export function ExamRow(): ReactElement {
+/** The exam countdown, or a prompt to set a date. Opens the ExamPlan screen. */
+export function ExamRow({ divider }: { readonly divider?: boolean }): ReactElement {
   const navigation = useNavigation();
   const { exam } = useLearner();
   const plan = useExamPlan(exam);
-  const row = {
-    icon: "calendar",
-    tone: 2,
-    onPress: () => navigation.navigate("ExamPlan"),
-  } as const;
+  const onPress = (): void => navigation.navigate("ExamPlan");
+  const rowProps = { icon: "calendar", tone: 2, divider, onPress } as const;
   if (!exam || !plan) {
     return (
       <ListRow
-        {...row}
+        {...rowProps}
         title="Plan for an exam"
         subtitle="Set its date and get a plan for each day"
       />
     );
   }
   const { daysLeft, skillsLeft } = plan;
-  const standing =
+  const status =
     skillsLeft > 0 ? `${formatCount(skillsLeft, "skill")} to master` : "Every skill passed";
   const subtitle =
-    daysLeft < 0 ? "Set the date of your next one" : `${formatShortDate(exam.date)} · ${standing}`;
-  return <ListRow {...row} title={formatExamCountdown(daysLeft)} subtitle={subtitle} />;
+    daysLeft < 0 ? "Set the date of your next one" : `${formatShortDate(exam.date)} · ${status}`;
+  return <ListRow {...rowProps} title={formatExamCountdown(daysLeft)} subtitle={subtitle} />;
 }

@@ -4,10 +4,11 @@ import { DetailHeader } from "../../components/ui/DetailHeader";
 import { Screen } from "../../components/ui/Screen";
 import type { SetRequest } from "../../domain/learning/set-plan";
 import { setName, sittingSchema, type Sitting } from "../../domain/practice/sitting";
+import { useExamChapterIds } from "../../hooks/exam/use-exam-plan";
 import { usePracticeSet } from "../../hooks/practice/use-practice-set";
 import { useSavedAnswer, type SavedAnswer } from "../../hooks/practice/use-saved-answer";
 import { useDraft } from "../../hooks/use-draft";
-import { useAllowances, useLearner } from "../../hooks/use-record";
+import { useAllowances } from "../../hooks/use-record";
 import type { PracticeParams, ScreenProps } from "../navigation/routes";
 import { LimitReached } from "./limit-reached";
 import { NothingDue } from "./nothing-due";
@@ -17,9 +18,9 @@ import { TimedRound } from "./timed-round";
 
 function useSetRequest(params: PracticeParams): SetRequest {
   const { fullChapterTests } = useAllowances();
-  const { exam } = useLearner();
+  const chapterIds = useExamChapterIds();
   if (params.set === "test" && !fullChapterTests) return { ...params, set: "sample" };
-  return params.set === "exam" ? { set: "exam", chapterIds: exam?.chapterIds } : params;
+  return params.set === "exam" || params.set === "gap" ? { set: params.set, chapterIds } : params;
 }
 
 export default function Practice({ route }: ScreenProps<"Practice">): ReactElement {

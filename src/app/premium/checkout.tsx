@@ -12,7 +12,7 @@ import { useOnline } from "../../hooks/use-online";
 import type { Billing } from "../../services/billing";
 import { PaywallFrame } from "./paywall-frame";
 
-const OUTCOMES: Record<CheckoutOutcome, string> = {
+const OUTCOME_MESSAGES: Record<CheckoutOutcome, string> = {
   cancelled: "Purchase canceled. Nothing has changed.",
   failed: "The store couldn't finish that. Please try again.",
   "nothing-to-restore": "The store has no active subscription to restore.",
@@ -21,26 +21,26 @@ const OUTCOMES: Record<CheckoutOutcome, string> = {
 
 export function Checkout({ billing }: { readonly billing: Billing }): ReactElement {
   const online = useOnline();
-  const { plans, retry } = usePlans(billing, online);
-  const { pending, outcome, buy, restore } = useCheckout(billing);
+  const { plans, reloadPlans } = usePlans(billing, online);
+  const { pendingOperation, outcome, purchasePlan, restorePurchases } = useCheckout(billing);
   const [selectedPlan, setSelectedPlan] = useState<Plan>();
   const plan = selectedPlan ?? plans?.[0];
-  const disabled = !online || pending !== undefined;
+  const disabled = !online || pendingOperation !== undefined;
 
   const footer = (
     <>
       {outcome && (
-        <LiveMessage message={OUTCOMES[outcome]}>
+        <LiveMessage message={OUTCOME_MESSAGES[outcome]}>
           <AppText variant="captionStrong" color={outcome === "failed" ? "danger" : "ink"} center>
-            {OUTCOMES[outcome]}
+            {OUTCOME_MESSAGES[outcome]}
           </AppText>
         </LiveMessage>
       )}
       <Button
         label={plan ? `Subscribe for ${plan.price} a ${plan.period}` : "Subscribe"}
-        busy={pending === "buying"}
+        busy={pendingOperation === "purchase"}
         disabled={disabled || !plan}
-        onPress={() => plan && buy(plan)}
+        onPress={() => plan && purchasePlan(plan)}
       />
     </>
   );
@@ -59,7 +59,7 @@ export function Checkout({ billing }: { readonly billing: Billing }): ReactEleme
         <Banner
           tone="danger"
           message="The store's prices couldn't be loaded."
-          action={{ label: "Try again", onPress: retry }}
+          action={{ label: "Try again", onPress: reloadPlans }}
         />
       )}
       {plans && plan && (
@@ -73,9 +73,9 @@ export function Checkout({ billing }: { readonly billing: Billing }): ReactEleme
         variant="secondary"
         compact
         label="Restore purchases"
-        busy={pending === "restoring"}
+        busy={pendingOperation === "restore"}
         disabled={disabled}
-        onPress={restore}
+        onPress={restorePurchases}
       />
     </PaywallFrame>
   );

@@ -6,19 +6,20 @@ import { ListRow } from "../../components/ui/ListRow";
 import { SectionTitle } from "../../components/ui/SectionTitle";
 import { Sheet } from "../../components/ui/Sheet";
 import { TEST_SIZES } from "../../domain/learning/scores";
-import { useAllowances, useLearner, useProgress } from "../../hooks/use-record";
+import { useExamChapterIds } from "../../hooks/exam/use-exam-plan";
+import { useAllowances, useProgress } from "../../hooks/use-record";
 import { ExamRow } from "../exam/exam-row";
 
 const UNCOVERED_TITLE = "What a real exam adds";
 
 export function ExamSection(): ReactElement {
   const navigation = useNavigation();
-  const { exam } = useLearner();
-  const { practiceExam: unlocked } = useAllowances();
+  const examChapterIds = useExamChapterIds();
+  const { practiceExam: isUnlocked } = useAllowances();
   const result = useProgress().scores.practiceExam;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const scope = `${TEST_SIZES.exam} questions on ${exam ? "your exam's chapters" : "the whole course"}`;
-  const record = result ? `. Last score ${result.latest}, best ${result.best}` : "";
+  const scope = `${TEST_SIZES.exam} questions on ${examChapterIds ? "your exam's chapters" : "the whole course"}`;
+  const scores = result ? `. Last score ${result.latest}, best ${result.best}` : "";
 
   return (
     <>
@@ -27,12 +28,12 @@ export function ExamSection(): ReactElement {
         <ExamRow />
         <ListRow
           divider
-          icon={unlocked ? "clipboard" : "lock"}
+          icon={isUnlocked ? "clipboard" : "lock"}
           tone="premium"
           title="Practice exam"
-          subtitle={unlocked ? scope + record : `${scope}, with Premium`}
+          subtitle={isUnlocked ? scope + scores : `${scope}, with Premium`}
           onPress={() =>
-            unlocked
+            isUnlocked
               ? navigation.navigate("Practice", { set: "exam" })
               : navigation.navigate("Paywall")
           }

@@ -12,7 +12,7 @@ import { useMisses } from "../../hooks/progress/use-misses";
 export function MissesSection(): ReactElement {
   const navigation = useNavigation();
   const { recent, recurring } = useMisses();
-  const [opened, setOpened] = useState<MissedQuestion>();
+  const [selectedMiss, setSelectedMiss] = useState<MissedQuestion>();
 
   return (
     <>
@@ -29,7 +29,7 @@ export function MissesSection(): ReactElement {
       )}
       <SectionTitle>Recent misses</SectionTitle>
       {recent.length > 0 ? (
-        <MissList misses={recent} onOpen={setOpened} />
+        <MissList misses={recent} onOpen={setSelectedMiss} />
       ) : (
         <Card flush>
           <ListRow
@@ -39,13 +39,13 @@ export function MissesSection(): ReactElement {
           />
         </Card>
       )}
-      {opened && (
+      {selectedMiss && (
         <MissSheet
-          miss={opened}
-          onClose={() => setOpened(undefined)}
+          miss={selectedMiss}
+          onClose={() => setSelectedMiss(undefined)}
           onPractice={() => {
-            setOpened(undefined);
-            navigation.navigate("Practice", { set: "drill", skillId: opened.skillId });
+            setSelectedMiss(undefined);
+            navigation.navigate("Practice", { set: "drill", skillId: selectedMiss.skillId });
           }}
         />
       )}

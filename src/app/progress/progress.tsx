@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit/math";
 import type { ReactElement } from "react";
 import { MasteryTrend } from "../../components/progress/MasteryTrend";
 import { Banner } from "../../components/ui/Banner";
@@ -19,7 +20,7 @@ import { ReportSection } from "./report-section";
 export default function Progress({ navigation }: TabProps<"Progress">): ReactElement {
   const { skills, weeks, today } = useProgress();
   const { readinessDetail } = useAllowances();
-  const answered = listSkills(skills).reduce((total, skill) => total + skill.attempts, 0);
+  const answerCount = sumBy(listSkills(skills), (skill) => skill.attempts);
   useSyncOnFocus();
 
   return (
@@ -27,7 +28,7 @@ export default function Progress({ navigation }: TabProps<"Progress">): ReactEle
       header={
         <GradientHeader
           title="Progress"
-          subtitle={`${formatCount(answered, "question")} answered`}
+          subtitle={`${formatCount(answerCount, "question")} answered`}
         />
       }
     >

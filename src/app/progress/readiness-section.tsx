@@ -1,28 +1,36 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { ReadinessLists } from "../../components/progress/ReadinessLists";
 import { ReadinessSummary } from "../../components/progress/ReadinessSummary";
-import { SkillList } from "../../components/progress/SkillList";
 import { AppText } from "../../components/ui/AppText";
 import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
-import { SectionTitle } from "../../components/ui/SectionTitle";
-import { selectGapSkills, getReadiness } from "../../domain/learning/readiness";
+import { Pills } from "../../components/ui/Pills";
+import { getReadiness, selectGapSkills } from "../../domain/learning/readiness";
 import { getSkillTitles } from "../../domain/learning/wording";
-import { formatCount } from "../../domain/words";
 import type { SkillId } from "../../domain/models/course";
+import { CHAPTERS } from "../../domain/models/outline";
 import type { SkillTable } from "../../domain/models/progress";
+import { useExamChapterIds } from "../../hooks/exam/use-exam-plan";
 
 interface Props {
   readonly skills: SkillTable;
   readonly detailed: boolean;
 }
 
+const SCOPES = [
+  { value: "exam", label: "My exam" },
+  { value: "course", label: "Whole course" },
+] as const;
+
 export function ReadinessSection({ skills, detailed }: Props): ReactElement {
   const navigation = useNavigation();
-  const readiness = getReadiness(skills);
-  const { belowMastery, unconfirmed } = readiness;
-  const weakest = selectGapSkills(skills).map(({ skillId }) => skillId);
-  const [first] = weakest;
+  const examChapterIds = useExamChapterIds();
+  const [scope, setScope] = useState<"exam" | "course">("exam");
+  const isPartialExam = examChapterIds !== undefined && examChapterIds.length < CHAPTERS.length;
+  const readiness = getReadiness(skills, scope === "exam" ? examChapterIds : undefined);
+  const gapSkillIds = selectGapSkills(skills, examChapterIds).map(({ skillId }) => skillId);
+  const [weakestSkillId] = gapSkillIds;
   const openSkill = (skillId: SkillId): void => navigation.navigate("Skill", { skillId });
 
   return (
@@ -31,6 +39,9 @@ export function ReadinessSection({ skills, detailed }: Props): ReactElement {
         <AppText variant="section" heading={2}>
           Exam readiness
         </AppText>
+        {isPartialExam && (
+          <Pills label="Readiness for" options={SCOPES} value={scope} onChange={setScope} />
+        )}
         <ReadinessSummary readiness={readiness} />
         {detailed ? (
           <Button
@@ -39,27 +50,15 @@ export function ReadinessSection({ skills, detailed }: Props): ReactElement {
             onPress={() => navigation.navigate("Practice", { set: "gap" })}
           />
         ) : (
-          first && <Button label="Work on your weakest skill" onPress={() => openSkill(first)} />
+          weakestSkillId && (
+            <Button label="Work on your weakest skill" onPress={() => openSkill(weakestSkillId)} />
+          )
         )}
         <AppText variant="caption" color="muted" center>
-          {getSkillTitles(detailed ? weakest : weakest.slice(0, 1)).join(" · ")}
+          {getSkillTitles(detailed ? gapSkillIds : gapSkillIds.slice(0, 1)).join(" · ")}
         </AppText>
       </Card>
-      {belowMastery.length > 0 && (
-        <>
-          <SectionTitle>{`${formatCount(belowMastery.length, "skill")} below mastery`}</SectionTitle>
-          <SkillList skills={belowMastery} detailed={detailed} onOpen={openSkill} />
-        </>
-      )}
-      {unconfirmed.length > 0 && (
-        <>
-          <SectionTitle>Placed, not yet confirmed</SectionTitle>
-          <AppText color="muted">
-            One placement answer says little. A short drill shows that you still have these.
-          </AppText>
-          <SkillList skills={unconfirmed} detailed={false} onOpen={openSkill} />
-        </>
-      )}
+      <ReadinessLists readiness={readiness} detailed={detailed} onOpen={openSkill} />
     </>
   );
 }

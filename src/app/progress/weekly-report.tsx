@@ -25,7 +25,7 @@ export default function WeeklyReport({
   const progress = useProgress();
   const serverReports = useServerReports();
   const { fullWeeklyReport } = useAllowances();
-  const [sharing, startSharing] = useTransition();
+  const [isSharing, startSharing] = useTransition();
   const { today } = progress;
   const lastWeek = weekStartOf(today, -1);
   const weeks = reportWeeks(progress, serverReports).filter(
@@ -35,13 +35,17 @@ export default function WeeklyReport({
   const report = reportFor(weekStart, progress, serverReports);
   const summary = formatReportSummary(report, today);
   const hasDetail = fullWeeklyReport && report.questionsDone > 0;
-  const share = (): void =>
+  const shareReport = (): void =>
     startSharing(() => sharePdf(renderReportHtml(report, today)).catch(showPdfError));
 
   return (
     <Screen
       header={<DetailHeader title="Weekly report" />}
-      footer={hasDetail && <Button icon="share" label="Share PDF" busy={sharing} onPress={share} />}
+      footer={
+        hasDetail && (
+          <Button icon="share" label="Share PDF" busy={isSharing} onPress={shareReport} />
+        )
+      }
     >
       <WeekStepper
         weeks={weeks}

@@ -1,3 +1,4 @@
+import { sum } from "es-toolkit/math";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
@@ -8,7 +9,7 @@ import { useTheme } from "../ui/theme";
 interface Props {
   readonly slices: readonly { readonly value: number; readonly color: string }[];
   readonly total: number;
-  readonly figure: string;
+  readonly centerText: string;
   readonly caption: string;
 }
 
@@ -24,8 +25,8 @@ const RING = {
 };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 
-/** A picture of fixed size, hidden from screen readers: its legend has to say the same in words. */
-export function Donut({ slices, total, figure, caption }: Props): ReactElement {
+/** Fixed size and hidden from screen readers, so the caller must render a text legend. */
+export function Donut({ slices, total, centerText, caption }: Props): ReactElement {
   const { colors } = useTheme();
   const lengths = slices.map(({ value }) => (CIRCUMFERENCE * value) / total);
   return (
@@ -38,11 +39,11 @@ export function Donut({ slices, total, figure, caption }: Props): ReactElement {
             {...RING}
             stroke={color}
             strokeDasharray={`${lengths[index]} ${CIRCUMFERENCE}`}
-            strokeDashoffset={-lengths.slice(0, index).reduce((a, b) => a + b, 0)}
+            strokeDashoffset={-sum(lengths.slice(0, index))}
           />
         ))}
       </Svg>
-      <AppText style={TYPE.hero}>{figure}</AppText>
+      <AppText style={TYPE.hero}>{centerText}</AppText>
       <AppText color="muted" style={[TYPE.captionStrong, styles.caption]}>
         {caption}
       </AppText>

@@ -13,9 +13,9 @@ interface Props {
   readonly onChange: (chapterIds: ChapterId[]) => void;
 }
 
-const ALL = CHAPTERS.map(({ id }) => id);
+const ALL_CHAPTER_IDS = CHAPTERS.map(({ id }) => id);
 const ROWS = [
-  { label: "The whole course", ids: ALL },
+  { label: "The whole course", ids: ALL_CHAPTER_IDS },
   ...CHAPTERS.map(({ id, title }) => ({ label: `${id}. ${title}`, ids: [id] })),
 ];
 
@@ -31,9 +31,11 @@ export function ChapterChecklist({ value, onChange }: Props): ReactElement {
             role="checkbox"
             aria-checked={checked}
             onPress={() =>
-              onChange(ALL.filter((id) => (ids.includes(id) ? !checked : value.includes(id))))
+              onChange(
+                ALL_CHAPTER_IDS.filter((id) => (ids.includes(id) ? !checked : value.includes(id))),
+              )
             }
-            style={[styles.row, index > 0 && styles.ruled]}
+            style={[styles.row, index > 0 && styles.divider]}
           >
             <Icon
               name={checked ? "check-square" : "square"}
@@ -58,6 +60,6 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingHorizontal: SPACE.lg,
     paddingVertical: 11,
   },
-  ruled: { borderTopWidth: 1, borderColor: colors.line },
+  divider: { borderTopWidth: 1, borderColor: colors.line },
   label: { flex: 1 },
 }));

@@ -1,4 +1,4 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState, type ReactElement } from "react";
 import { Platform } from "react-native";
 import { dayOf, midnightOf } from "../../domain/learning/days";
@@ -7,36 +7,37 @@ import { Button } from "../ui/Button";
 import { useTheme } from "../ui/theme";
 import type { DateFieldProps } from "./date-field-props";
 
-/** The system's calendar: a dialog on Android, and set into the screen on iOS. */
+/** The system date picker: a dialog on Android, and an inline calendar on iOS. */
 export function DateField({ label, value, min, max, onChange }: DateFieldProps): ReactElement {
   const { colors } = useTheme();
-  const [open, setOpen] = useState(false);
-  const shown = value ? formatLongDate(value) : "Choose a date";
+  const [isCalendarVisible, setIsCalendarVisible] = useState(false);
+  const buttonLabel = value ? formatLongDate(value) : "Choose a date";
+  const pickerProps = {
+    mode: "date",
+    value: midnightOf(value || min),
+    minimumDate: midnightOf(min),
+    maximumDate: midnightOf(max),
+    onValueChange: (_: unknown, date: Date) => onChange(dayOf(date)),
+  } as const;
+
+  function togglePicker(): void {
+    if (Platform.OS === "android") return DateTimePickerAndroid.open(pickerProps);
+    // The iOS calendar preselects `min` and emits no event when the selected day is tapped.
+    if (!value) onChange(min);
+    setIsCalendarVisible(!isCalendarVisible);
+  }
+
   return (
     <>
       <Button
         variant="secondary"
         icon="calendar"
-        label={shown}
-        aria-label={`${label}: ${shown}`}
-        aria-expanded={open}
-        onPress={() => setOpen(!open)}
+        label={buttonLabel}
+        aria-label={`${label}: ${buttonLabel}`}
+        onPress={togglePicker}
       />
-      {open && (
-        <DateTimePicker
-          mode="date"
-          display={Platform.OS === "ios" ? "inline" : "default"}
-          accentColor={colors.accent}
-          value={midnightOf(value || min)}
-          minimumDate={midnightOf(min)}
-          maximumDate={midnightOf(max)}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_, date) => {
-            // iOS reports each turn of its month wheel, so there the calendar stays open.
-            setOpen(Platform.OS === "ios");
-            onChange(dayOf(date));
-          }}
-        />
+      {isCalendarVisible && (
+        <DateTimePicker {...pickerProps} display="inline" accentColor={colors.accent} />
       )}
     </>
   );

@@ -1,7 +1,13 @@
+import { sumBy } from "es-toolkit/math";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme";
-import type { ExamPlan, PlanItem } from "../../domain/learning/exam-plan";
+import {
+  countUnansweredQuestions,
+  type ExamPlan,
+  type PlanItem,
+} from "../../domain/learning/exam-plan";
+import { formatCount } from "../../domain/words";
 import { AppText } from "../ui/AppText";
 import { ProgressBar } from "../ui/ProgressBar";
 import { PlanOutlook } from "./PlanOutlook";
@@ -9,16 +15,17 @@ import { PlanRow } from "./PlanRow";
 
 interface Props {
   readonly plan: ExamPlan;
-  readonly outOfQuestions: boolean;
+  /** Graded questions still allowed today; Infinity with Premium. */
+  readonly remainingAllowance: number;
   readonly onStart: (item: PlanItem) => void;
 }
 
 const TITLE = "Today's plan";
 
-export function TodaysPlan({ plan, outOfQuestions, onStart }: Props): ReactElement {
+export function TodaysPlan({ plan, remainingAllowance, onStart }: Props): ReactElement {
   const { items, tooShort, daysLeft } = plan;
-  const done = items.filter((item) => item.done).length;
-  const finished = done === items.length;
+  const doneCount = items.filter((item) => item.done).length;
+  const isFinished = doneCount === items.length;
   return (
     <View role="group" aria-label={TITLE}>
       <View style={styles.head}>
@@ -27,14 +34,15 @@ export function TodaysPlan({ plan, outOfQuestions, onStart }: Props): ReactEleme
           <AppText variant="label" color="muted" heading={2}>
             {TITLE}
           </AppText>
-          <AppText variant="captionStrong" color={finished ? "accent" : "muted"}>
-            {finished ? "All done for today" : `${done} of ${items.length} done`}
+          <AppText variant="captionStrong" color={isFinished ? "accent" : "muted"}>
+            {isFinished ? "All done for today" : `${doneCount} of ${items.length} done`}
           </AppText>
         </View>
-        <ProgressBar label={TITLE} value={done} max={items.length} height={6} />
-        {outOfQuestions && !finished && (
+        <ProgressBar label={TITLE} value={doneCount} max={items.length} height={6} />
+        {remainingAllowance < sumBy(items, countUnansweredQuestions) && (
           <AppText variant="caption" color="muted">
-            Your free questions are used up. The plan carries on tomorrow.
+            You have {formatCount(remainingAllowance, "free question")} left today. The rest of the
+            plan moves to tomorrow.
           </AppText>
         )}
       </View>

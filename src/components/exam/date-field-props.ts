@@ -1,7 +1,7 @@
 import type { DayKey } from "../../domain/models/day";
 
 export interface DateFieldProps {
-  /** What a screen reader calls it. */
+  /** The accessibility label. */
   readonly label: string;
   /** Empty until a date is selected. */
   readonly value: DayKey;

@@ -14,7 +14,7 @@ const BENEFITS = [
   "Streak freezes for missed days",
 ];
 
-/** A checklist for a gradient. */
+/** White text: render it on a gradient. */
 export function Benefits(): ReactElement {
   const styles = useStyles();
   return (

@@ -45,7 +45,7 @@ export function PlanChoice({ plans, selected, disabled, onSelect }: Props): Reac
               size={22}
               color={isSelected ? "accent" : "outline"}
             />
-            <View style={styles.words}>
+            <View style={styles.details}>
               <View style={styles.price}>
                 <AppText variant="strong">{PLAN_NAMES[plan.period]}</AppText>
                 <AppText color="muted">
@@ -75,7 +75,7 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.accent },
-  words: {
+  details: {
     flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",

@@ -6,33 +6,33 @@ import { themedStyles } from "../ui/theme";
 
 interface Props<T> {
   readonly items: readonly T[];
-  /** What the items are, in the plural. */
+  /** The plural noun for the toggle label. */
   readonly noun: string;
-  /** Keeps an item in view although it is not among the first few. */
+  /** Items that stay visible while collapsed, whatever their index. */
   readonly isPinned?: (item: T) => boolean;
   readonly renderRow: (item: T, index: number) => ReactElement;
 }
 
 const COLLAPSED_ROW_COUNT = 3;
 
-/** A card of rows that shows the first few until it is asked for all. */
+/** A card that shows its first COLLAPSED_ROW_COUNT rows until it is expanded. */
 export function ExpandableList<T>({ items, noun, isPinned, renderRow }: Props<T>): ReactElement {
   const styles = useStyles();
-  const [open, setOpen] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
   const collapsedItems = items.filter(
     (item, index) => index < COLLAPSED_ROW_COUNT || isPinned?.(item),
   );
   return (
     <Card flush>
-      {(open ? items : collapsedItems).map(renderRow)}
+      {(isExpanded ? items : collapsedItems).map(renderRow)}
       {collapsedItems.length < items.length && (
         <View style={styles.toggle}>
           <Button
             variant="text"
-            aria-expanded={open}
-            icon={open ? "chevron-up" : "chevron-down"}
-            label={open ? `Show fewer ${noun}` : `Show all ${items.length} ${noun}`}
-            onPress={() => setOpen(!open)}
+            aria-expanded={isExpanded}
+            icon={isExpanded ? "chevron-up" : "chevron-down"}
+            label={isExpanded ? `Show fewer ${noun}` : `Show all ${items.length} ${noun}`}
+            onPress={() => setIsExpanded(!isExpanded)}
           />
         </View>
       )}

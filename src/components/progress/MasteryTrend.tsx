@@ -7,14 +7,16 @@ import { BarChart } from "../charts/BarChart";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
+import { useTheme } from "../ui/theme";
 
 function describeTrend(points: readonly ChartPoint[]): string {
   const first = points[0]?.mastery ?? 0;
-  const now = points[points.length - 1]?.mastery ?? 0;
-  if (first === 0 && now === 0) return "Answer a few questions and your first bar appears here.";
-  const level = `Your average across the course is ${now} of 100`;
-  if (now === first) return `${level}.`;
-  return `${level}, ${now > first ? "up" : "down"} ${formatCount(Math.abs(now - first), "point")}.`;
+  const current = points[points.length - 1]?.mastery ?? 0;
+  if (first === 0 && current === 0)
+    return "Answer a few questions and your first bar appears here.";
+  const level = `Your average across the course is ${current} of 100`;
+  if (current === first) return `${level}.`;
+  return `${level}, ${current > first ? "up" : "down"} ${formatCount(Math.abs(current - first), "point")}.`;
 }
 
 function describePoint({ weekStart, mastery, questions }: ChartPoint): string {
@@ -22,7 +24,8 @@ function describePoint({ weekStart, mastery, questions }: ChartPoint): string {
 }
 
 export function MasteryTrend({ points }: { readonly points: readonly ChartPoint[] }): ReactElement {
-  const [isListView, setIsListView] = useState(false);
+  const { largeText } = useTheme();
+  const [isListView, setIsListView] = useState(largeText);
   const lines = points.map(describePoint);
   const bars = points.map(({ weekStart, mastery }) => ({
     label: formatShortDate(weekStart).replace(" ", "\n"),

@@ -8,7 +8,7 @@ import { ListRow } from "../ui/ListRow";
 import { ExpandableList } from "./ExpandableList";
 
 interface Props {
-  readonly mistakes: readonly { readonly id: MistakeId; readonly times: number }[];
+  readonly mistakes: readonly { readonly id: MistakeId; readonly count: number }[];
   readonly onPractice: (mistakeId: MistakeId) => void;
 }
 
@@ -17,11 +17,11 @@ export function MistakeList({ mistakes, onPractice }: Props): ReactElement {
     <ExpandableList
       items={mistakes}
       noun="mistakes"
-      renderRow={({ id, times }, index) => (
+      renderRow={({ id, count }, index) => (
         <ListRow
           key={id}
           title={MISTAKES[id].title}
-          subtitle={`${times} times lately`}
+          subtitle={`${count} times in the last 4 weeks`}
           divider={index > 0}
         >
           <MathText markup={MISTAKES[id].advice} variant="body" />

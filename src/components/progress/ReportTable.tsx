@@ -12,23 +12,23 @@ function SkillRow({ row }: { readonly row: ReportRow }): ReactElement {
   const { skillId, questions, correct, masteryBefore, masteryAfter } = row;
   const { title } = skillOutline(skillId);
   return (
-    // Phones' screen readers know no tables, so a row is read as one sentence.
+    // VoiceOver and TalkBack have no table semantics here, so the row has one combined label.
     <View
       accessible
       role="row"
       aria-label={`${title}: ${correct} of ${questions} correct, mastery from ${masteryBefore} to ${masteryAfter}`}
-      style={[styles.row, styles.ruled]}
+      style={[styles.row, styles.divider]}
     >
       <AppText role="cell" variant="captionStrong" style={styles.skill}>
         {title}
       </AppText>
-      <View role="cell" style={styles.figure}>
+      <View role="cell" style={styles.numericCell}>
         <AppText variant="strong">{formatPercent(correct / questions)}</AppText>
         <AppText variant="caption" color="muted">
           {correct} of {questions}
         </AppText>
       </View>
-      <View role="cell" style={styles.figure}>
+      <View role="cell" style={styles.numericCell}>
         <AppText variant="strong">{masteryAfter}</AppText>
         <AppText variant="captionStrong" tone={masteryAfter < masteryBefore ? "warning" : "accent"}>
           {formatMasteryChange(row)}
@@ -47,7 +47,7 @@ export function ReportTable({ rows }: { readonly rows: readonly ReportRow[] }): 
           <View
             key={heading}
             role="columnheader"
-            style={index === 0 ? styles.skill : styles.figure}
+            style={index === 0 ? styles.skill : styles.numericCell}
           >
             <AppText variant="captionStrong" color="accent">
               {heading}
@@ -72,7 +72,7 @@ const useStyles = themedStyles(({ colors, largeText, fontScale }) => ({
     paddingVertical: 10,
   },
   head: { backgroundColor: colors.accentTint },
-  ruled: { borderTopWidth: 1, borderColor: colors.line },
+  divider: { borderTopWidth: 1, borderColor: colors.line },
   skill: largeText ? { width: "100%" } : { flex: 1 },
-  figure: largeText ? { flex: 1 } : { minWidth: 60 * fontScale, alignItems: "flex-end" },
+  numericCell: largeText ? { flex: 1 } : { minWidth: 60 * fontScale, alignItems: "flex-end" },
 }));

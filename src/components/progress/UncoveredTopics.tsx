@@ -12,7 +12,7 @@ const UNCOVERED_TOPICS = {
   Algebra: "Dividing by a binomial, and inverse functions.",
   Statistics: "Histograms, residual plots and the precision of measurements.",
   Depth: "More on sequences, statistics and exponential models than this course has.",
-  Conditions: "A sitting of several hours, with drag-and-drop and select-all questions.",
+  Conditions: "Several hours long, with drag-and-drop and select-all questions.",
 };
 
 /** What a real exam has that the course leaves out. */

@@ -1,3 +1,4 @@
+import { median, range } from "es-toolkit/math";
 import {
   attempt,
   attempts,
@@ -7,39 +8,40 @@ import {
   progressAfter,
 } from "../../../test/support/learning";
 import { SKILL_IDS } from "../models/course";
+import { Random } from "../random";
 import { shiftDay } from "./days";
 import { buildExamPlan } from "./exam-plan";
+import { applyAttempt, emptyFold } from "./fold";
+import { progressOn } from "./progress";
 import { allowancesFor, FREE } from "./tier";
 
 const PREMIUM = allowancesFor(premium(MONDAY, "2027-01-01"), 0);
 const EXAM = { date: "2026-03-23", chapterIds: [1, 2] };
 const FINAL = { date: "2026-03-09", chapterIds: [1, 2, 3, 4, 5, 6, 7] };
 
-const planOn = (day, history, exam = EXAM, allowances = FREE) =>
+const getPlan = (day, history, exam = EXAM, allowances = FREE) =>
   buildExamPlan(exam, progressAfter(history, day), allowances);
-const outline = ({ items }) =>
+const summarizeItems = ({ items }) =>
   items.map(({ kind, reason, skillId, questions }) =>
     [reason ?? kind, skillId, questions].filter(Boolean).join(" "),
   );
 
-/** Does what an item asks, getting every fifth question wrong. */
-function follow(item, day, history) {
-  const { kind, skillId, questions } = item;
+/** The attempts that complete `item`. `isCorrect` receives each question's index. */
+function completeItem({ kind, skillId, questions }, { today: day, dueReviews }, isCorrect) {
   if (kind === "lesson") return [attempt({ mode: "lessonCheck", skillId, day })];
-  const due = progressAfter(history, day).dueReviews;
-  return Array.from({ length: questions }, (_, index) => {
-    const fields =
-      kind === "review"
-        ? { mode: "review", reviewOf: due[index].questionId, skillId: due[index].skillId }
-        : { skillId };
-    return attempt({ ...fields, day, correct: (history.length + index) % 5 > 0 });
+  return range(questions).map((index) => {
+    const review = kind === "review" && dueReviews[index];
+    const fields = review
+      ? { mode: "review", reviewOf: review.questionId, skillId: review.skillId }
+      : { skillId };
+    return attempt({ ...fields, day, correct: isCorrect(index) });
   });
 }
 
 test("a new learner starts with lessons, each followed by its drill", () => {
-  const plan = planOn(MONDAY, []);
+  const plan = getPlan(MONDAY, []);
   expect(plan).toMatchObject({ daysLeft: 21, skillsLeft: 6, tooShort: false });
-  expect(outline(plan)).toEqual([
+  expect(summarizeItems(plan)).toEqual([
     "lesson number-operations",
     "new number-operations 8",
     "lesson expressions",
@@ -49,7 +51,7 @@ test("a new learner starts with lessons, each followed by its drill", () => {
 
 test("reviews come first, then the weakest skills, then the next lesson", () => {
   const history = [...attempts(6), ...attempts(2, { correct: false })];
-  expect(outline(planOn("2026-03-03", history))).toEqual([
+  expect(summarizeItems(getPlan("2026-03-03", history))).toEqual([
     "review 2",
     "weak number-operations 4",
     "lesson expressions",
@@ -59,25 +61,26 @@ test("reviews come first, then the weakest skills, then the next lesson", () => 
 
 test("placed skills are confirmed, from the day of the placement", () => {
   const exam = { ...EXAM, chapterIds: [3] };
-  expect(outline(planOn(MONDAY, [attempt(), placed(SKILL_IDS)], exam))).toEqual([
+  expect(summarizeItems(getPlan(MONDAY, [attempt(), placed(SKILL_IDS)], exam))).toEqual([
     "confirm linear-inequalities 4",
     "confirm compound-inequalities 4",
   ]);
 });
 
-test("each day's plan fits 20 questions, holds still as it is ticked off, and gets her ready", () => {
+test("each day's plan fits 20 questions, keeps its order as items complete, and passes every skill", () => {
   const history = [];
   for (let day = MONDAY; day < EXAM.date; day = shiftDay(day, 1)) {
-    const morning = planOn(day, history);
+    const initialPlan = getPlan(day, history);
     expect(
-      morning.items.reduce((total, item) => total + (item.questions ?? 0), 0),
+      initialPlan.items.reduce((total, item) => total + (item.questions ?? 0), 0),
     ).toBeLessThanOrEqual(20);
-    morning.items.forEach((item, index) => {
-      history.push(...follow(item, day, history));
-      const now = planOn(day, history);
-      expect(outline(now)).toEqual(outline(morning));
-      expect(now.items.map(({ done }) => done)).toEqual(
-        morning.items.map((_, other) => other <= index),
+    initialPlan.items.forEach((item, index) => {
+      const isCorrect = (offset) => (history.length + offset) % 5 > 0;
+      history.push(...completeItem(item, progressAfter(history, day), isCorrect));
+      const currentPlan = getPlan(day, history);
+      expect(summarizeItems(currentPlan)).toEqual(summarizeItems(initialPlan));
+      expect(currentPlan.items.map(({ done }) => done)).toEqual(
+        initialPlan.items.map((_, other) => other <= index),
       );
     });
   }
@@ -85,27 +88,63 @@ test("each day's plan fits 20 questions, holds still as it is ticked off, and ge
   expect(SKILL_IDS.filter((id) => skills[id].everPassed)).toEqual(SKILL_IDS.slice(0, 6));
 });
 
-test("a week is too short for the whole course at 20 a day, and Premium raises the pace", () => {
-  expect(planOn(MONDAY, [], FINAL)).toMatchObject({
-    questionsPerDay: 20,
-    daysNeeded: 14,
-    tooShort: true,
-  });
-  expect(planOn(MONDAY, [], FINAL, PREMIUM)).toMatchObject({
-    questionsPerDay: 40,
-    tooShort: false,
-  });
-  expect(planOn("2026-03-07", [], FINAL, PREMIUM)).toMatchObject({
-    questionsPerDay: 60,
-    tooShort: true,
-  });
+test.each([
+  ["free", MONDAY, { questionsPerDay: 20, daysNeeded: 23, tooShort: true }],
+  ["free", "2026-02-14", { daysLeft: 23, daysNeeded: 23, tooShort: false }],
+  ["free", "2026-02-15", { daysLeft: 22, daysNeeded: 23, tooShort: true }],
+  ["premium", MONDAY, { questionsPerDay: 60, daysNeeded: 8, tooShort: true }],
+  ["premium", "2026-02-27", { questionsPerDay: 46, daysNeeded: 10, tooShort: false }],
+])("the %s plan for the whole course on %s is %j", (tier, day, expected) => {
+  expect(getPlan(day, [], FINAL, tier === "free" ? FREE : PREMIUM)).toMatchObject(expected);
 });
 
-test("the day of the exam has only a warm-up, and the days after it nothing", () => {
-  expect(outline(planOn(EXAM.date, attempts(8)))).toEqual(["refresh number-operations 4"]);
-  expect(planOn("2026-03-24", attempts(8))).toMatchObject({
+test.each([
+  ["the start of daylight saving", "2026-03-07", "2026-03-09"],
+  ["the end of daylight saving", "2026-10-31", "2026-11-02"],
+  ["the year's end", "2026-12-31", "2027-01-02"],
+])("fault 18: daysLeft counts calendar days across %s", (_, today, date) => {
+  expect(getPlan(today, [], { ...EXAM, date }).daysLeft).toBe(2);
+});
+
+test("a due question that is missed again in a drill leaves the plan", () => {
+  const miss = { questionId: "number-operations.1a:0", correct: false };
+  const history = [attempt(miss), attempt({ ...miss, day: "2026-03-03" })];
+  expect(summarizeItems(getPlan("2026-03-03", history))).not.toContain("review 1");
+});
+
+test("exam day has only a warm-up", () => {
+  expect(summarizeItems(getPlan(EXAM.date, attempts(8)))).toEqual(["refresh number-operations 4"]);
+});
+
+test("the plan is empty after the exam", () => {
+  expect(getPlan("2026-03-24", attempts(8))).toMatchObject({
     daysLeft: -1,
     items: [],
     tooShort: false,
   });
 });
+
+/** Days until a free learner with 85% accuracy who follows the plan has passed every skill. */
+function simulateDaysNeeded(exam, seed) {
+  const random = new Random(seed);
+  const isCorrect = () => random.int(1, 100) <= 85;
+  let state = emptyFold();
+  for (let dayCount = 0; ; dayCount++) {
+    const progress = progressOn(state, shiftDay(MONDAY, dayCount));
+    const { items, skillsLeft, daysLeft } = buildExamPlan(exam, progress, FREE);
+    if (skillsLeft === 0 || daysLeft === 0) return dayCount;
+    state = items
+      .flatMap((item) => completeItem(item, progress, isCorrect))
+      .reduce(applyAttempt, state);
+  }
+}
+
+test.each([[[1, 2]], [FINAL.chapterIds]])(
+  "daysNeeded for chapters %j is within 25%% of the simulated median",
+  (chapterIds) => {
+    const exam = { date: "2026-06-01", chapterIds };
+    const simulated = median(range(1, 16).map((seed) => simulateDaysNeeded(exam, seed)));
+    const { daysNeeded } = getPlan(MONDAY, [], exam);
+    expect(Math.abs(daysNeeded - simulated) / simulated).toBeLessThanOrEqual(0.25);
+  },
+);

@@ -108,7 +108,7 @@ describe.each(CHAPTERS)("chapter $id", ({ id: chapterId }) => {
 });
 
 describe("closing the gap", () => {
-  test("mixes the three weakest skills that are open", () => {
+  test("mixes the three weakest unlocked skills, started ones first", () => {
     const history = [
       placed(["number-operations", "expressions"]),
       attempt({ skillId: "expressions", correct: false }),
@@ -116,7 +116,16 @@ describe("closing the gap", () => {
     ];
     const asked = play({ set: "gap" }, { history });
     expect(asked).toHaveLength(12);
-    expect(distinct(asked, "skillId")).toEqual(["two-step-equations", "slope", "real-numbers"]);
+    expect(distinct(asked, "skillId")).toEqual([
+      "real-numbers",
+      "expressions",
+      "two-step-equations",
+    ]);
+  });
+
+  test("is limited to chapterIds, even when all of their skills are locked", () => {
+    const asked = play({ set: "gap", chapterIds: [3] }, { history: [attempt()] });
+    expect(distinct(asked, "skillId")).toEqual(["linear-inequalities", "compound-inequalities"]);
   });
 
   test("confirms placed skills when no gap is left", () => {

@@ -20,9 +20,9 @@ export type SetRequest =
   | { readonly set: "timed"; readonly skillId: SkillId }
   | { readonly set: "review"; readonly count?: number }
   | { readonly set: "test" | "sample"; readonly chapterId: ChapterId }
-  | { readonly set: "mixed" | "gap" }
+  | { readonly set: "mixed" }
   | { readonly set: "mistake"; readonly mistakeId: string }
-  | { readonly set: "exam"; readonly chapterIds?: readonly ChapterId[] };
+  | { readonly set: "gap" | "exam"; readonly chapterIds?: readonly ChapterId[] };
 
 /** What one question of a set has to be. */
 export interface Slot {
@@ -73,7 +73,7 @@ function reviewSlots({ dueReviews }: Progress, count: number): Slot[] {
     }));
 }
 
-/** The skills that she has met, those longest left alone first. */
+/** The started skills, least recently practiced first. */
 function mixedSkills(skills: SkillTable): SkillProgress[] {
   const open = listSkills(skills).filter(({ state }) => state !== "locked");
   return [...preferring(open, ({ state }) => state !== "new")]
@@ -81,7 +81,7 @@ function mixedSkills(skills: SkillTable): SkillProgress[] {
     .slice(0, MIXED_SIZE);
 }
 
-/** The questions that she made it on, with new numbers, in turn with others that invite it. */
+/** Alternates the questions missed with `mistakeId`, renumbered, with other templates that list it. */
 function mistakeSlots({ misses }: Progress, mistakeId: string): Slot[] {
   return misses
     .filter((miss) => miss.mistakeId === mistakeId)
@@ -110,7 +110,11 @@ export function planSet(request: SetRequest, progress: Progress, seed: number): 
     case "mixed":
       return plan("drill", slotsFor(random.shuffle(mixedSkills(progress.skills))), MIXED_SIZE);
     case "gap":
-      return plan("drill", slotsFor(selectGapSkills(progress.skills)), GAP_SIZE);
+      return plan(
+        "drill",
+        slotsFor(selectGapSkills(progress.skills, request.chapterIds)),
+        GAP_SIZE,
+      );
     case "mistake":
       return plan("drill", mistakeSlots(progress, request.mistakeId), SET_SIZE);
     case "test":

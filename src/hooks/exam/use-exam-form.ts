@@ -12,31 +12,31 @@ import { useExamPlan } from "./use-exam-plan";
 const MAX_DAYS_AHEAD = 365;
 
 interface ExamForm extends Pick<UseFormReturn<Exam>, "control" | "handleSubmit"> {
-  readonly dates: { readonly min: DayKey; readonly max: DayKey };
+  readonly dateRange: { readonly min: DayKey; readonly max: DayKey };
   /** The plan that saving would give, while the form is valid. */
   readonly preview: ExamPlan | undefined;
 }
 
-export function useExamForm(saved: Exam | null): ExamForm {
+export function useExamForm(savedExam: Exam | null): ExamForm {
   const today = useToday();
-  const dates = { min: today, max: shiftDay(today, MAX_DAYS_AHEAD) };
+  const dateRange = { min: today, max: shiftDay(today, MAX_DAYS_AHEAD) };
   const schema = v.object({
     ...examSchema.entries,
     date: v.pipe(
       v.string(),
       v.isoDate("Choose the date of your exam."),
-      v.minValue(dates.min, "That date has passed. Choose today or a later day."),
-      v.maxValue(dates.max, "Choose a date within a year."),
+      v.minValue(dateRange.min, "That date has passed. Choose today or a later day."),
+      v.maxValue(dateRange.max, "Choose a date within a year."),
     ),
   });
   const { control, handleSubmit } = useForm<Exam>({
     resolver: valibotResolver(schema),
     defaultValues: {
-      date: saved && saved.date >= today ? saved.date : "",
-      chapterIds: saved?.chapterIds ?? CHAPTERS.map(({ id }) => id),
+      date: savedExam && savedExam.date >= today ? savedExam.date : "",
+      chapterIds: savedExam?.chapterIds ?? CHAPTERS.map(({ id }) => id),
     },
   });
   const values = useWatch({ control });
   const preview = useExamPlan(v.is(schema, values) ? values : null);
-  return { control, handleSubmit, dates, preview };
+  return { control, handleSubmit, dateRange, preview };
 }

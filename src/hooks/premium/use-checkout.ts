@@ -4,53 +4,54 @@ import type { Entitlement, Plan } from "../../domain/models/entitlement";
 import type { Billing } from "../../services/billing";
 import { useServices } from "../services-context";
 
-/** "paid" lasts until the server's entitlement reaches the device, which is what unlocks Premium. */
+/** "paid" is shown until sync delivers the server's entitlement, which is what unlocks Premium. */
 export type CheckoutOutcome = "cancelled" | "failed" | "nothing-to-restore" | "paid";
 
-type Pending = "buying" | "restoring";
+type Operation = "purchase" | "restore";
+type BillingResult = Entitlement | "cancelled" | null;
 
 interface Checkout {
-  readonly pending: Pending | undefined;
+  readonly pendingOperation: Operation | undefined;
   readonly outcome: CheckoutOutcome | undefined;
-  readonly buy: (plan: Plan) => Promise<void>;
-  readonly restore: () => Promise<void>;
+  readonly purchasePlan: (plan: Plan) => Promise<void>;
+  readonly restorePurchases: () => Promise<void>;
 }
 
 export function useCheckout(billing: Billing): Checkout {
   const { clock, sync } = useServices();
-  const [pending, setPending] = useState<Pending>();
+  const [pendingOperation, setPendingOperation] = useState<Operation>();
   const [outcome, setOutcome] = useState<CheckoutOutcome>();
 
-  const isLive = (held: Entitlement | null): boolean =>
-    allowancesFor(held, clock.now()).tier === "premium";
+  const isPremium = (entitlement: Entitlement | null): boolean =>
+    allowancesFor(entitlement, clock.now()).tier === "premium";
 
-  async function settle(result: Entitlement | "cancelled" | null): Promise<CheckoutOutcome> {
+  async function resolveOutcome(result: BillingResult): Promise<CheckoutOutcome> {
     if (result === "cancelled") return result;
-    if (!isLive(result)) return "nothing-to-restore";
+    if (!isPremium(result)) return "nothing-to-restore";
     await sync.run();
     return "paid";
   }
 
-  async function run(
-    activity: Pending,
-    call: Promise<Entitlement | "cancelled" | null>,
+  async function trackRequest(
+    operation: Operation,
+    request: Promise<BillingResult>,
   ): Promise<void> {
     setOutcome(undefined);
-    setPending(activity);
-    setOutcome(await call.then(settle, (): CheckoutOutcome => "failed"));
-    setPending(undefined);
+    setPendingOperation(operation);
+    setOutcome(await request.then(resolveOutcome, (): CheckoutOutcome => "failed"));
+    setPendingOperation(undefined);
   }
 
-  /** A subscription that this device has not heard of yet is not sold a second time. */
-  async function purchase({ productId }: Plan): Promise<Entitlement | "cancelled" | null> {
-    const held = await billing.currentEntitlement();
-    return isLive(held) ? held : billing.purchase(productId);
+  /** Prevents a second charge for a subscription that has not synced to this device yet. */
+  async function purchaseUnlessSubscribed({ productId }: Plan): Promise<BillingResult> {
+    const entitlement = await billing.currentEntitlement();
+    return isPremium(entitlement) ? entitlement : billing.purchase(productId);
   }
 
   return {
-    pending,
+    pendingOperation,
     outcome,
-    buy: (plan) => run("buying", purchase(plan)),
-    restore: () => run("restoring", billing.restore()),
+    purchasePlan: (plan) => trackRequest("purchase", purchaseUnlessSubscribed(plan)),
+    restorePurchases: () => trackRequest("restore", billing.restore()),
   };
 }

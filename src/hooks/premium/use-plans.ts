@@ -3,18 +3,18 @@ import type { Plan } from "../../domain/models/entitlement";
 import type { Billing } from "../../services/billing";
 
 interface Plans {
-  /** Undefined until the store has answered, and empty if it failed. */
+  /** Undefined while loading, and empty if `getPlans` rejected. */
   readonly plans: readonly Plan[] | undefined;
-  readonly retry: () => void;
+  readonly reloadPlans: () => void;
 }
 
 export function usePlans(billing: Billing, online: boolean): Plans {
   const [plans, setPlans] = useState<readonly Plan[]>();
-  const wanted = online && plans === undefined;
+  const shouldLoad = online && plans === undefined;
 
   useEffect(() => {
-    if (wanted) billing.getPlans().then(setPlans, () => setPlans([]));
-  }, [billing, wanted]);
+    if (shouldLoad) billing.getPlans().then(setPlans, () => setPlans([]));
+  }, [billing, shouldLoad]);
 
-  return { plans, retry: () => setPlans(undefined) };
+  return { plans, reloadPlans: () => setPlans(undefined) };
 }

@@ -4,23 +4,23 @@ import { recurringMistakes } from "../../domain/learning/misses";
 import type { MissedQuestion } from "../../domain/models/progress";
 import { useProgress } from "../use-record";
 
-const RECENT_MISSES = 8;
+const RECENT_MISS_COUNT = 8;
 
 interface Misses {
   readonly recent: readonly MissedQuestion[];
-  readonly recurring: readonly { readonly id: MistakeId; readonly times: number }[];
+  readonly recurring: readonly { readonly id: MistakeId; readonly count: number }[];
 }
 
 /** Leaves out the questions and mistakes that this version of the course does not have. */
 export function useMisses(): Misses {
   const { misses, today } = useProgress();
   return {
-    recent: misses.slice(0, RECENT_MISSES).flatMap((miss) => {
+    recent: misses.slice(0, RECENT_MISS_COUNT).flatMap((miss) => {
       const question = questionById(miss.questionId);
       return question ? { ...miss, question } : [];
     }),
-    recurring: recurringMistakes(misses, today).flatMap(({ mistakeId, misses: made }) =>
-      isMistakeId(mistakeId) ? { id: mistakeId, times: made.length } : [],
+    recurring: recurringMistakes(misses, today).flatMap(({ mistakeId, misses: occurrences }) =>
+      isMistakeId(mistakeId) ? { id: mistakeId, count: occurrences.length } : [],
     ),
   };
 }

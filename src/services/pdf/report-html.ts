@@ -35,19 +35,19 @@ const NOTE =
   "Mastery runs from 0 to 100 and follows recent answers. A skill is mastered at 80, " +
   "after at least 8 questions, and slips when it falls below 65.";
 
-/** All text enters the page through here. */
-function element(tag: string, text: string | number): string {
+/** Escapes `text`. All dynamic text is rendered through this function. */
+function renderElement(tag: string, text: string | number): string {
   return `<${tag}>${escapeHtml(String(text))}</${tag}>`;
 }
 
-function tableRow(tag: "th" | "td", cells: readonly (string | number)[]): string {
-  return `<tr>${cells.map((cell) => element(tag, cell)).join("")}</tr>`;
+function renderTableRow(tag: "th" | "td", cells: readonly (string | number)[]): string {
+  return `<tr>${cells.map((cell) => renderElement(tag, cell)).join("")}</tr>`;
 }
 
-function skillRow(row: ReportRow): string {
+function renderSkillRow(row: ReportRow): string {
   const { title } = skillOutline(row.skillId);
   const accuracy = formatPercent(row.correct / row.questions);
-  return tableRow("td", [
+  return renderTableRow("td", [
     title,
     row.questions,
     accuracy,
@@ -56,9 +56,9 @@ function skillRow(row: ReportRow): string {
   ]);
 }
 
-function skillList(heading: string, skillIds: readonly SkillId[]): string {
-  const items = getSkillTitles(skillIds).map((title) => element("li", title));
-  return items.length > 0 ? `${element("h2", heading)}<ul>${items.join("")}</ul>` : "";
+function renderSkillList(heading: string, skillIds: readonly SkillId[]): string {
+  const items = getSkillTitles(skillIds).map((title) => renderElement("li", title));
+  return items.length > 0 ? `${renderElement("h2", heading)}<ul>${items.join("")}</ul>` : "";
 }
 
 /** The weekly report as a page for a parent or a teacher. */
@@ -69,22 +69,22 @@ export function renderReportHtml(report: WeeklyReport, today: DayKey): string {
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
-    ${element("title", `Like Terms weekly report, ${dates}`)}
+    ${renderElement("title", `Like Terms weekly report, ${dates}`)}
     <style>${STYLE}</style>
   </head>
   <body>
     <header>
       <h1>Algebra I weekly report</h1>
-      ${element("p", `Like Terms · ${dates}`)}
-      ${element("p", `${formatReportSummary(report, today)}, over ${formatCount(report.daysPracticed, "day")}`)}
+      ${renderElement("p", `Like Terms · ${dates}`)}
+      ${renderElement("p", `${formatReportSummary(report, today)}, over ${formatCount(report.daysPracticed, "day")}`)}
     </header>
     <table>
-      <thead>${tableRow("th", HEADINGS)}</thead>
-      <tbody>${report.rows.map(skillRow).join("")}</tbody>
+      <thead>${renderTableRow("th", HEADINGS)}</thead>
+      <tbody>${report.rows.map(renderSkillRow).join("")}</tbody>
     </table>
-    ${skillList("Mastered", report.skillsMastered)}
-    ${skillList("Slipped", report.skillsSlipped)}
-    ${element("footer", NOTE)}
+    ${renderSkillList("Mastered", report.skillsMastered)}
+    ${renderSkillList("Slipped", report.skillsSlipped)}
+    ${renderElement("footer", NOTE)}
   </body>
 </html>`;
 }
