@@ -1,1 +1,1 @@
-export {};
+export { default as Lesson } from "./lesson";

@@ -1,1 +1,1 @@
-export {};
+export { default as Placement } from "./placement";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { PremiumSheet, type Limit } from "../../components/practice/PremiumSheet";
-import { setHeading } from "../../components/practice/wording";
+import { getSetHeading } from "../../components/practice/wording";
 import { DetailHeader } from "../../components/ui/DetailHeader";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Screen } from "../../components/ui/Screen";
@@ -15,7 +15,7 @@ interface Props {
 export function LimitReached({ request, limit }: Props): ReactElement {
   const navigation = useNavigation();
   return (
-    <Screen header={<DetailHeader {...setHeading(request)} />}>
+    <Screen header={<DetailHeader {...getSetHeading(request)} />}>
       <EmptyState
         icon="star"
         tone="premium"

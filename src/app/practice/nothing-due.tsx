@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { setHeading } from "../../components/practice/wording";
+import { getSetHeading } from "../../components/practice/wording";
 import { DetailHeader } from "../../components/ui/DetailHeader";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Screen } from "../../components/ui/Screen";
@@ -24,7 +24,7 @@ export function NothingDue({ request }: { readonly request: SetRequest }): React
   const progress = useProgress();
   const isReview = request.set === "review";
   return (
-    <Screen header={<DetailHeader {...setHeading(request)} />}>
+    <Screen header={<DetailHeader {...getSetHeading(request)} />}>
       <EmptyState
         icon="check"
         title={isReview ? "Nothing to review today" : "Nothing to fix"}

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { LIMITS, setHeading } from "../../components/practice/wording";
+import { LIMITS, getSetHeading } from "../../components/practice/wording";
 import { DetailHeader } from "../../components/ui/DetailHeader";
 import { Screen } from "../../components/ui/Screen";
 import type { SetRequest } from "../../domain/learning/set-plan";
-import { setName, sittingSchema, type Sitting } from "../../domain/practice/sitting";
+import { getSessionKey, sessionSchema, type PracticeSession } from "../../domain/practice/session";
 import { useExamChapterIds } from "../../hooks/exam/use-exam-plan";
 import { usePracticeSet } from "../../hooks/practice/use-practice-set";
 import { useSavedAnswer, type SavedAnswer } from "../../hooks/practice/use-saved-answer";
@@ -33,30 +33,30 @@ export default function Practice({ route }: ScreenProps<"Practice">): ReactEleme
   if (request.set === "exam" && !practiceExam) {
     return <LimitReached request={request} limit={LIMITS.exam} />;
   }
-  return <StoredSet key={setName(request)} request={request} />;
+  return <StoredSet key={getSessionKey(request)} request={request} />;
 }
 
 function StoredSet({ request }: { readonly request: SetRequest }): ReactElement {
-  const name = setName(request);
-  const stored = useDraft(name, sittingSchema);
+  const name = getSessionKey(request);
+  const stored = useDraft(name, sessionSchema);
   const savedAnswer = useSavedAnswer(name);
   if (!stored.loaded || !savedAnswer.loaded)
-    return <Screen header={<DetailHeader {...setHeading(request)} />} />;
+    return <Screen header={<DetailHeader {...getSetHeading(request)} />} />;
   return <RunningSet request={request} stored={stored.value} savedAnswer={savedAnswer} />;
 }
 
 interface RunningSetProps {
   readonly request: SetRequest;
-  readonly stored: Sitting | undefined;
+  readonly stored: PracticeSession | undefined;
   readonly savedAnswer: SavedAnswer;
 }
 
 function RunningSet({ request, stored, savedAnswer }: RunningSetProps): ReactElement {
   const set = usePracticeSet(request, stored);
-  const { sitting, current, answers, limit } = set;
+  const { session, current, answers, limit } = set;
   if (current) {
     const Asking = request.set === "timed" ? TimedRound : SetQuestion;
-    return <Asking key={sitting.id} set={set} current={current} savedAnswer={savedAnswer} />;
+    return <Asking key={session.id} set={set} current={current} savedAnswer={savedAnswer} />;
   }
   if (answers.length > 0) return <SetResult set={set} />;
   return limit ? (

@@ -4,19 +4,19 @@ import Toast from "react-native-toast-message";
 import { Help } from "../../components/practice/Help";
 import { Dialog } from "../../components/ui/Dialog";
 import type { Question } from "../../domain/models/course";
-import type { Turn } from "../../domain/practice/sitting";
+import type { SessionItem } from "../../domain/practice/session";
 import type { AnswerStore } from "../../domain/practice/submission";
 import { useOnline } from "../../hooks/use-online";
 import { useRemaining } from "../../hooks/use-record";
 
 interface Props {
   readonly question: Question;
-  readonly turn: Turn;
+  readonly item: SessionItem;
   readonly savedAnswer: AnswerStore;
-  readonly onChange: (change: Partial<Turn>) => void;
+  readonly onChange: (change: Partial<SessionItem>) => void;
 }
 
-export function QuestionHelp({ question, turn, savedAnswer, onChange }: Props): ReactElement {
+export function QuestionHelp({ question, item, savedAnswer, onChange }: Props): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
   const { tutorAsks } = useRemaining();
@@ -25,20 +25,20 @@ export function QuestionHelp({ question, turn, savedAnswer, onChange }: Props): 
 
   // Opening the tutor costs credit, so it stays shut when it could not answer.
   const askTutor = (): void => {
-    if (!turn.tutorOpened && !online) {
+    if (!item.tutorOpened && !online) {
       Toast.show({
         type: "info",
         text1: "The tutor needs a connection",
         text2: "Hints and steps still work.",
       });
-    } else if (!turn.tutorOpened && tutorAsks === 0) {
+    } else if (!item.tutorOpened && tutorAsks === 0) {
       setOverlay("no-asks");
     } else {
       onChange({ tutorOpened: true });
       navigation.navigate("Tutor", {
         questionId: question.id,
         answer: savedAnswer.read(question.id),
-        work: turn.work.join("\n"),
+        work: item.workLines.join("\n"),
       });
     }
   };
@@ -52,7 +52,7 @@ export function QuestionHelp({ question, turn, savedAnswer, onChange }: Props): 
     <>
       <Help
         question={question}
-        turn={turn}
+        item={item}
         onChange={onChange}
         onAskTutor={askTutor}
         onWorkItOut={question.problem ? () => setOverlay("work") : undefined}

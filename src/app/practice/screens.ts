@@ -1,1 +1,1 @@
-export {};
+export { default as Practice } from "./practice";

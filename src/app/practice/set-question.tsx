@@ -3,11 +3,11 @@ import { FormulaSheet } from "../../components/practice/FormulaSheet";
 import { QuestionScreen } from "../../components/practice/QuestionScreen";
 import { SetHeader } from "../../components/practice/SetHeader";
 import { Verdict } from "../../components/practice/Verdict";
-import { setHeading } from "../../components/practice/wording";
+import { getSetHeading } from "../../components/practice/wording";
 import { AppText } from "../../components/ui/AppText";
 import { FORMULA_SHEET } from "../../content/formula-sheet";
 import { skillOutline } from "../../domain/models/outline";
-import type { OpenQuestion, PracticeSet } from "../../hooks/practice/use-practice-set";
+import type { CurrentQuestion, PracticeSet } from "../../hooks/practice/use-practice-set";
 import type { SavedAnswer } from "../../hooks/practice/use-saved-answer";
 import { useProgress, useRemaining } from "../../hooks/use-record";
 import { AskAfterwards } from "./ask-afterwards";
@@ -15,18 +15,18 @@ import { QuestionHelp } from "./question-help";
 
 export interface AskingProps {
   readonly set: PracticeSet;
-  readonly current: OpenQuestion;
+  readonly current: CurrentQuestion;
   readonly savedAnswer: SavedAnswer;
 }
 
 export function SetQuestion({ set, current, savedAnswer }: AskingProps): ReactElement {
   const { skills } = useProgress();
   const left = useRemaining().practice;
-  const { request, sitting, answers, change, submit, next } = set;
-  const { question, turn, feedback } = current;
-  const { label, tone } = setHeading(request);
-  const number = sitting.turns.length;
-  const total = sitting.plan.size ?? number;
+  const { request, session, answers, updateItem, submitAnswer, showNextQuestion } = set;
+  const { question, item, feedback } = current;
+  const { label, tone } = getSetHeading(request);
+  const number = session.items.length;
+  const total = session.plan.size ?? number;
 
   const header = (
     <SetHeader
@@ -45,12 +45,17 @@ export function SetQuestion({ set, current, savedAnswer }: AskingProps): ReactEl
   );
 
   const help =
-    sitting.plan.mode === "test" ? (
+    session.plan.mode === "test" ? (
       <AppText variant="caption" color="muted" center>
         In a test, the steps come after you answer.
       </AppText>
     ) : (
-      <QuestionHelp question={question} turn={turn} savedAnswer={savedAnswer} onChange={change} />
+      <QuestionHelp
+        question={question}
+        item={item}
+        savedAnswer={savedAnswer}
+        onChange={updateItem}
+      />
     );
 
   return (
@@ -59,18 +64,22 @@ export function SetQuestion({ set, current, savedAnswer }: AskingProps): ReactEl
       question={question}
       help={help}
       savedAnswer={savedAnswer}
-      onSubmit={submit}
+      onSubmit={submitAnswer}
       feedback={
         feedback && {
           result: feedback,
           more: (
-            <AskAfterwards questionId={question.id} answer={feedback.answer} work={turn.work} />
+            <AskAfterwards
+              questionId={question.id}
+              answer={feedback.answer}
+              work={item.workLines}
+            />
           ),
           footer: (
             <Verdict
               correct={feedback.correct}
               mastery={{ skill: skills[question.skillId], from: feedback.masteryBefore }}
-              next={{ label: "Next", onPress: next }}
+              next={{ label: "Next", onPress: showNextQuestion }}
             />
           ),
         }

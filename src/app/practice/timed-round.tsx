@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { QuestionScreen } from "../../components/practice/QuestionScreen";
 import { RoundHeader } from "../../components/practice/RoundHeader";
-import { setHeading } from "../../components/practice/wording";
+import { getSetHeading } from "../../components/practice/wording";
 import { Banner } from "../../components/ui/Banner";
 import { ButtonPair } from "../../components/ui/ButtonPair";
 import { DetailHeader } from "../../components/ui/DetailHeader";
@@ -10,8 +10,8 @@ import { EmptyState } from "../../components/ui/EmptyState";
 import { Screen } from "../../components/ui/Screen";
 import { StatRow, StatTile } from "../../components/ui/StatTile";
 import { timedBest } from "../../domain/learning/scores";
-import type { Round } from "../../domain/practice/sitting";
-import { countRight } from "../../domain/practice/summary";
+import type { SessionTimer } from "../../domain/practice/session";
+import { countCorrect } from "../../domain/practice/summary";
 import { formatCount } from "../../domain/words";
 import { useCountdown } from "../../hooks/practice/use-countdown";
 import { useProgress, useRemaining, useSettings } from "../../hooks/use-record";
@@ -20,14 +20,14 @@ import type { AskingProps } from "./set-question";
 export function TimedRound(props: AskingProps): ReactElement {
   const [started, setStarted] = useState(false);
   const focused = useIsFocused();
-  const { sitting, startClock } = props.set;
+  const { session, startTimer } = props.set;
 
   const start = (): void => {
-    startClock();
+    startTimer();
     setStarted(true);
   };
 
-  if (started && focused && sitting.round) return <Running {...props} round={sitting.round} />;
+  if (started && focused && session.timer) return <Running {...props} round={session.timer} />;
   return <Ready {...props} onStart={start} />;
 }
 
@@ -37,15 +37,15 @@ function Running({
   savedAnswer,
   round,
 }: AskingProps & { readonly round: Round }): ReactElement {
-  useCountdown(round.secondsLeft, set.tick);
+  useCountdown(round.secondsLeft, set.updateTimer);
   return (
     <QuestionScreen
       header={
-        <RoundHeader round={round} answers={set.answers} tone={setHeading(set.request).tone} />
+        <RoundHeader round={round} answers={set.answers} tone={getSetHeading(set.request).tone} />
       }
       question={current.question}
       savedAnswer={savedAnswer}
-      onSubmit={set.submit}
+      onSubmit={set.submitAnswer}
     />
   );
 }
@@ -58,15 +58,15 @@ function Ready({
   const { scores } = useProgress();
   const { timedSeconds } = useSettings();
   const left = useRemaining().practice;
-  const heading = setHeading(set.request);
-  const paused = set.sitting.round;
+  const heading = getSetHeading(set.request);
+  const paused = set.session.timer;
   const best = timedBest(scores, current.question.skillId, paused?.seconds ?? timedSeconds);
   return (
     <Screen
       header={<DetailHeader {...heading} />}
       footer={
         <ButtonPair
-          secondary={paused && { label: "Start over", onPress: set.restart }}
+          secondary={paused && { label: "Start over", onPress: set.restartSet }}
           primary={{ label: paused ? "Resume" : "Start the clock", onPress: onStart }}
         />
       }
@@ -77,7 +77,7 @@ function Ready({
         title={paused ? "Round paused" : "Beat the clock"}
         message={
           paused
-            ? `You have ${countRight(set.answers)} right so far.`
+            ? `You have ${countCorrect(set.answers)} right so far.`
             : "Answer as many as you can. You'll see the steps for any misses at the end."
         }
       />

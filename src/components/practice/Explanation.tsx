@@ -2,7 +2,7 @@ import { useDeferredValue, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACE, type Tone } from "../../constants/theme";
 import type { Question } from "../../domain/models/course";
-import type { Graded } from "../../domain/practice/submission";
+import type { GradedAnswer } from "../../domain/practice/submission";
 import { Formula } from "../math/Formula";
 import { MathText } from "../math/MathText";
 import { AppText } from "../ui/AppText";
@@ -13,7 +13,7 @@ import { WorkedSteps } from "./WorkedSteps";
 
 interface Props {
   readonly question: Question;
-  readonly result: Graded;
+  readonly result: GradedAnswer;
   /** Off where marked choices already show her answer and the right one. */
   readonly showAnswers: boolean;
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { MIN_TARGET, RADIUS, SPACE, type Tone } from "../../constants/theme";
 import type { Question } from "../../domain/models/course";
-import { helpTaken, MAX_HINTS, type Turn } from "../../domain/practice/sitting";
+import { getHelpUsage, MAX_HINTS, type SessionItem } from "../../domain/practice/session";
 import { speakMarkup } from "../../domain/typeset/speech";
 import { MathText } from "../math/MathText";
 import { announce } from "../ui/announce";
@@ -16,18 +16,18 @@ import { WorkedSteps } from "./WorkedSteps";
 
 interface Props {
   readonly question: Question;
-  readonly turn: Turn;
-  readonly onChange: (change: Partial<Turn>) => void;
+  readonly item: SessionItem;
+  readonly onChange: (change: Partial<SessionItem>) => void;
   readonly onAskTutor: () => void;
   /** Left out where the line checker cannot follow the question. */
   readonly onWorkItOut?: () => void;
 }
 
 /** The help on offer, each with what a right answer would then earn, and the help taken so far. */
-export function Help({ question, turn, onChange, onAskTutor, onWorkItOut }: Props): ReactElement {
+export function Help({ question, item, onChange, onAskTutor, onWorkItOut }: Props): ReactElement {
   const styles = useStyles();
-  const { hintsShown, stepsShown } = turn;
-  const { hintsUsed, usedSteps } = helpTaken(turn);
+  const { hintsShown, stepsShown } = item;
+  const { hintsUsed, usedSteps } = getHelpUsage(item);
 
   const showHint = (): void => {
     announce(speakMarkup(question.hints[hintsShown] ?? ""));

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, type ScrollView } from "react-native";
 import { SPACE } from "../../constants/theme";
-import type { Graded } from "../../domain/practice/submission";
+import type { GradedAnswer } from "../../domain/practice/submission";
 import { speakMarkup } from "../../domain/typeset/speech";
 import { announce } from "../ui/announce";
 import { Screen } from "../ui/Screen";
@@ -17,7 +17,7 @@ interface Props extends AnswerFormOptions {
   /** Shown under the question until it is graded. */
   readonly help?: ReactNode;
   readonly feedback?: {
-    readonly result: Graded;
+    readonly result: GradedAnswer;
     /** Takes the keypad's place. */
     readonly footer: ReactNode;
     /** Shown under the worked steps. */

@@ -1,15 +1,15 @@
 import { useEffect, type ReactElement } from "react";
 import { RADIUS, SPACE, type Tone } from "../../constants/theme";
-import type { Round } from "../../domain/practice/sitting";
-import { countRight, type Answered } from "../../domain/practice/summary";
+import type { SessionTimer } from "../../domain/practice/session";
+import { countCorrect, type AnsweredQuestion } from "../../domain/practice/summary";
 import { announce } from "../ui/announce";
 import { AppText } from "../ui/AppText";
 import { themedStyles } from "../ui/theme";
 import { SetHeader } from "./SetHeader";
 
 interface Props {
-  readonly round: Round;
-  readonly answers: readonly Answered[];
+  readonly round: SessionTimer;
+  readonly answers: readonly AnsweredQuestion[];
   readonly tone?: Tone;
 }
 
@@ -37,7 +37,7 @@ export function RoundHeader({ round, answers, tone }: Props): ReactElement {
   return (
     <SetHeader
       label={last ? verdict : "Timed fluency"}
-      title={`Score: ${countRight(answers)}`}
+      title={`Score: ${countCorrect(answers)}`}
       tone={tone}
       done={secondsLeft}
       total={seconds}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme";
 import { skillOutline } from "../../domain/models/outline";
 import type { SkillTable } from "../../domain/models/progress";
-import { tallyBySkill, type Answered } from "../../domain/practice/summary";
+import { summarizeBySkill, type AnsweredQuestion } from "../../domain/practice/summary";
 import { MasteryBar } from "../course/MasteryBar";
 import { FigureView } from "../figures/FigureView";
 import { MathText } from "../math/MathText";
@@ -17,7 +17,7 @@ import { ScoreCard, type Score } from "./ScoreCard";
 
 interface Props {
   readonly score: Score;
-  readonly answers: readonly Answered[];
+  readonly answers: readonly AnsweredQuestion[];
   readonly skills: SkillTable;
   /** Shown under the score. */
   readonly children?: ReactNode;
@@ -34,16 +34,18 @@ export function SetSummary({ score, answers, skills, children }: Props): ReactEl
       <Entrance order={1}>
         <SectionTitle>Results by skill</SectionTitle>
         <Card flush>
-          {tallyBySkill(answers).map(({ skillId, right, asked, masteryBefore }, index) => (
-            <ListRow
-              key={skillId}
-              title={skillOutline(skillId).title}
-              subtitle={`${right} of ${asked} right`}
-              divider={index > 0}
-            >
-              <MasteryBar skill={skills[skillId]} from={masteryBefore} />
-            </ListRow>
-          ))}
+          {summarizeBySkill(answers).map(
+            ({ skillId, correctCount, questionCount, masteryBefore }, index) => (
+              <ListRow
+                key={skillId}
+                title={skillOutline(skillId).title}
+                subtitle={`${correctCount} of ${questionCount} right`}
+                divider={index > 0}
+              >
+                <MasteryBar skill={skills[skillId]} from={masteryBefore} />
+              </ListRow>
+            ),
+          )}
         </Card>
       </Entrance>
       {misses.length > 0 && (
@@ -58,7 +60,7 @@ export function SetSummary({ score, answers, skills, children }: Props): ReactEl
   );
 }
 
-function Miss({ miss }: { readonly miss: Answered }): ReactElement {
+function Miss({ miss }: { readonly miss: AnsweredQuestion }): ReactElement {
   const { question } = miss;
   return (
     <Card flush>

@@ -5,8 +5,12 @@ import type { SetRequest } from "../../domain/learning/set-plan";
 import { FREE } from "../../domain/learning/tier";
 import { skillOutline } from "../../domain/models/outline";
 import type { SkillTable } from "../../domain/models/progress";
-import type { Sitting } from "../../domain/practice/sitting";
-import { countRight, tallyBySkill, type Answered } from "../../domain/practice/summary";
+import type { PracticeSession } from "../../domain/practice/session";
+import {
+  countCorrect,
+  summarizeBySkill,
+  type AnsweredQuestion,
+} from "../../domain/practice/summary";
 import { formatCount } from "../../domain/words";
 import { chapterTitle, masteryAdvice } from "../course/wording";
 import type { Limit } from "./PremiumSheet";
@@ -39,7 +43,7 @@ export const LIMITS: Readonly<Record<"daily" | "sample" | "exam" | "targeted", L
   },
 };
 
-export function setHeading(request: SetRequest): { label: string; title: string; tone?: Tone } {
+export function getSetHeading(request: SetRequest): { label: string; title: string; tone?: Tone } {
   switch (request.set) {
     case "drill":
     case "timed": {
@@ -72,23 +76,23 @@ export function setHeading(request: SetRequest): { label: string; title: string;
 const STRONG_SHARE = 0.7;
 
 export function describeScore(
-  { round, plan, over }: Sitting,
-  answers: readonly Answered[],
+  { timer, plan, isFinished }: PracticeSession,
+  answers: readonly AnsweredQuestion[],
   skills: SkillTable,
 ): Score {
-  const score = { right: countRight(answers), asked: answers.length };
+  const score = { right: countCorrect(answers), asked: answers.length };
   const missed = score.asked - score.right;
 
-  if (round) {
-    const isRecord = score.right > round.bestBefore;
-    const best = Math.max(score.right, round.bestBefore);
-    const note = `Personal best: ${best} in ${round.seconds} s`;
+  if (timer) {
+    const isRecord = score.right > timer.previousBest;
+    const best = Math.max(score.right, timer.previousBest);
+    const note = `Personal best: ${best} in ${timer.seconds} s`;
     return isRecord
       ? { ...score, icon: "award", title: "New personal best", note }
       : { ...score, icon: "clock", title: "Round over", note };
   }
 
-  const tallies = tallyBySkill(answers);
+  const tallies = summarizeBySkill(answers);
   const only = tallies.length === 1 && plan.mode === "drill" ? tallies[0] : undefined;
   if (only && !only.masteredBefore && skills[only.skillId].state === "mastered") {
     return {
@@ -104,7 +108,7 @@ export function describeScore(
       ? `Smart Review brings back ${formatCount(missed, "question")} tomorrow.`
       : "Nothing to review.";
   const note = only ? masteryAdvice(skills[only.skillId]) : misses;
-  if (!over) return { ...score, icon: "moon", title: "Done for today", note };
+  if (!isFinished) return { ...score, icon: "moon", title: "Done for today", note };
   if (missed === 0) return { ...score, icon: "star", title: "Every one right", note };
   const strong = score.right >= STRONG_SHARE * score.asked;
   return strong

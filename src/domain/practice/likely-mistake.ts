@@ -1,7 +1,7 @@
 import type { Question } from "../models/course";
-import type { TurnResult } from "./sitting";
+import type { ItemResult } from "./session";
 import type { Submission } from "./submission";
 
-export function likelyMistake(_question: Question, _submission: Submission): TurnResult["mistake"] {
+export function likelyMistake(_question: Question, _submission: Submission): ItemResult["mistake"] {
   return undefined;
 }

@@ -1,13 +1,13 @@
 import type { Attempt } from "../models/attempt";
-import type { TurnResult } from "./sitting";
+import type { ItemResult } from "./session";
 
 /** An answer that the checker could grade. */
 export type Submission = Pick<Attempt, "answer" | "correct" | "ms">;
 
-/** What feedback shows of an answer. */
-export type Graded = Pick<TurnResult, "answer" | "correct" | "mistake">;
+/** The part of a result that feedback displays. */
+export type GradedAnswer = Pick<ItemResult, "answer" | "correct" | "mistake">;
 
-/** Holds what she has typed or chosen and not yet submitted. */
+/** Stores the text or choice that has been entered but not yet submitted. */
 export interface AnswerStore {
   readonly read: (questionId: string) => string;
   readonly write: (questionId: string, text: string) => void;

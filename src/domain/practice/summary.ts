@@ -1,26 +1,44 @@
+import type { QuestionSource } from "../learning/question-source";
 import { SKILL_IDS, type Question, type SkillId } from "../models/course";
-import type { TurnResult } from "./sitting";
+import type { ItemResult, SessionItem } from "./session";
 
-export interface Answered extends TurnResult {
+export interface AnsweredQuestion extends ItemResult {
   readonly question: Question;
 }
 
-export interface SkillTally extends Pick<TurnResult, "masteryBefore" | "masteredBefore"> {
+interface SkillResult extends Pick<ItemResult, "masteryBefore" | "masteredBefore"> {
   readonly skillId: SkillId;
-  readonly asked: number;
-  readonly right: number;
+  readonly questionCount: number;
+  readonly correctCount: number;
 }
 
-export function countRight(answers: readonly Answered[]): number {
+/** Joins each graded item, which stores only an id, to its question. */
+export function listAnswers(
+  items: readonly SessionItem[],
+  source: QuestionSource,
+): AnsweredQuestion[] {
+  return items.flatMap(({ questionId, result }) => {
+    const question = source.questionById(questionId);
+    return question && result ? { question, ...result } : [];
+  });
+}
+
+export function countCorrect(answers: readonly AnsweredQuestion[]): number {
   return answers.filter(({ correct }) => correct).length;
 }
 
-/** The skills that a set touched, in course order, each as it stood before its first question. */
-export function tallyBySkill(answers: readonly Answered[]): SkillTally[] {
+/** One result per skill, in course order. `masteryBefore` precedes the skill's first answer. */
+export function summarizeBySkill(answers: readonly AnsweredQuestion[]): SkillResult[] {
   return SKILL_IDS.flatMap((skillId) => {
-    const own = answers.filter(({ question }) => question.skillId === skillId);
-    if (!own[0]) return [];
-    const { masteryBefore, masteredBefore } = own[0];
-    return { skillId, asked: own.length, right: countRight(own), masteryBefore, masteredBefore };
+    const skillAnswers = answers.filter(({ question }) => question.skillId === skillId);
+    if (!skillAnswers[0]) return [];
+    const { masteryBefore, masteredBefore } = skillAnswers[0];
+    return {
+      skillId,
+      questionCount: skillAnswers.length,
+      correctCount: countCorrect(skillAnswers),
+      masteryBefore,
+      masteredBefore,
+    };
   });
 }

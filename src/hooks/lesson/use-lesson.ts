@@ -2,7 +2,7 @@ import { useState } from "react";
 import * as v from "valibot";
 import type { LessonCard, Skill } from "../../domain/models/course";
 import { likelyMistake } from "../../domain/practice/likely-mistake";
-import type { Graded, Submission } from "../../domain/practice/submission";
+import type { GradedAnswer, Submission } from "../../domain/practice/submission";
 import { useAnswerCue } from "../practice/use-answer-cue";
 import { useServices } from "../services-context";
 import { useDraft } from "../use-draft";
@@ -15,7 +15,7 @@ export interface Lesson {
   readonly index: number;
   readonly stepsShown: number;
   /** Answering the check question, rightly or not, finishes the lesson. */
-  readonly result?: Graded;
+  readonly result?: GradedAnswer;
   readonly turnTo: (index: number) => void;
   readonly revealStep: () => void;
   readonly submit: (submission: Submission) => Promise<void>;
@@ -26,7 +26,7 @@ export function useLesson({ id: skillId, lessonCards }: Skill): Lesson | undefin
   const { record } = useServices();
   const cue = useAnswerCue();
   const { loaded, value, save, clear } = useDraft(`lesson.${skillId}`, placeSchema);
-  const [result, setResult] = useState<Graded>();
+  const [result, setResult] = useState<GradedAnswer>();
   const steps = value?.steps ?? {};
   const last = lessonCards.length - 1;
   const index = result ? last : Math.min(value?.index ?? 0, last);

@@ -8,7 +8,7 @@ import {
 } from "../../domain/learning/placement";
 import type { Question } from "../../domain/models/course";
 import type { Submission } from "../../domain/practice/submission";
-import { freshSeed } from "../practice/fresh-seed";
+import { createSeed } from "../practice/create-seed";
 import { useServices } from "../services-context";
 import { useDraft } from "../use-draft";
 import { useLearner } from "../use-record";
@@ -37,7 +37,7 @@ export function usePlacement(): Placement {
   const unstarted = loaded && !current && !result;
 
   useEffect(() => {
-    if (unstarted) save({ seed: freshSeed(), results: [] });
+    if (unstarted) save({ seed: createSeed(), results: [] });
   }, [unstarted, save]);
 
   if (result) return { stage: "done", result };

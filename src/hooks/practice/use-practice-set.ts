@@ -1,140 +1,157 @@
+import { memoize } from "es-toolkit/function";
 import { useEffect, useState } from "react";
+import * as catalog from "../../content/catalog";
+import type { QuestionSource } from "../../domain/learning/question-source";
 import { timedBest } from "../../domain/learning/scores";
-import type { SetRequest } from "../../domain/learning/set-plan";
+import { planSet, type SetRequest } from "../../domain/learning/set-plan";
 import type { Question } from "../../domain/models/course";
 import { likelyMistake } from "../../domain/practice/likely-mistake";
 import {
-  changeTurn,
-  currentTurn,
-  endSitting,
-  helpTaken,
-  setName,
-  type Sitting,
-  type Turn,
-  type TurnResult,
-} from "../../domain/practice/sitting";
+  getCurrentItem,
+  getHelpUsage,
+  getSessionKey,
+  setSecondsLeft,
+  updateCurrentItem,
+  type ItemResult,
+  type PracticeSession,
+  type SessionItem,
+} from "../../domain/practice/session";
+import { advanceSession, openSession } from "../../domain/practice/session-flow";
 import type { Submission } from "../../domain/practice/submission";
-import type { Answered } from "../../domain/practice/summary";
+import { listAnswers, type AnsweredQuestion } from "../../domain/practice/summary";
 import { useServices } from "../services-context";
 import { useProgress, useRemaining, useSettings } from "../use-record";
-import { createSittingRunner } from "./sitting-runner";
+import { createSeed } from "./create-seed";
 import { useAnswerCue } from "./use-answer-cue";
 
-export interface OpenQuestion {
+export interface CurrentQuestion {
   readonly question: Question;
-  readonly turn: Turn;
-  /** Its result, once that is safely stored. */
-  readonly feedback?: TurnResult;
+  readonly item: SessionItem;
+  /** The item's result, defined only after its attempt is stored. */
+  readonly feedback?: ItemResult;
 }
 
 export interface PracticeSet {
   readonly request: SetRequest;
-  readonly sitting: Sitting;
-  readonly answers: readonly Answered[];
-  /** Missing once the set is over or a limit has stopped it. */
-  readonly current?: OpenQuestion;
+  readonly session: PracticeSession;
+  readonly answers: readonly AnsweredQuestion[];
+  /** Undefined once the set is finished or `limit` has stopped it. */
+  readonly current?: CurrentQuestion;
   readonly limit?: "daily" | "sample";
-  readonly change: (change: Partial<Turn>) => void;
-  readonly submit: (submission: Submission) => Promise<void>;
-  readonly next: () => void;
-  readonly restart: () => void;
-  readonly startClock: () => void;
-  readonly tick: (secondsLeft: number) => void;
+  readonly updateItem: (changes: Partial<SessionItem>) => void;
+  readonly submitAnswer: (submission: Submission) => Promise<void>;
+  readonly showNextQuestion: () => void;
+  readonly restartSet: () => void;
+  readonly startTimer: () => void;
+  readonly updateTimer: (secondsLeft: number) => void;
 }
 
-/** Runs one set. `request` and `stored` are read once, so key its owner by the set's name. */
-export function usePracticeSet(request: SetRequest, stored: Sitting | undefined): PracticeSet {
-  const services = useServices();
-  const { record, sync } = services;
+/** Building a question runs the step engine, so one set builds each of its questions once. */
+function createCachedSource(): QuestionSource {
+  return { ...catalog, questionById: memoize(catalog.questionById) };
+}
+
+/** Runs one set. `request` and `stored` are read on mount, so key the caller by the session key. */
+export function usePracticeSet(request: SetRequest, stored?: PracticeSession): PracticeSet {
+  const { record, sync, today, newId } = useServices();
   const { skills, scores } = useProgress();
   const { timedSeconds } = useSettings();
   const remaining = useRemaining();
-  const cue = useAnswerCue();
-  const [runner] = useState(() => createSittingRunner(request, services));
-  const [sitting, setSitting] = useState(() => runner.open(stored));
-  const [saving, setSaving] = useState(false);
+  const playCue = useAnswerCue();
+  const [source] = useState(createCachedSource);
 
-  const name = setName(request);
-  const turn = currentTurn(sitting);
-  const question = turn && runner.questionOf(turn.questionId);
-  const answers = runner.answersOf(sitting.turns);
+  const createSession = (resumable?: PracticeSession): PracticeSession => {
+    const { day, progress } = today.get();
+    const fresh = { id: newId(), day, plan: planSet(request, progress, createSeed()) };
+    return openSession(fresh, resumable, progress.skills, source);
+  };
 
-  const sampleTaken = request.set === "sample" && scores.samplesTaken.includes(request.chapterId);
-  const limitMet = sampleTaken ? "sample" : remaining.practice === 0 ? "daily" : undefined;
-  // The answer that meets a limit gets its feedback first.
-  const limit = turn?.result || sitting.plan.size === 0 ? undefined : limitMet;
-  const feedback = saving ? undefined : turn?.result;
-  const current = turn && question && !limit ? { question, turn, feedback } : undefined;
-  const finished = !current && answers.length > 0;
+  const [session, setSession] = useState(() => createSession(stored));
+  const [isSaving, setIsSaving] = useState(false);
+
+  const sessionKey = getSessionKey(request);
+  const item = getCurrentItem(session);
+  const question = item && source.questionById(item.questionId);
+  const answers = listAnswers(session.items, source);
+
+  const isSampleUsed = request.set === "sample" && scores.samplesTaken.includes(request.chapterId);
+  const reachedLimit = isSampleUsed ? "sample" : remaining.practice === 0 ? "daily" : undefined;
+  // The answer that reaches a limit gets its feedback first.
+  const limit = item?.result || session.plan.size === 0 ? undefined : reachedLimit;
+  const feedback = isSaving ? undefined : item?.result;
+  const current = item && question && !limit ? { question, item, feedback } : undefined;
+  const hasEnded = !current && answers.length > 0;
 
   useEffect(() => {
-    void record.drafts.write(name, sitting.over ? null : sitting);
-  }, [record, name, sitting]);
+    void record.drafts.write(sessionKey, session.isFinished ? null : session);
+  }, [record, sessionKey, session]);
 
   useEffect(() => {
-    if (finished) void sync.run();
-  }, [finished, sync]);
+    if (hasEnded) void sync.run();
+  }, [hasEnded, sync]);
 
-  const submit = async (submission: Submission): Promise<void> => {
-    if (!turn || !question) return;
+  const updateItem = (changes: Partial<SessionItem>): void =>
+    setSession((previous) => updateCurrentItem(previous, changes));
+
+  // Reads the store because `skills` is stale when this follows an awaited attempt.
+  const showNextQuestion = (): void =>
+    setSession((previous) => advanceSession(previous, today.get().progress.skills, source));
+
+  const submitAnswer = async (submission: Submission): Promise<void> => {
+    if (!item || !question) return;
     const { id: questionId, skillId } = question;
     const { answer, correct } = submission;
-    const { mode, testKind } = sitting.plan;
+    const { mode, testKind } = session.plan;
     const { mastery, state } = skills[skillId];
     const mistake = likelyMistake(question, submission);
-    const result = {
-      answer,
-      correct,
-      mistake,
-      masteryBefore: mastery,
-      masteredBefore: state === "mastered",
-    };
 
-    setSaving(true);
-    setSitting((before) => changeTurn(before, { result }));
+    setIsSaving(true);
+    updateItem({
+      result: {
+        answer,
+        correct,
+        mistake,
+        masteryBefore: mastery,
+        masteredBefore: state === "mastered",
+      },
+    });
     await record.recordAttempt({
       ...submission,
-      ...helpTaken(turn),
+      ...getHelpUsage(item),
       questionId,
       skillId,
       mode,
       testKind,
-      reviewOf: turn.reviewOf,
-      setId: mode === "timed" || mode === "test" ? sitting.id : undefined,
-      timedSeconds: sitting.round?.seconds,
+      reviewOf: item.reviewOf,
+      setId: mode === "timed" || mode === "test" ? session.id : undefined,
+      timedSeconds: session.timer?.seconds,
       mistakeId: mistake?.id,
     });
-    setSaving(false);
-    cue(correct);
-    if (mode === "timed") setSitting(runner.advance);
+    setIsSaving(false);
+    playCue(correct);
+    if (mode === "timed") showNextQuestion();
   };
 
-  const startClock = (): void => {
-    if (sitting.round || !question) return;
-    const bestBefore = timedBest(scores, question.skillId, timedSeconds);
-    setSitting({
-      ...sitting,
-      round: { seconds: timedSeconds, secondsLeft: timedSeconds, bestBefore },
+  const startTimer = (): void => {
+    if (session.timer || !question) return;
+    const previousBest = timedBest(scores, question.skillId, timedSeconds);
+    setSession({
+      ...session,
+      timer: { seconds: timedSeconds, secondsLeft: timedSeconds, previousBest },
     });
   };
-
-  const tick = (secondsLeft: number): void =>
-    setSitting((before) => {
-      const after = { ...before, round: before.round && { ...before.round, secondsLeft } };
-      return secondsLeft > 0 ? after : endSitting(after);
-    });
 
   return {
     request,
-    sitting,
+    session,
     answers,
     current,
     limit,
-    submit,
-    startClock,
-    tick,
-    change: (change) => setSitting((before) => changeTurn(before, change)),
-    next: () => setSitting(runner.advance),
-    restart: () => setSitting(runner.open()),
+    updateItem,
+    submitAnswer,
+    showNextQuestion,
+    startTimer,
+    updateTimer: (secondsLeft) => setSession((previous) => setSecondsLeft(previous, secondsLeft)),
+    restartSet: () => setSession(createSession()),
   };
 }

@@ -1,7 +1,8 @@
 import { test as base, expect } from "@playwright/test";
 
-// The browser itself logs each refused request, which offline tests cause on purpose.
-const NETWORK_NOISE = /Failed to load resource/;
+// The browser logs each refused request, which offline tests cause on purpose. A development
+// build of Reanimated logs that reduced motion is on, which the test configuration sets.
+const IGNORED_MESSAGES = /Failed to load resource|Reduced motion setting is enabled/;
 
 async function watch(context, faults) {
   // Against a dev server, a saved file would reload the page in the middle of a test.
@@ -9,7 +10,7 @@ async function watch(context, faults) {
   context.on("weberror", (failure) => faults.push(failure.error().message));
   context.on("console", (message) => {
     const isFault = ["error", "warning"].includes(message.type());
-    if (isFault && !NETWORK_NOISE.test(message.text())) faults.push(message.text());
+    if (isFault && !IGNORED_MESSAGES.test(message.text())) faults.push(message.text());
   });
 }
 
