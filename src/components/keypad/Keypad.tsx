@@ -1,15 +1,20 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { SPACE } from "../../constants/theme";
+import type { Command } from "../../domain/entry/editor";
 import { fullKeypad, skillKeypad } from "../../domain/entry/keypads";
 import type { Key, PageName } from "../../domain/entry/keys";
 import { themedStyles } from "../ui/theme";
 import { KEEPS_FOCUS } from "./HardwareKeys";
 import { KeyButton } from "./KeyButton";
-import type { MathEntry } from "./useMathEntry";
+
+/** What receives the key presses: the result of `useMathEntry` or the `entry` of `useTextEntry`. */
+export interface KeypadTarget {
+  readonly send: (command: Command) => void;
+}
 
 interface Props {
-  readonly entry: MathEntry;
+  readonly entry: KeypadTarget;
   /** A question's extra keys, or every sign and letter. */
   readonly keys: readonly string[] | "full";
   /** The screen's main button, shown under the keys. */

@@ -16,6 +16,8 @@ interface Props extends MathColors {
   readonly source: string;
   readonly size?: keyof typeof SIZES;
   readonly align?: "left" | "center";
+  /** Shrinks the formula instead of breaking it into lines. */
+  readonly singleLine?: boolean;
 }
 
 /** A formula that stands alone. */
@@ -28,12 +30,13 @@ function FittedFormula({
   source,
   size = "large",
   align = "center",
+  singleLine,
   ...colors
 }: Props): ReactElement {
   const { fontScale } = useTheme();
   const [width, onLayout] = useWidth();
   const fullSize = Math.min(SIZES[size] * fontScale, LARGEST_SIZE);
-  const drawing = typesetDisplay(source, width / fullSize);
+  const drawing = typesetDisplay(source, singleLine ? Infinity : width / fullSize);
   const fittingSize = Math.min(fullSize, width / drawing.width);
   const formula = (
     <View accessible role="img" aria-label={speakFormula(source) || "blank"} style={styles[align]}>

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { TextVariant } from "../../constants/theme";
 import type { Span } from "../../domain/typeset/markup";
-import { chunkParagraph } from "../../domain/typeset/paragraph";
+import { chunkParagraph, MATH_TO_PROSE_RATIO } from "../../domain/typeset/paragraph";
 import { speakSpans } from "../../domain/typeset/speech";
 import { AppText } from "../ui/AppText";
 import { useTheme } from "../ui/theme";
@@ -10,8 +10,6 @@ import { Flow } from "./Flow";
 import type { MathColors } from "./MathDrawing";
 import { useWidth } from "./useWidth";
 
-/** The serif's small letters are as tall as the system font's at this ratio. */
-const MATH_TO_PROSE = 1.18;
 /** A margin that the full stop after a line-wide formula can hang into, in the prose's ems. */
 const HANGING_MARGIN = 0.3;
 /** Measured widths are rounded, so a formula that fitted can seem this much too wide. */
@@ -44,8 +42,8 @@ export function Paragraph(props: Props): ReactElement {
 function MixedParagraph({ spans, ...look }: Props): ReactElement {
   const { fontSize } = useTheme().type[look.variant];
   const [width, onLayout] = useWidth();
-  const size = fontSize * MATH_TO_PROSE;
-  const paddingRight = fontSize * HANGING_MARGIN;
+  const size = fontSize * MATH_TO_PROSE_RATIO;
+  const paddingRight = look.center ? 0 : fontSize * HANGING_MARGIN;
   const room = width - paddingRight + ROUNDING;
   return (
     <View onLayout={onLayout} style={{ paddingRight }}>

@@ -7,7 +7,7 @@ export type Point = readonly [x: number, y: number];
 export interface Axis {
   readonly min: number;
   readonly max: number;
-  /** The distance between ticks or grid lines; 1 when left out. */
+  /** Ticks and grid lines are at the multiples of `step`; 1 when left out. */
   readonly step?: number;
   /** Plain words, such as "Hours". */
   readonly label?: string;
@@ -29,20 +29,25 @@ export interface NumberLineFigure {
   readonly jumps?: readonly { readonly from: number; readonly to: number }[];
 }
 
-export type Plot =
-  /** ax + by = c. With a comparator it is a shaded region, dashed when strict. */
-  | {
+/** A line or curve. Where a plane has several, those without a `label` are numbered from 1. */
+export type Graph = { readonly label?: string } & (
+  | /** ax + by = c. With a comparator it is a shaded region, dashed when strict. */
+    {
       readonly kind: "line";
       readonly a: number;
       readonly b: number;
       readonly c: number;
       readonly comparator?: "<" | "<=" | ">" | ">=";
     }
-  /** y = a(x − h)² + k, or y = a|x − h| + k. */
+    /** y = a(x − h)² + k, or y = a|x − h| + k. */
   | { readonly kind: "parabola" | "absolute"; readonly a: number; readonly vertex: Point }
   /** y = start · factor^x. */
   | { readonly kind: "exponential"; readonly start: number; readonly factor: number }
-  /** Straight segments that join the points. */
+);
+
+export type Plot =
+  | Graph
+  /** Straight segments that join the points. All paths of a plane are pieces of one function. */
   | { readonly kind: "path"; readonly points: readonly Point[] }
   | { readonly kind: "point"; readonly at: Point; readonly open?: boolean; readonly label?: string }
   /** The run and then the rise from one point to another, each with its length. */

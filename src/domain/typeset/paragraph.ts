@@ -3,6 +3,9 @@ import type { Drawing } from "./paint";
 import { speakFormula } from "./speech";
 import { typesetInline } from "./typeset";
 
+/** The font size ratio at which the math font's x-height matches the system font's. */
+export const MATH_TO_PROSE_RATIO = 1.18;
+
 export type Piece =
   | Extract<Span, { kind: "text" }>
   /** Of a formula in several pieces, the first speaks for all. */

@@ -50,3 +50,8 @@ export function typesetDisplay(source: string, width: number): Drawing {
 export function typesetEntry(row: Row): Drawing {
   return finish(layoutRow(row, { ...DISPLAY, editable: true }));
 }
+
+/** A label in a figure: one line, with an extent that fits its glyphs exactly. */
+export function typesetLabel(source: string): Drawing {
+  return paint(layoutRow(readNotation(source), INLINE));
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "../../constants/theme";
+import { describeFigure } from "../../domain/figures/describe";
+import { layoutFigure, type DrawnFigure } from "../../domain/figures/layout";
+import type { Figure } from "../../domain/models/figure";
+import { AppText } from "../ui/AppText";
+import { SceneView } from "./SceneView";
+import { TableView } from "./TableView";
+import { useViewport } from "./useViewport";
+
+/** Any figure, as wide as its parent, with a text equivalent for screen readers. */
+export function FigureView({ figure }: { readonly figure: Figure }): ReactElement {
+  return figure.kind === "table" ? (
+    <TableView table={figure} />
+  ) : (
+    <DrawnFigureView figure={figure} />
+  );
+}
+
+function getAxisTitles(figure: DrawnFigure): { horizontal?: string; vertical?: string } {
+  if ("axis" in figure) return { horizontal: figure.axis.label };
+  return "x" in figure ? { horizontal: figure.x.label, vertical: figure.y.label } : {};
+}
+
+function DrawnFigureView({ figure }: { readonly figure: DrawnFigure }): ReactElement {
+  const [viewport, onLayout] = useViewport();
+  const { horizontal, vertical } = getAxisTitles(figure);
+  // Axis titles are text so that they wrap. The description already includes them.
+  return (
+    <View onLayout={onLayout} style={styles.figure}>
+      {vertical ? (
+        <AppText aria-hidden variant="captionStrong" color="muted">
+          {vertical}
+        </AppText>
+      ) : null}
+      <SceneView
+        scene={layoutFigure(figure, viewport)}
+        description={describeFigure(figure)}
+        halo={"x" in figure}
+      />
+      {horizontal ? (
+        <AppText aria-hidden variant="captionStrong" color="muted" center>
+          {horizontal}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { alignSelf: "stretch", maxWidth: "100%", gap: SPACE.xs },
+});

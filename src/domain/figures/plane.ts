@@ -1,0 +1,120 @@
+import { sortBy } from "es-toolkit";
+import type { PlaneFigure } from "../models/figure";
+import type { Rect } from "../typeset/paint";
+import { createSquare, samplePolyline } from "./geometry";
+import { getGraphs } from "./graphs";
+import {
+  anchorLabel,
+  clampLabel,
+  countOverlaps,
+  createLabel,
+  NAME_SCALE,
+  selectPlacement,
+} from "./labels";
+import {
+  createPlaneFrame,
+  getAxisSegments,
+  layoutGrid,
+  layoutTickLabels,
+  type PlaneFrame,
+} from "./plane-frame";
+import {
+  layoutGraph,
+  layoutPath,
+  layoutPoint,
+  layoutRegion,
+  layoutSlopeTriangle,
+  type LabelRequest,
+  type PlotLayout,
+} from "./plots";
+import { getSeriesColor, type Label, type Scene, type Shape, type Viewport } from "./scene";
+import { MARKER_RADIUS } from "./shapes";
+
+const LABEL_GAP = MARKER_RADIUS + 2;
+const OBSTACLE_SPACING = 5;
+
+function layoutRegions({ plots }: PlaneFigure, frame: PlaneFrame): Shape[] {
+  const regions = getGraphs(plots).flatMap((graph, index) =>
+    graph.kind === "line" && graph.comparator ? { graph, index } : [],
+  );
+  return regions.flatMap(({ graph, index }) =>
+    layoutRegion(graph, index, regions.length > 1, frame),
+  );
+}
+
+/** In drawing order: points go above everything else. */
+function layoutPlots({ plots }: PlaneFigure, frame: PlaneFrame): PlotLayout[] {
+  const graphs = getGraphs(plots);
+  const pathColor = getSeriesColor(graphs.length);
+  const pointColor = graphs.length > 0 ? "ink" : pathColor;
+  return [
+    ...plots.flatMap((plot) =>
+      plot.kind === "slope-triangle" ? layoutSlopeTriangle(plot.from, plot.to, frame) : [],
+    ),
+    ...graphs.map((graph, index) => layoutGraph(graph, index, frame)),
+    ...plots.flatMap((plot) =>
+      plot.kind === "path" ? layoutPath(plot.points, pathColor, frame) : [],
+    ),
+    ...plots.flatMap((plot) => (plot.kind === "point" ? layoutPoint(plot, pointColor, frame) : [])),
+  ];
+}
+
+function listPlacements(
+  { source, color, anchors, directions }: LabelRequest,
+  fontSize: number,
+  area: Rect,
+): Label[] {
+  const label = createLabel(source, fontSize * NAME_SCALE, color);
+  return anchors.flatMap((anchor) =>
+    directions.map((direction) =>
+      clampLabel(anchorLabel(label, anchor, direction, LABEL_GAP), area),
+    ),
+  );
+}
+
+export function layoutPlane(figure: PlaneFigure, viewport: Viewport): Scene {
+  const frame = createPlaneFrame(figure, viewport);
+  const { width, height } = frame;
+  const grid = layoutGrid(frame, viewport.fontSize);
+  const tickLabels = layoutTickLabels(frame, viewport.fontSize);
+  const layouts = layoutPlots(figure, frame);
+  const markers = figure.plots.flatMap((plot) =>
+    plot.kind === "point" ? createSquare(frame.toScene(plot.at), MARKER_RADIUS - 2.5) : [],
+  );
+  const marks = [
+    ...markers,
+    ...tickLabels.map(({ bounds }) => bounds),
+    ...[...getAxisSegments(frame), ...layouts.flatMap(({ outlines }) => outlines)]
+      .flatMap((outline) => samplePolyline(outline, OBSTACLE_SPACING))
+      .map((point) => createSquare(point, 1)),
+  ];
+
+  // The labels with the fewest possible positions choose first.
+  const requests = sortBy(
+    layouts.flatMap(({ labelRequests }) => labelRequests),
+    [({ anchors, directions }) => anchors.length * directions.length],
+  );
+  const names = [...grid.labels];
+  for (const request of requests) {
+    const candidates = listPlacements(request, viewport.fontSize, { x: 0, y: 0, width, height });
+    const name = selectPlacement(
+      candidates,
+      [...markers, ...names.map(({ bounds }) => bounds)],
+      marks,
+    );
+    if (name) names.push(name);
+  }
+
+  // A tick label can be inferred from its neighbours, so it yields to a marker or a name.
+  const occupied = [...markers, ...names.map(({ bounds }) => bounds)];
+  return {
+    width,
+    height,
+    shapes: [
+      ...layoutRegions(figure, frame),
+      ...grid.shapes,
+      ...layouts.flatMap(({ shapes }) => shapes),
+    ],
+    labels: [...tickLabels.filter((label) => countOverlaps(label, occupied) === 0), ...names],
+  };
+}
