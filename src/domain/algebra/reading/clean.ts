@@ -1,6 +1,6 @@
 import { normalizeMath } from "../syntax/normalize";
-import { fromLatex } from "./latex";
-import { withoutNumbering } from "./numbering";
+import { convertLatex } from "./latex";
+import { removeNumbering } from "./numbering";
 
 type Respellings = readonly (readonly [RegExp, string])[];
 
@@ -63,13 +63,13 @@ const TERMS: Respellings = [
   [/\bstep-by-step\b/gi, "steps"],
 ];
 
-function respell(text: string, respellings: Respellings): string {
+function applyRespellings(text: string, respellings: Respellings): string {
   return respellings.reduce((soFar, [pattern, plain]) => soFar.replace(pattern, plain), text);
 }
 
 /** Takes off what typing and pasting add to a problem, and spells what is left one way. */
 export function cleanText(text: string): string {
-  const plain = fromLatex(normalizeMath(respell(text, DECORATION)));
+  const plain = convertLatex(normalizeMath(applyRespellings(text, DECORATION)));
   const spaced = plain.replace(/[^\S\n]+/g, " ").trim();
-  return [PUNCTUATION, SPOKEN_MATH, TERMS].reduce(respell, withoutNumbering(spaced));
+  return [PUNCTUATION, SPOKEN_MATH, TERMS].reduce(applyRespellings, removeNumbering(spaced));
 }

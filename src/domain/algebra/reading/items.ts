@@ -12,13 +12,13 @@ export function isNumeric(node: MathNode): node is Expr {
   return isExpr(node) && variablesOf(node).length === 0;
 }
 
-export function asPoint(node: MathNode): Point | undefined {
+export function toPoint(node: MathNode): Point | undefined {
   const [x, y, extra] = node.kind === "tuple" && node.items.every(isNumeric) ? node.items : [];
   return x && y && !extra ? [x, y] : undefined;
 }
 
 /** x = 3, as the letter and its value. */
-export function asAssignment(node: MathNode): [name: string, value: Expr] | undefined {
+export function toAssignment(node: MathNode): [name: string, value: Expr] | undefined {
   if (!isEquation(node)) return undefined;
   const [left, right] = node.sides;
   return left.kind === "variable" && isNumeric(right) ? [left.name, right] : undefined;
@@ -29,19 +29,19 @@ export function takeValues(items: readonly Item[]): { values: Values; rest: Item
   const values = new Map<string, Expr>();
   const rest: Item[] = [];
   for (const item of items) {
-    const assignment = asAssignment(item.node);
+    const assignment = toAssignment(item.node);
     if (assignment && !values.has(assignment[0])) values.set(...assignment);
     else rest.push(item);
   }
   return { values, rest };
 }
 
-export function onlyNode(items: readonly Item[]): MathNode | undefined {
+export function getOnlyNode(items: readonly Item[]): MathNode | undefined {
   return items.length === 1 ? items[0]?.node : undefined;
 }
 
 /** One relation, or two with the word that joins them. */
-export function asStatement(items: readonly Item[]): Statement | undefined {
+export function toStatement(items: readonly Item[]): Statement | undefined {
   const [first, second, extra] = items;
   if (first?.node.kind !== "relation" || extra) return undefined;
   if (!second) return first.node;
@@ -51,7 +51,7 @@ export function asStatement(items: readonly Item[]): Statement | undefined {
 }
 
 /** The equation of a graph: f(x) = 2x + 1 and a bare 2x + 1 both stand for y = 2x + 1. */
-export function asGraph(node: MathNode): Relation | undefined {
+export function toGraphEquation(node: MathNode): Relation | undefined {
   if (isExpr(node)) {
     const letters = variablesOf(node);
     return letters.length === 1 && letters[0] !== "y" ? equation(variable("y"), node) : undefined;

@@ -31,7 +31,7 @@ const INNERMOST_FRACTION = /\\frac ?\{([^{}]*)\} ?\{([^{}]*)\}/g;
 const INNERMOST_GROUP = /([\^_√∛∜]) ?\{([^{}]*)\}/g;
 
 /** Respells the LaTeX of school algebra. Any other command stays, for the parser to refuse. */
-export function fromLatex(text: string): string {
+export function convertLatex(text: string): string {
   const undelimited = text.replace(/\$\$?([^$]+)\$\$?/g, " $1 ");
   if (!undelimited.includes("\\")) return undelimited;
   let plain = COMMANDS.reduce(

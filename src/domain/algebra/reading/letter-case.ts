@@ -1,13 +1,13 @@
 import type { Piece } from "./split";
 
-function lettersOf(math: string): Set<string> {
+function getLetters(math: string): Set<string> {
   return new Set(math.replace(/sqrt|cbrt|abs|pi/gi, "").match(/[a-z]/gi));
 }
 
 /** A phone capitalises the first letter of a sentence, but the A of A = bh is meant. */
-function autoCapitals(pieces: readonly Piece[]): string[] {
-  return pieces.flatMap(({ kind, text }, at) => {
-    const startsSentence = at === 0 || /^[.?!\n]$/.test(pieces[at - 1]?.text ?? "");
+function findAutoCapitals(pieces: readonly Piece[]): string[] {
+  return pieces.flatMap(({ kind, text }, index) => {
+    const startsSentence = index === 0 || /^[.?!\n]$/.test(pieces[index - 1]?.text ?? "");
     return kind === "math" && startsSentence ? (text.match(/^[A-Z](?! ?=|[A-Z])/) ?? []) : [];
   });
 }
@@ -16,20 +16,20 @@ function autoCapitals(pieces: readonly Piece[]): string[] {
 export function foldLetterCase(pieces: readonly Piece[], isAllCaps: boolean): readonly Piece[] {
   const math = pieces.flatMap(({ kind, text }) => (kind === "math" ? [text] : [])).join(" ");
   if (!/[A-Z]/.test(math)) return pieces;
-  const letters = lettersOf(math);
-  const distinct = lettersOf(math.toLowerCase());
+  const letters = getLetters(math);
+  const distinct = getLetters(math.toLowerCase());
   const relations = math.match(/[<>]? ?=|[<>]/g)?.length ?? 0;
   const isFormula = relations === 1 && distinct.size > 1 && !/[FG] ?\(/.test(math);
   const namesUnknown = pieces.some(({ text }) => text === "for");
-  const suspects = autoCapitals(pieces);
+  const autoCapitals = findAutoCapitals(pieces);
 
   const isAccident = (capital: string): boolean => {
     if (capital === "X" || capital === "Y") return true;
     if (!letters.has(capital.toLowerCase())) {
-      return !isFormula && (isAllCaps || suspects.includes(capital));
+      return !isFormula && (isAllCaps || autoCapitals.includes(capital));
     }
     const isOnlyUnknown = relations >= distinct.size && !namesUnknown && distinct.size === 1;
-    return suspects.includes(capital) || isOnlyUnknown;
+    return autoCapitals.includes(capital) || isOnlyUnknown;
   };
   const fold = (capital: string): string => (isAccident(capital) ? capital.toLowerCase() : capital);
   return pieces.map((piece) =>

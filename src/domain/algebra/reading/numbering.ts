@@ -24,7 +24,7 @@ const INNER_LABEL = new RegExp(
   "gi",
 );
 
-export function withoutNumbering(text: string): string {
+export function removeNumbering(text: string): string {
   const rest = text.replace(LEADING_LABEL, "").replace(LEADING_LABEL, "");
   const [unclear] = /^\(\d+\)(?= [-([].*[a-z])/i.exec(rest) ?? [];
   if (unclear) {

@@ -8,11 +8,11 @@ import { FUNCTION_READINGS } from "./readings/functions";
 import { GRAPH_READINGS } from "./readings/graphs";
 import { LINE_READINGS } from "./readings/lines";
 import { STATEMENT_READINGS } from "./readings/statements";
-import { notUnderstood, toRequest, type Reading, type Request } from "./request";
+import { createUnreadableError, toRequest, type Reading, type Request } from "./request";
 import { splitText } from "./split";
 
 /** Room for the longest line of math, and as much again for words. */
-const LONGEST_TEXT = 2 * LIMITS.characters;
+const MAX_TEXT_LENGTH = 2 * LIMITS.characters;
 
 const READINGS: readonly Reading[] = [
   ...FUNCTION_READINGS,
@@ -22,7 +22,7 @@ const READINGS: readonly Reading[] = [
   ...STATEMENT_READINGS,
 ];
 
-function fits({ needs, allows }: Reading, { cues }: Request): boolean {
+function isApplicable({ needs, allows }: Reading, { cues }: Request): boolean {
   if (needs.length > 0 && !needs.some((cue) => cues.has(cue))) return false;
   return [...cues].every((cue) => needs.includes(cue) || allows.includes(cue));
 }
@@ -33,16 +33,19 @@ function fits({ needs, allows }: Reading, { cues }: Request): boolean {
  */
 export function readProblem(text: string): Outcome<Problem> {
   return tryMath(() => {
-    if (text.length > LONGEST_TEXT) {
-      throw new MathError("too-long", `That is too long. Use at most ${LONGEST_TEXT} characters.`);
+    if (text.length > MAX_TEXT_LENGTH) {
+      throw new MathError(
+        "too-long",
+        `That is too long. Use at most ${MAX_TEXT_LENGTH} characters.`,
+      );
     }
     if (!text.trim()) throw new MathError("empty", "Nothing has been entered yet.");
     const pieces = foldLetterCase(splitText(cleanText(text)), !/[a-z]/.test(text));
     const request = toRequest(pieces);
     for (const reading of READINGS) {
-      const problem = fits(reading, request) && reading.read(request);
+      const problem = isApplicable(reading, request) && reading.read(request);
       if (problem) return problem;
     }
-    throw notUnderstood();
+    throw createUnreadableError();
   });
 }

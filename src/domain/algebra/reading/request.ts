@@ -3,7 +3,7 @@ import type { Problem } from "../solvers/problem";
 import type { MathNode } from "../syntax/nodes";
 import { parse } from "../syntax/parse";
 import type { Piece } from "./split";
-import { meaningOf, type Cue } from "./vocabulary";
+import { getMeaning, type Cue } from "./vocabulary";
 
 /** One piece of math, with the words that lead up to it. */
 export interface Item {
@@ -33,23 +33,23 @@ const ORDINALS =
   "first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth";
 const COUNTS = "one two three four five six";
 
-export function notUnderstood(): MathError {
+export function createUnreadableError(): MathError {
   return new MathError(
     "unsupported",
     "I can't tell what that asks for. Try typing just the problem, like “Solve 2x + 3 = 7”.",
   );
 }
 
-function numberIn(names: string, word: string): number | undefined {
+function lookUpNumber(names: string, word: string): number | undefined {
   return names.split(" ").indexOf(word) + 1 || undefined;
 }
 
 /** A number word counts only in "the next three terms", and "this one" is no number. */
-function withCountsAsDigits(pieces: readonly Piece[]): Piece[] {
-  return pieces.flatMap((piece, at) => {
-    const previous = pieces[at - 1]?.text;
+function convertCountWords(pieces: readonly Piece[]): Piece[] {
+  return pieces.flatMap((piece, index) => {
+    const previous = pieces[index - 1]?.text;
     if (piece.text === "one" && previous === "this") return [];
-    const count = previous === "next" && numberIn(COUNTS, piece.text);
+    const count = previous === "next" && lookUpNumber(COUNTS, piece.text);
     return count ? { kind: "math", text: String(count) } : piece;
   });
 }
@@ -66,14 +66,14 @@ function parsePiece(text: string, cues: ReadonlySet<Cue>): MathNode {
 
 /** Words come first, so that a story is declined as a story and not for its broken math. */
 export function toRequest(typed: readonly Piece[]): Request {
-  const pieces = withCountsAsDigits(typed);
+  const pieces = convertCountWords(typed);
   const cues = new Set<Cue>();
   const found: (Omit<Item, "node"> & { text: string })[] = [];
   let position: number | undefined;
   let words: string[] = [];
   let label: Cue | undefined;
 
-  for (const [at, { kind, text }] of pieces.entries()) {
+  for (const [index, { kind, text }] of pieces.entries()) {
     if (kind === "math") {
       found.push({ text, words, label });
       words = [];
@@ -81,16 +81,16 @@ export function toRequest(typed: readonly Piece[]): Request {
     }
     if (kind !== "word") continue;
     words.push(text);
-    const isBeforeTerm = position === undefined && pieces[at + 1]?.text === "term";
-    const ordinal = isBeforeTerm && (parseInt(text, 10) || numberIn(ORDINALS, text));
-    const meaning = ordinal ? "filler" : meaningOf(text);
-    if (!meaning) throw notUnderstood();
+    const isBeforeTerm = position === undefined && pieces[index + 1]?.text === "term";
+    const ordinal = isBeforeTerm && (parseInt(text, 10) || lookUpNumber(ORDINALS, text));
+    const meaning = ordinal ? "filler" : getMeaning(text);
+    if (!meaning) throw createUnreadableError();
     if (ordinal) position = ordinal;
     if (meaning !== "filler") {
       cues.add(meaning);
       label = meaning;
     }
-    const opensSentence = (pieces[at - 1]?.kind ?? "break") === "break";
+    const opensSentence = (pieces[index - 1]?.kind ?? "break") === "break";
     if (opensSentence && /^(is|are|does)$/.test(text)) cues.add("whether");
   }
 

@@ -12,23 +12,23 @@ const FUNCTION_NAME = /^(?:[a-z]{0,2}(?:sqrt|cbrt)[a-z]?|abs|pi)$/i;
 /** Short words, units and functions that the parser would take for letters multiplied together. */
 const NEVER_MATH =
   /^(?:is|of|if|in|on|to|or|do|so|me|it|hi|ok|no|ft|cm|mm|km|kg|lbs?|oz|mph|hrs?|sin|cos|tan|log|ln|exp|mod|max|min|gcd|lcm|lcd)$/;
-const MOST_LETTERS_IN_A_TERM = 4;
+const MAX_TERM_LETTERS = 4;
 const SINGLE_LETTER_WORD = /^[aiu]$/i;
 
-interface Place {
+interface TokenContext {
   readonly before: string;
   readonly after: string;
   readonly previous: Piece | undefined;
 }
 
-function touchesOperator({ before, after }: Place): boolean {
+function touchesOperator({ before, after }: TokenContext): boolean {
   return /[-+*/^=<>×÷±√_] ?[([|]? ?$/.test(before) || /^(?: ?[+*/^=<>×÷±_]|-| - )/.test(after);
 }
 
 /** Whether "a", "I" or "u" is English here. */
-function isEnglishLetter(letter: string, place: Place): boolean {
-  const { before, after, previous } = place;
-  if (touchesOperator(place) || /[^\s,.:;?!]$/.test(before) || previous?.text === "for")
+function isEnglishLetter(letter: string, context: TokenContext): boolean {
+  const { before, after, previous } = context;
+  if (touchesOperator(context) || /[^\s,.:;?!]$/.test(before) || previous?.text === "for")
     return false;
   if (/^ (?:solution|point)/i.test(after)) return true;
   const isBeforeWord = /^ [a-z]{2}/i.test(after);
@@ -37,15 +37,15 @@ function isEnglishLetter(letter: string, place: Place): boolean {
 }
 
 /** Whether a run of letters is math, such as the "bh" of A = bh, or a word. */
-function isMathLetters(run: string, place: Place): boolean {
+function isMathLetters(run: string, context: TokenContext): boolean {
   const word = run.toLowerCase();
-  if (run.length === 1) return !SINGLE_LETTER_WORD.test(run) || !isEnglishLetter(word, place);
+  if (run.length === 1) return !SINGLE_LETTER_WORD.test(run) || !isEnglishLetter(word, context);
   if (FUNCTION_NAME.test(run)) return true;
-  if (run.length > MOST_LETTERS_IN_A_TERM || NEVER_MATH.test(word)) return false;
+  if (run.length > MAX_TERM_LETTERS || NEVER_MATH.test(word)) return false;
   const isKnown = isKnownWord(word);
   if (isKnown && run.length > 2) return false;
-  const { before, after, previous } = place;
-  if (touchesOperator(place) || /[\d)]$/.test(before) || /^ ?[)\]]/.test(after)) return true;
+  const { before, after, previous } = context;
+  if (touchesOperator(context) || /[\d)]$/.test(before) || /^ ?[)\]]/.test(after)) return true;
   if (isKnown) return false;
   if (/^ ?(?:\(|-\S)/.test(after) && run.length === 2) return true;
   const isInUse = (letter: string): boolean => previous?.text.includes(letter) ?? false;
@@ -54,20 +54,20 @@ function isMathLetters(run: string, place: Place): boolean {
 }
 
 /** The x of "solve for x 2x=8" stands apart from the math that follows it. */
-function namesUnknown(token: string, { before, after, previous }: Place): boolean {
+function namesUnknown(token: string, { before, after, previous }: TokenContext): boolean {
   if (!/^[a-z]$/i.test(token) || previous?.kind !== "word") return false;
   if (/^ [\d.]/.test(after)) return true;
   return previous.text === "for" && !/[\d=]/.test(before) && /^ [^+*/^=<>]/.test(after);
 }
 
-function kindOf(token: string, place: Place, depth: number): Piece["kind"] {
-  if (/^[a-z]/i.test(token)) return isMathLetters(token, place) ? "math" : "word";
+function classifyToken(token: string, context: TokenContext, depth: number): Piece["kind"] {
+  if (/^[a-z]/i.test(token)) return isMathLetters(token, context) ? "math" : "word";
   if (/[a-z]$/i.test(token)) return "word";
   if (token === "," || token === ";") return depth > 0 ? "math" : "break";
-  if (token === "\n") return /[-+*/^=<>(] ?$/.test(place.before) ? "math" : "break";
+  if (token === "\n") return /[-+*/^=<>(] ?$/.test(context.before) ? "math" : "break";
   if (token !== "-") return ".:?!".includes(token) ? "break" : "math";
-  const [, next = ""] = /^ ?([a-z]{3,})/i.exec(place.after) ?? [];
-  const isLongWord = next.length > MOST_LETTERS_IN_A_TERM && !FUNCTION_NAME.test(next);
+  const [, next = ""] = /^ ?([a-z]{3,})/i.exec(context.after) ?? [];
+  const isLongWord = next.length > MAX_TERM_LETTERS && !FUNCTION_NAME.test(next);
   return isLongWord || isKnownWord(next.toLowerCase()) ? "break" : "math";
 }
 
@@ -79,8 +79,8 @@ export function splitText(text: string): Piece[] {
   for (const { 0: token, index } of text.matchAll(TOKEN)) {
     const end = index + token.length;
     const previous = pieces[pieces.length - 1];
-    const place = { before: text.slice(0, index), after: text.slice(end), previous };
-    const kind = kindOf(token, place, depth);
+    const context = { before: text.slice(0, index), after: text.slice(end), previous };
+    const kind = classifyToken(token, context, depth);
     if (kind !== "math") {
       pieces.push({ kind, text: token.toLowerCase() });
       mathStart = undefined;
@@ -91,7 +91,7 @@ export function splitText(text: string): Piece[] {
     else pieces.pop();
     pieces.push({ kind, text: text.slice(mathStart, end) });
     depth += Number("([{".includes(token)) - Number(")]}".includes(token));
-    if (namesUnknown(token, place)) mathStart = undefined;
+    if (namesUnknown(token, context)) mathStart = undefined;
   }
   return pieces;
 }

@@ -74,14 +74,14 @@ const FILLERS = `a an the this that these it its of for to in into on at as by w
 
 /** Real words that are one slip away from a cue and mean something else. */
 const NEAR_MISSES = /^(factors|factorial|multiples?|dividend|divides|quadrant|rational|expanded)$/;
-const SHORTEST_CORRECTED = 5;
-const TWO_SLIPS_FROM = 8;
+const MIN_CORRECTED_LENGTH = 5;
+const MIN_LENGTH_FOR_TWO_EDITS = 8;
 
 export type Meaning = Cue | "filler";
 
 let meanings: SearchableMap<Meaning> | undefined;
 
-function vocabulary(): SearchableMap<Meaning> {
+function getVocabulary(): SearchableMap<Meaning> {
   meanings ??= SearchableMap.from(
     Object.entries({ filler: FILLERS, ...CUE_WORDS }).flatMap(([meaning, words]) =>
       words.split(/\s+/).map((word): [string, Meaning] => [word, meaning as Meaning]),
@@ -91,21 +91,23 @@ function vocabulary(): SearchableMap<Meaning> {
 }
 
 export function isKnownWord(word: string): boolean {
-  return vocabulary().has(word);
+  return getVocabulary().has(word);
 }
 
-function isSlipFor(typed: string, word: string, distance: number): boolean {
-  if (word.length < SHORTEST_CORRECTED || typed[0] !== word[0]) return false;
+function isTypoOf(typed: string, word: string, distance: number): boolean {
+  if (word.length < MIN_CORRECTED_LENGTH || typed[0] !== word[0]) return false;
   const areLettersSwapped = [...typed].sort().join() === [...word].sort().join();
-  return distance === 1 || areLettersSwapped || word.length >= TWO_SLIPS_FROM;
+  return distance === 1 || areLettersSwapped || word.length >= MIN_LENGTH_FOR_TWO_EDITS;
 }
 
 /** What a lower-case word means, allowing for a slip in the spelling of an instruction. */
-export function meaningOf(word: string): Meaning | undefined {
-  const exact = vocabulary().get(word);
+export function getMeaning(word: string): Meaning | undefined {
+  const exact = getVocabulary().get(word);
   if (exact || NEAR_MISSES.test(word)) return exact;
-  const [nearest] = [...vocabulary().fuzzyGet(word, 2)]
-    .filter(([known, [meaning, slips]]) => meaning !== "filler" && isSlipFor(word, known, slips))
+  const [nearest] = [...getVocabulary().fuzzyGet(word, 2)]
+    .filter(
+      ([known, [meaning, distance]]) => meaning !== "filler" && isTypoOf(word, known, distance),
+    )
     .map(([, match]) => match)
     .sort(([, a], [, b]) => a - b);
   return nearest?.[0];

@@ -13,7 +13,7 @@ export type Method = QuadraticMethod | SystemMethod;
 
 export type LineForm = "slope-intercept" | "point-slope" | "standard";
 
-/** What is known about a line whose equation is wanted. */
+/** The givens that determine a line. */
 export type LineFacts =
   | { readonly kind: "two-points"; readonly points: readonly [Point, Point] }
   | { readonly kind: "point-slope"; readonly slope: Expr; readonly point: Point }
@@ -87,4 +87,12 @@ export interface Solution extends Worked {
   readonly problem: Problem;
   /** The method that was used, where the problem has several. */
   readonly method?: Method;
+}
+
+export type SolverResult = Omit<Solution, "problem">;
+
+/** An equation and the variable to solve it for. */
+export interface Target {
+  readonly line: Relation;
+  readonly unknown: string;
 }

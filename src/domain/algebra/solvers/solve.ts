@@ -1,13 +1,22 @@
 import { tryMath, type Outcome } from "../errors";
-import { cannotSolve } from "./board";
 import { solveEquation } from "./equations/solve-equation";
 import { evaluate } from "./evaluate";
 import { factor } from "./factor";
-import type { Problem, Solution } from "./problem";
+import { findFunctionValue } from "./function-value";
+import { drawGraph } from "./graphs/graph";
+import { findIntercepts } from "./graphs/intercepts";
+import { convertToVertexForm, findAxisOfSymmetry, findVertex } from "./graphs/vertex";
+import { countSolutions, findDiscriminant, findZeros } from "./graphs/zeros";
+import { findLineEquation } from "./lines/line-equation";
+import { findSlope, findSlopeAndIntercept, findSlopeBetween } from "./lines/slope";
+import type { Problem, Solution, SolverResult } from "./problem";
 import { toScientific, toStandardNotation } from "./scientific";
+import { solveSequence } from "./sequences/sequence";
 import { simplify } from "./simplify";
+import { solveSystem } from "./systems/system";
+import { verifySolution } from "./verify";
 
-function runSolver(problem: Problem): Omit<Solution, "problem"> {
+function runSolver(problem: Problem): SolverResult {
   switch (problem.task) {
     case "simplify":
       return simplify(problem.expr);
@@ -21,8 +30,42 @@ function runSolver(problem: Problem): Omit<Solution, "problem"> {
       return evaluate(problem.expr, problem.values);
     case "solve":
       return solveEquation(problem);
-    default:
-      throw cannotSolve();
+    case "system":
+      return solveSystem(problem);
+    case "verify":
+      return verifySolution(problem);
+    case "slope-between":
+      return findSlopeBetween(problem.points);
+    case "slope":
+      return findSlope(problem.equation);
+    case "slope-and-intercept":
+      return findSlopeAndIntercept(problem.equation);
+    case "line":
+      return findLineEquation(problem);
+    case "intercepts":
+      return findIntercepts(problem.equation, ["x", "y"]);
+    case "x-intercept":
+      return findIntercepts(problem.equation, ["x"]);
+    case "y-intercept":
+      return findIntercepts(problem.equation, ["y"]);
+    case "graph":
+      return drawGraph(problem.equation);
+    case "zeros":
+      return findZeros(problem.equation);
+    case "discriminant":
+      return findDiscriminant(problem.equation);
+    case "solution-count":
+      return countSolutions(problem.equation);
+    case "vertex":
+      return findVertex(problem.equation);
+    case "axis":
+      return findAxisOfSymmetry(problem.equation);
+    case "vertex-form":
+      return convertToVertexForm(problem.equation);
+    case "function-value":
+      return findFunctionValue(problem);
+    case "sequence":
+      return solveSequence(problem);
   }
 }
 

@@ -2,13 +2,13 @@ import type { Problem } from "../../solvers/problem";
 import { negation, product, quotient, sum } from "../../syntax/build";
 import { isExpr, type Expr } from "../../syntax/nodes";
 import { someNode, variablesOf } from "../../syntax/traverse";
-import { onlyNode, takeValues } from "../items";
+import { getOnlyNode, takeValues } from "../items";
 import type { Reading, Request } from "../request";
 import type { Cue } from "../vocabulary";
 
 const OPERATIONS: readonly (readonly [Cue, link: string, (a: Expr, b: Expr) => Expr])[] = [
-  ["add", "and", (a, b) => sum([a, asAddend(b)])],
-  ["add", "to", (a, b) => sum([b, asAddend(a)])],
+  ["add", "and", (a, b) => sum([a, toAddend(b)])],
+  ["add", "to", (a, b) => sum([b, toAddend(a)])],
   ["subtract", "from", (a, b) => sum([b, negation(a)])],
   ["difference", "and", (a, b) => sum([a, negation(b)])],
   ["multiply", "and", (a, b) => product([a, b], "dot")],
@@ -18,15 +18,15 @@ const OPERATIONS: readonly (readonly [Cue, link: string, (a: Expr, b: Expr) => E
 ];
 const OPERATION_CUES: readonly Cue[] = ["add", "subtract", "difference", "multiply", "divide"];
 
-function asAddend(expr: Expr): Expr {
+function toAddend(expr: Expr): Expr {
   return expr.kind === "negation" ? { ...expr, bracketed: true } : expr;
 }
 
-function oneExpression(
+function readSingleExpression(
   task: "simplify" | "factor" | "scientific" | "standard-notation",
   { items }: Request,
 ): Problem | undefined {
-  const expr = onlyNode(items);
+  const expr = getOnlyNode(items);
   return expr && isExpr(expr) ? { task, expr } : undefined;
 }
 
@@ -34,7 +34,7 @@ function oneExpression(
 function readOperation(request: Request): Problem | undefined {
   const { cues, items } = request;
   const [first, second, extra] = items;
-  if (!first || !second) return oneExpression("simplify", request);
+  if (!first || !second) return readSingleExpression("simplify", request);
   if (extra || !isExpr(first.node) || !isExpr(second.node)) return undefined;
   if (OPERATION_CUES.filter((cue) => cues.has(cue)).length > 1) return undefined;
   const [, , combine] =
@@ -44,7 +44,7 @@ function readOperation(request: Request): Problem | undefined {
 
 function readEvaluation({ items }: Request): Problem | undefined {
   const { values, rest } = takeValues(items);
-  const expr = onlyNode(rest);
+  const expr = getOnlyNode(rest);
   if (!expr || !isExpr(expr) || expr.kind === "variable") return undefined;
   const letters = variablesOf(expr);
   const isGiven = letters.length > 0 && letters.every((letter) => values.has(letter));
@@ -53,19 +53,21 @@ function readEvaluation({ items }: Request): Problem | undefined {
 
 /** "Standard form" means plain digits for a power of ten, and descending order for a polynomial. */
 function readStandardForm(request: Request): Problem | undefined {
-  const node = onlyNode(request.items);
+  const node = getOnlyNode(request.items);
   if (!node) return undefined;
   if (variablesOf(node).length > 0) {
-    return request.cues.has("decimal") ? undefined : oneExpression("simplify", request);
+    return request.cues.has("decimal") ? undefined : readSingleExpression("simplify", request);
   }
   const hasPower = someNode(node, (part) => part.kind === "power");
-  return hasPower ? oneExpression("standard-notation", request) : undefined;
+  return hasPower ? readSingleExpression("standard-notation", request) : undefined;
 }
 
 /** A lone number or letter among words is not a problem: "what is x", "help with 5". */
 function readBareExpression(request: Request): Problem | undefined {
-  const kind = onlyNode(request.items)?.kind;
-  return kind === "number" || kind === "variable" ? undefined : oneExpression("simplify", request);
+  const kind = getOnlyNode(request.items)?.kind;
+  return kind === "number" || kind === "variable"
+    ? undefined
+    : readSingleExpression("simplify", request);
 }
 
 export const EXPRESSION_READINGS: readonly Reading[] = [
@@ -73,12 +75,12 @@ export const EXPRESSION_READINGS: readonly Reading[] = [
   {
     needs: ["factor"],
     allows: ["technique", "solve", "simplify", "equation"],
-    read: (request) => oneExpression("factor", request),
+    read: (request) => readSingleExpression("factor", request),
   },
   {
     needs: ["scientific"],
     allows: ["simplify", "evaluate", "multiply", "divide"],
-    read: (request) => oneExpression("scientific", request),
+    read: (request) => readSingleExpression("scientific", request),
   },
   {
     needs: ["standard", "decimal"],
@@ -89,7 +91,7 @@ export const EXPRESSION_READINGS: readonly Reading[] = [
   {
     needs: ["simplify"],
     allows: ["evaluate", "solve", "term", "part", "equation"],
-    read: (request) => oneExpression("simplify", request),
+    read: (request) => readSingleExpression("simplify", request),
   },
   { needs: [], allows: ["evaluate", "solve"], read: readBareExpression },
 ];

@@ -1,10 +1,10 @@
 import { rationalOf } from "../../exact/value";
 import type { Problem, SequenceQuestion } from "../../solvers/problem";
-import { patternOf } from "../../solvers/sequences/pattern";
+import { findPattern } from "../../solvers/sequences/pattern";
 import { equation, rational } from "../../syntax/build";
 import type { Expr } from "../../syntax/nodes";
 import { print } from "../../syntax/print";
-import { asAssignment, isEquation, isNumeric } from "../items";
+import { toAssignment, isEquation, isNumeric } from "../items";
 import type { Item, Reading, Request } from "../request";
 import type { Cue } from "../vocabulary";
 
@@ -26,14 +26,17 @@ function readFunction({ items }: Request): Problem | undefined {
   if (asked.kind === "call" && asked.name === name) {
     return { task: "function-value", name, parameter, rule, input: asked.argument };
   }
-  const [letter, input] = asAssignment(asked) ?? [];
+  const [letter, input] = toAssignment(asked) ?? [];
   if (input && letter === parameter)
     return { task: "function-value", name, parameter, rule, input };
   if (!isEquation(asked) || print(asked.sides[0]) !== print(head)) return undefined;
   return { task: "solve", statement: equation(rule, asked.sides[1]), unknown: parameter };
 }
 
-function questionOf({ cues, position }: Request, count: number): SequenceQuestion | undefined {
+function readSequenceQuestion(
+  { cues, position }: Request,
+  count: number,
+): SequenceQuestion | undefined {
   const asked: SequenceQuestion[] = [];
   if (position) asked.push({ kind: "term", position });
   if (cues.has("next")) asked.push({ kind: "next", count });
@@ -44,9 +47,9 @@ function questionOf({ cues, position }: Request, count: number): SequenceQuestio
   return cues.has("term") ? undefined : { kind: "next", count };
 }
 
-function sequenceProblem(request: Request, terms: Expr[], count = 1): Problem | undefined {
-  const question = questionOf(request, count);
-  const otherKind = patternOf(terms)?.kind === "arithmetic" ? "geometric" : "arithmetic";
+function buildSequenceProblem(request: Request, terms: Expr[], count = 1): Problem | undefined {
+  const question = readSequenceQuestion(request, count);
+  const otherKind = findPattern(terms)?.kind === "arithmetic" ? "geometric" : "arithmetic";
   return question && !request.cues.has(otherKind)
     ? { task: "sequence", terms, question }
     : undefined;
@@ -60,28 +63,31 @@ function readListedSequence(request: Request): Problem | undefined {
   const terms = listed.map(({ node }) => node).filter(isNumeric);
   const isOneList = listed.slice(1).every(({ words }) => words.every((word) => word === "and"));
   if (terms.length < 3 || terms.length < listed.length || !isOneList) return undefined;
-  return sequenceProblem(request, terms, count);
+  return buildSequenceProblem(request, terms, count);
 }
 
 /** "First term 3 and common difference 4", or "a_1 = 3, d = 4". */
 function readDescribedSequence(request: Request): Problem | undefined {
-  const valueIn = ({ node, label }: Item, cue: Cue, letter: string): Expr[] => {
-    const [name, value] = asAssignment(node) ?? [];
+  const readValue = ({ node, label }: Item, cue: Cue, letter: string): Expr[] => {
+    const [name, value] = toAssignment(node) ?? [];
     if (value) return name === letter ? [value] : [];
     return label === cue && isNumeric(node) ? [node] : [];
   };
-  const given = (cue: Cue, letter: string): Expr | undefined =>
-    request.items.flatMap((item) => valueIn(item, cue, letter))[0];
-  const first = given("first-term", "a_1");
-  const difference = given("difference", "d");
-  const change = difference ?? given("ratio", "r");
+  const findGivenValue = (cue: Cue, letter: string): Expr | undefined =>
+    request.items.flatMap((item) => readValue(item, cue, letter))[0];
+  const first = findGivenValue("first-term", "a_1");
+  const difference = findGivenValue("difference", "d");
+  const change = difference ?? findGivenValue("ratio", "r");
   const start = first && rationalOf(first);
   const step = change && rationalOf(change);
   if (!start || !step || request.items.length > 2) return undefined;
   const later = [1, 2].map((n) => (difference ? start.add(step.mul(n)) : start.mul(step.pow(n))));
   const cues = new Set(request.cues);
   cues.delete(difference ? "difference" : "ratio");
-  return sequenceProblem({ ...request, cues }, [first, ...later.map((term) => rational(term))]);
+  return buildSequenceProblem({ ...request, cues }, [
+    first,
+    ...later.map((term) => rational(term)),
+  ]);
 }
 
 const SEQUENCES: readonly Cue[] = ["sequence", "next", "term", "common", "arithmetic", "geometric"];

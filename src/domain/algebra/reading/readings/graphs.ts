@@ -1,18 +1,22 @@
 import type { Problem, ProblemOf } from "../../solvers/problem";
 import { variablesOf } from "../../syntax/traverse";
-import { asGraph, isEquation, onlyNode } from "../items";
+import { toGraphEquation, isEquation, getOnlyNode } from "../items";
 import type { Reading, Request } from "../request";
 import type { Cue } from "../vocabulary";
 
 type GraphTask = Extract<Problem, { equation: unknown }>["task"];
 
-function about(task: GraphTask, needs: readonly Cue[], allows: readonly Cue[] = []): Reading {
+function createGraphReading(
+  task: GraphTask,
+  needs: readonly Cue[],
+  allows: readonly Cue[] = [],
+): Reading {
   return {
     needs,
     allows: [...allows, "equation", "line", "graph", "evaluate", "solve"],
     read: ({ items }) => {
-      const node = onlyNode(items);
-      const equation = node && asGraph(node);
+      const node = getOnlyNode(items);
+      const equation = node && toGraphEquation(node);
       return equation && isEquation(equation) ? { task, equation } : undefined;
     },
   };
@@ -20,9 +24,9 @@ function about(task: GraphTask, needs: readonly Cue[], allows: readonly Cue[] = 
 
 /** An equation in x and y with no instruction is graphed. So is x = 3, when that is asked. */
 function readGraph({ cues, items }: Request): ProblemOf<"graph"> | undefined {
-  const node = onlyNode(items);
+  const node = getOnlyNode(items);
   const isAsked = cues.has("graph");
-  const equation = node && (isAsked || isEquation(node)) ? asGraph(node) : undefined;
+  const equation = node && (isAsked || isEquation(node)) ? toGraphEquation(node) : undefined;
   if (!equation) return undefined;
   const letters = variablesOf(equation).sort().join("");
   const isOneAxis = isAsked && isEquation(equation) && (letters === "x" || letters === "y");
@@ -31,16 +35,20 @@ function readGraph({ cues, items }: Request): ProblemOf<"graph"> | undefined {
 
 /** A reading that allows fewer cues comes before one that would also take its requests. */
 export const GRAPH_READINGS: readonly Reading[] = [
-  about("slope", ["slope"]),
-  about("x-intercept", ["x-intercept"]),
-  about("y-intercept", ["y-intercept"]),
-  about("intercepts", ["intercepts", "x-intercept", "y-intercept"]),
-  about("slope-and-intercept", ["slope"], ["y-intercept"]),
-  about("zeros", ["zeros"]),
-  about("discriminant", ["discriminant"]),
-  about("solution-count", ["many"], ["solution", "zeros", "discriminant", "x-intercept"]),
-  about("axis", ["axis"]),
-  about("vertex", ["vertex"], ["axis"]),
-  about("vertex-form", ["vertex-form"], ["completing-the-square"]),
+  createGraphReading("slope", ["slope"]),
+  createGraphReading("x-intercept", ["x-intercept"]),
+  createGraphReading("y-intercept", ["y-intercept"]),
+  createGraphReading("intercepts", ["intercepts", "x-intercept", "y-intercept"]),
+  createGraphReading("slope-and-intercept", ["slope"], ["y-intercept"]),
+  createGraphReading("zeros", ["zeros"]),
+  createGraphReading("discriminant", ["discriminant"]),
+  createGraphReading(
+    "solution-count",
+    ["many"],
+    ["solution", "zeros", "discriminant", "x-intercept"],
+  ),
+  createGraphReading("axis", ["axis"]),
+  createGraphReading("vertex", ["vertex"], ["axis"]),
+  createGraphReading("vertex-form", ["vertex-form"], ["completing-the-square"]),
   { needs: [], allows: ["graph", "equation", "line"], read: readGraph },
 ];

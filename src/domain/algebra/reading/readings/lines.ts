@@ -2,7 +2,7 @@ import type { LineFacts, Point, Problem } from "../../solvers/problem";
 import { rational } from "../../syntax/build";
 import type { Expr, Relation } from "../../syntax/nodes";
 import { print } from "../../syntax/print";
-import { asAssignment, asGraph, asPoint, isEquation, isNumeric } from "../items";
+import { toAssignment, toGraphEquation, toPoint, isEquation, isNumeric } from "../items";
 import type { Item, Reading, Request } from "../request";
 
 const FORMS = ["slope-intercept", "point-slope", "standard"] as const;
@@ -19,9 +19,9 @@ interface Givens {
 function sortGivens(items: readonly Item[]): Givens | undefined {
   const givens: Givens = { points: [], slopes: [], intercepts: [], equations: [] };
   for (const { node, label } of items) {
-    const point = asPoint(node);
-    const [letter, value] = asAssignment(node) ?? [];
-    const graph = isEquation(node) && asGraph(node);
+    const point = toPoint(node);
+    const [letter, value] = toAssignment(node) ?? [];
+    const graph = isEquation(node) && toGraphEquation(node);
     if (point && label === "y-intercept") {
       if (print(point[0]) !== "0") return undefined;
       givens.intercepts.push(point[1]);
@@ -38,7 +38,7 @@ function sortGivens(items: readonly Item[]): Givens | undefined {
   return givens;
 }
 
-function factsOf({ cues, items }: Request): LineFacts | undefined {
+function readLineFacts({ cues, items }: Request): LineFacts | undefined {
   const givens = sortGivens(items);
   const [direction, otherDirection] = DIRECTIONS.filter((cue) => cues.has(cue));
   if (!givens || otherDirection || items.length > 2) return undefined;
@@ -67,13 +67,13 @@ function factsOf({ cues, items }: Request): LineFacts | undefined {
 }
 
 function readLine(request: Request): Problem | undefined {
-  const facts = factsOf(request);
+  const facts = readLineFacts(request);
   const [form = "slope-intercept", otherForm] = FORMS.filter((cue) => request.cues.has(cue));
   return facts && !otherForm ? { task: "line", facts, form } : undefined;
 }
 
 function readSlopeBetween({ items }: Request): Problem | undefined {
-  const [from, to] = items.map(({ node }) => asPoint(node));
+  const [from, to] = items.map(({ node }) => toPoint(node));
   return from && to && items.length === 2
     ? { task: "slope-between", points: [from, to] }
     : undefined;

@@ -2,7 +2,7 @@ import { MathError } from "../../errors";
 import type { Problem, QuadraticMethod, Statement, Values } from "../../solvers/problem";
 import type { Expr } from "../../syntax/nodes";
 import { someNode, variablesOf } from "../../syntax/traverse";
-import { asPoint, asStatement, isEquation, isNumeric, takeValues } from "../items";
+import { toPoint, toStatement, isEquation, isNumeric, takeValues } from "../items";
 import type { Item, Reading, Request } from "../request";
 import type { Cue } from "../vocabulary";
 
@@ -29,13 +29,13 @@ function chooseUnknown(statement: Statement, letters: string[], name?: string): 
   );
 }
 
-function methodNamed(cues: ReadonlySet<Cue>): QuadraticMethod | undefined {
+function getNamedMethod(cues: ReadonlySet<Cue>): QuadraticMethod | undefined {
   return cues.has("factor") ? "factoring" : METHOD_CUES.find((cue) => cues.has(cue));
 }
 
 function readSolve({ cues, items }: Request): Problem | undefined {
   const { names, rest } = takeNames(items);
-  const statement = asStatement(rest);
+  const statement = toStatement(rest);
   if (!statement || names.length > 1) return undefined;
   if (someNode(statement, (part) => part.kind === "call")) return undefined;
   // "2x + 3 = 7, x = 5" is a problem and a try at it, not two conditions.
@@ -45,14 +45,14 @@ function readSolve({ cues, items }: Request): Problem | undefined {
     throw new MathError("ambiguous", "That has two equals signs. Put a comma between equations.");
   }
   const unknown = chooseUnknown(statement, variablesOf(statement), names[0]);
-  return unknown ? { task: "solve", statement, unknown, method: methodNamed(cues) } : undefined;
+  return unknown ? { task: "solve", statement, unknown, method: getNamedMethod(cues) } : undefined;
 }
 
 /** "Solve d = rt for t when d = 120 and r = 40". */
 function readSolveWithValues({ cues, items }: Request): Problem | undefined {
   const { names, rest: relations } = takeNames(items);
   const { values, rest } = takeValues(relations);
-  const statement = asStatement(rest);
+  const statement = toStatement(rest);
   if (statement?.kind !== "relation" || values.size === 0) return undefined;
   const isConditional = items.some(({ words }) => /\b(when|if|given|where)\b/.test(words.join()));
   if (!isConditional && names.length === 0 && values.size === 1) return undefined;
@@ -62,12 +62,12 @@ function readSolveWithValues({ cues, items }: Request): Problem | undefined {
   if (!unknown || another || !isEveryValueUsed || names.some((name) => name !== unknown)) {
     return undefined;
   }
-  return { task: "solve", statement, unknown, values, method: methodNamed(cues) };
+  return { task: "solve", statement, unknown, values, method: getNamedMethod(cues) };
 }
 
 function readSystem({ cues, items }: Request): Problem | undefined {
   const { names, rest } = takeNames(items);
-  const statement = asStatement(rest);
+  const statement = toStatement(rest);
   if (statement?.kind !== "list" || statement.joiner === "or") return undefined;
   const [first, second] = statement.items.filter(isEquation);
   const letters = variablesOf(statement);
@@ -78,9 +78,9 @@ function readSystem({ cues, items }: Request): Problem | undefined {
 }
 
 /** The values that a bare number or a point gives to the letters of a statement. */
-function valuesFrom({ node }: Item, statement: Statement): Values | undefined {
+function readCandidateValues({ node }: Item, statement: Statement): Values | undefined {
   const letters = variablesOf(statement).sort();
-  const point = asPoint(node);
+  const point = toPoint(node);
   const isOnAxes = letters.every((letter) => letter === "x" || letter === "y");
   const [first, second] = point && isOnAxes ? ["x", "y"] : letters;
   if (!first) return undefined;
@@ -91,10 +91,11 @@ function valuesFrom({ node }: Item, statement: Statement): Values | undefined {
 function readVerification({ items }: Request): Problem | undefined {
   const candidate = items.find(({ node }) => node.kind !== "relation");
   const assigned = takeValues(items);
-  const statement = asStatement(
+  const statement = toStatement(
     candidate ? items.filter((item) => item !== candidate) : assigned.rest,
   );
-  const values = candidate && statement ? valuesFrom(candidate, statement) : assigned.values;
+  const values =
+    candidate && statement ? readCandidateValues(candidate, statement) : assigned.values;
   if (!statement || !values) return undefined;
   const isGiven = variablesOf(statement).every((letter) => values.has(letter));
   return isGiven ? { task: "verify", statement, values } : undefined;

@@ -3,69 +3,91 @@ import { product, quotient, rational, sum } from "../../syntax/build";
 import type { Expr } from "../../syntax/nodes";
 import { print } from "../../syntax/print";
 import { termsOf, variablesOf } from "../../syntax/traverse";
-import { cannotSolve, type Board, type Note } from "../board";
 import type { Statement } from "../problem";
 import { simplifyLine } from "../simplify";
-import { isOrdering, isSolved, mapSides, mentions, sidesOf, withSignsReversed } from "./sides";
+import { createUnsupportedError, type StepWriter, type Explanation } from "../step-writer";
+import {
+  isInequality,
+  isSolved,
+  mapSides,
+  hasVariable,
+  getSides,
+  reverseComparators,
+} from "./sides";
 import {
   addTerm,
-  inverted,
-  nonzeroTerms,
-  opposite,
-  partsOf,
-  times,
+  invertParts,
+  getNonzeroTerms,
+  negateTerm,
+  getTermParts,
+  buildProduct,
   writeTerm,
   type TermParts,
 } from "./terms";
-import * as say from "./wording";
-import { writtenValue } from "./written-value";
+import * as wording from "./wording";
+import { writeValue } from "./write-value";
 
 /** Something that is done to every side of a line. */
-interface Move {
-  readonly note: Note;
+interface Operation {
+  readonly explanation: Explanation;
   /** A side with the move written out: 2x + 3 − 3. */
-  readonly shown: (side: Expr) => Expr;
+  readonly unsimplified: (side: Expr) => Expr;
   /** What that comes to: 2x. */
   readonly result: (side: Expr) => Expr;
   readonly reversesSigns?: boolean;
 }
 
-function newTerms(before: Statement, after: Statement): Expr[] {
-  const kept = sidesOf(before).flatMap(termsOf);
-  return sidesOf(after)
+function getNewTerms(before: Statement, after: Statement): Expr[] {
+  const kept = getSides(before).flatMap(termsOf);
+  return getSides(after)
     .flatMap(termsOf)
     .filter((term) => !kept.includes(term));
 }
 
 /** The move that leaves `unknown` alone stops short of its arithmetic, which becomes the last step. */
-export function makeMove<Line extends Statement>(
-  board: Board,
+export function applyOperation<Line extends Statement>(
+  writer: StepWriter,
   line: Line,
-  move: Move,
+  operation: Operation,
   unknown?: string,
 ): Line {
-  const frame = move.reversesSigns ? withSignsReversed(line) : line;
-  const shown = mapSides(frame, move.shown);
-  const after = mapSides(frame, move.result);
-  const writeMove = (reached: Line): Line => {
-    const spare = board.spare();
-    spare.write(move.note, shown, newTerms(line, shown));
-    spare.write(say.simplifySides(line), reached, newTerms(shown, reached));
-    return board.write(move.note, reached, newTerms(line, reached), spare.steps);
+  const frame = operation.reversesSigns ? reverseComparators(line) : line;
+  const unsimplified = mapSides(frame, operation.unsimplified);
+  const after = mapSides(frame, operation.result);
+  const writeOperation = (reached: Line): Line => {
+    const scratch = writer.createScratch();
+    scratch.writeStep(operation.explanation, unsimplified, getNewTerms(line, unsimplified));
+    scratch.writeStep(
+      wording.explainSimplifySides(line),
+      reached,
+      getNewTerms(unsimplified, reached),
+    );
+    return writer.writeStep(
+      operation.explanation,
+      reached,
+      getNewTerms(line, reached),
+      scratch.steps,
+    );
   };
-  if (board.isSideWork || !unknown || !isSolved(after, unknown)) return writeMove(after);
+  if (writer.isScratch || !unknown || !isSolved(after, unknown)) return writeOperation(after);
 
-  const isValue = (side: Expr): boolean => !mentions(side, unknown);
-  const pending = mapSides(frame, (side) => (isValue(side) ? move.shown : move.result)(side));
+  const isValue = (side: Expr): boolean => !hasVariable(side, unknown);
+  const pending = mapSides(frame, (side) =>
+    (isValue(side) ? operation.unsimplified : operation.result)(side),
+  );
   if (print(pending) === print(after)) {
-    writeMove(shown);
-    return board.write(say.leaveAlone(line, unknown), after, newTerms(shown, after));
+    writeOperation(unsimplified);
+    return writer.writeStep(
+      wording.explainLeaveAlone(line, unknown),
+      after,
+      getNewTerms(unsimplified, after),
+    );
   }
-  writeMove(pending);
+  writeOperation(pending);
   const { steps, answer } = simplifyLine(pending);
-  const note = say.workOut(sidesOf(pending).filter(isValue));
+  const explanation = wording.explainWorkOut(getSides(pending).filter(isValue));
   const substeps = print(answer) === print(after) ? steps : [];
-  return board.write(note, after, sidesOf(after).filter(isValue), substeps);
+  return writer.writeStep(explanation, after, getSides(after).filter(isValue), substeps);
 }
 
 function isSameButForOrder(left: Expr, right: Expr): boolean {
@@ -73,8 +95,8 @@ function isSameButForOrder(left: Expr, right: Expr): boolean {
 }
 
 /** Works a side out, unless that would only reorder a formula or bury the 5/9 of (5/9)(F − 32). */
-function settled(board: Board, side: Expr): Expr {
-  const value = writtenValue(valueOf(side), board.writeNumber);
+function simplifyValue(writer: StepWriter, side: Expr): Expr {
+  const value = writeValue(valueOf(side), writer.writeNumber);
   const letters = variablesOf(side).join();
   if (letters === "" || letters === "x") return value;
   const isScaledSum = side.kind === "product" && side.style === "implicit";
@@ -85,74 +107,84 @@ function settled(board: Board, side: Expr): Expr {
 
 /** Takes a term away from every side. */
 export function removeTerm<Line extends Statement>(
-  board: Board,
+  writer: StepWriter,
   line: Line,
   term: Expr,
-  purpose: say.Purpose,
+  purpose: wording.Purpose,
   unknown?: string,
 ): Line {
-  const undoing = opposite(term);
-  const shown = (side: Expr): Expr => sum([...nonzeroTerms(side), undoing]);
+  const inverse = negateTerm(term);
+  const unsimplified = (side: Expr): Expr => sum([...getNonzeroTerms(side), inverse]);
   const result = (side: Expr): Expr => {
-    const total = addTerm(side, undoing, board.writeNumber);
-    const isInStandardOrder = unknown && !mentions(total, unknown) && total.kind === "sum";
+    const total = addTerm(side, inverse, writer.writeNumber);
+    const isInStandardOrder = unknown && !hasVariable(total, unknown) && total.kind === "sum";
     return isInStandardOrder && /^x?$/.test(variablesOf(total).join())
-      ? settled(board, total)
+      ? simplifyValue(writer, total)
       : total;
   };
-  const note = say.removeTerm(line, term, purpose);
-  return makeMove(board, line, { note, shown, result }, unknown);
+  const explanation = wording.explainRemoveTerm(line, term, purpose);
+  return applyOperation(writer, line, { explanation, unsimplified, result }, unknown);
 }
 
-function undoing(
+function buildInverseOperation(
   line: Statement,
   multiplier: TermParts,
   core: Expr,
-  board: Board,
-): Omit<Move, "result"> {
-  const { coefficient, above, below } = multiplier;
-  const written = writeTerm(multiplier, board.writeNumber);
-  if (below.length === 0 && !print(written).includes("/")) {
-    const shown = (side: Expr): Expr =>
+  writer: StepWriter,
+): Omit<Operation, "result"> {
+  const { coefficient, factors, divisors } = multiplier;
+  const written = writeTerm(multiplier, writer.writeNumber);
+  if (divisors.length === 0 && !print(written).includes("/")) {
+    const unsimplified = (side: Expr): Expr =>
       quotient(side, written, print(side).includes("/") ? "obelus" : "bar");
-    return { note: say.divide(line, written, core), shown };
+    return { explanation: wording.explainDivide(line, written, core), unsimplified };
   }
-  const reciprocal = writeTerm(inverted(multiplier), rational);
-  const isDivision = coefficient.n === 1n && above.length === 0;
+  const reciprocal = writeTerm(invertParts(multiplier), rational);
+  const isDivision = coefficient.n === 1n && factors.length === 0;
   return {
-    note: isDivision
-      ? say.multiply(line, reciprocal)
-      : say.multiplyByReciprocal(line, reciprocal, written),
-    shown: (side) => multiplied(reciprocal, side),
+    explanation: isDivision
+      ? wording.explainMultiply(line, reciprocal)
+      : wording.explainMultiplyByReciprocal(line, reciprocal, written),
+    unsimplified: (side) => buildScaledSide(reciprocal, side),
   };
 }
 
-function multiplied(multiplier: Expr, side: Expr): Expr {
-  return side.kind === "sum" ? times(multiplier, side) : product([side, multiplier], "dot");
+function buildScaledSide(multiplier: Expr, side: Expr): Expr {
+  return side.kind === "sum" ? buildProduct(multiplier, side) : product([side, multiplier], "dot");
 }
 
 /** Undoes whatever multiplies or divides `core` in the one term that makes up its side. */
 export function removeCoefficient<Line extends Statement>(
-  board: Board,
+  writer: StepWriter,
   line: Line,
   term: Expr,
   core: Expr,
   unknown: string,
 ): Line {
   if (term === core) return line;
-  const parts = partsOf(term);
-  const multiplier = { ...parts, above: parts.above.filter((factor) => factor !== core) };
-  const others = [...multiplier.above, ...multiplier.below];
+  const parts = getTermParts(term);
+  const multiplier = { ...parts, factors: parts.factors.filter((factor) => factor !== core) };
+  const others = [...multiplier.factors, ...multiplier.divisors];
   const isPositive = (factor: Expr): boolean => /^(π|sqrt\(\d+\))$/.test(print(factor));
-  if (isOrdering(line) && !others.every(isPositive)) {
-    throw cannotSolve("The direction of that inequality depends on a value that isn't given.");
+  if (isInequality(line) && !others.every(isPositive)) {
+    throw createUnsupportedError(
+      "The direction of that inequality depends on a value that isn't given.",
+    );
   }
   const divisor = term.kind === "quotient" && term.numerator === core && term.denominator;
-  const { note, shown } = divisor
-    ? { note: say.multiply(line, divisor), shown: (side: Expr) => multiplied(divisor, side) }
-    : undoing(line, multiplier, core, board);
+  const { explanation, unsimplified } = divisor
+    ? {
+        explanation: wording.explainMultiply(line, divisor),
+        unsimplified: (side: Expr) => buildScaledSide(divisor, side),
+      }
+    : buildInverseOperation(line, multiplier, core, writer);
   const result = (side: Expr): Expr =>
-    mentions(side, unknown) ? core : settled(board, shown(side));
+    hasVariable(side, unknown) ? core : simplifyValue(writer, unsimplified(side));
   const reversesSigns = parts.coefficient.s < 0n;
-  return makeMove(board, line, { note, shown, result, reversesSigns }, unknown);
+  return applyOperation(
+    writer,
+    line,
+    { explanation, unsimplified, result, reversesSigns },
+    unknown,
+  );
 }

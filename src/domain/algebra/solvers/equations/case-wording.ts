@@ -1,8 +1,8 @@
 import { formula, type Markup } from "../../../typeset/markup";
 import type { Comparator, Expr, MathNode, Phrase, Relation } from "../../syntax/nodes";
-import type { Note } from "../board";
 import type { Statement } from "../problem";
-import { isOrdering } from "./sides";
+import type { Explanation } from "../step-writer";
+import { isInequality } from "./sides";
 
 export const NEVER_NEGATIVE = "An absolute value can't equal a negative number.";
 export const NO_ZERO_DENOMINATOR = "A value that makes a denominator $0$ is not a solution.";
@@ -17,7 +17,7 @@ const COMPARED: Readonly<Record<Comparator, string>> = {
   ">=": "at least",
 };
 
-export function removeBars(inside: Expr, comparator: Comparator, bound: Expr): Note {
+export function explainRemoveBars(inside: Expr, comparator: Comparator, bound: Expr): Explanation {
   const distance = `${comparator === "=" ? "exactly" : COMPARED[comparator]} ${formula(bound)}`;
   const cases = comparator.startsWith("<")
     ? "so it lies between a negative and a positive limit"
@@ -28,63 +28,67 @@ export function removeBars(inside: Expr, comparator: Comparator, bound: Expr): N
   };
 }
 
-export function equalDistances(): Note {
+export function explainEqualDistances(): Explanation {
   return {
     rule: "remove-bars",
     reason: "Two numbers with the same absolute value are either equal or opposites.",
   };
 }
 
-export function neverNegative(comparator: Comparator, bound: Expr, isTrue: boolean): Note {
+export function explainNeverNegative(
+  comparator: Comparator,
+  bound: Expr,
+  isTrue: boolean,
+): Explanation {
   return {
     rule: isTrue ? "always-true" : "never-true",
     reason: `An absolute value is never negative, so it is ${isTrue ? "always" : "never"} ${COMPARED[comparator]} ${formula(bound)}.`,
   };
 }
 
-export function zeroDistance(inside: Expr, isZero: boolean): Note {
+export function explainZeroDistance(inside: Expr, isZero: boolean): Explanation {
   return {
     rule: "remove-bars",
     reason: `Every number but $0$ has a positive absolute value, so ${formula(inside)} ${isZero ? "has to be" : "can be anything but"} $0$.`,
   };
 }
 
-export function rootNeverNegative(value: Expr): Note {
+export function explainRootNeverNegative(value: Expr): Explanation {
   return {
     rule: "never-true",
     reason: `A square root is never negative, so it can't equal ${formula(value)}.`,
   };
 }
 
-export function squareSides(): Note {
+export function explainSquareSides(): Explanation {
   return { rule: "square-both-sides", reason: "Square both sides to undo the square root." };
 }
 
-export function rejectExtraneous(original: Relation, cause: Markup): Note {
+export function explainRejectExtraneous(original: Relation, cause: Markup): Explanation {
   return {
     rule: "reject-extraneous",
     reason: `${cause} Keep only what makes ${formula(original)} true.`,
   };
 }
 
-export function turnTo(part: Relation, isFirst: boolean): Markup {
+export function explainTurnTo(part: Relation, isFirst: boolean): Markup {
   return `${isFirst ? "Start with" : "Now solve"} ${formula(part)}.`;
 }
 
-export function partIs(part: MathNode, outcome: Phrase): Markup {
+export function explainPartIs(part: MathNode, outcome: Phrase): Markup {
   return `${formula(part)} is ${outcome === "no solution" ? "never" : "always"} true.`;
 }
 
-export function unite(line: Statement): Note {
+export function explainUnite(line: Statement): Explanation {
   return {
     rule: "union",
-    reason: isOrdering(line)
+    reason: isInequality(line)
       ? "With “or”, a number only has to fit one part. Picture both on a number line and keep everything they cover."
       : "List each solution once.",
   };
 }
 
-export function intersect(): Note {
+export function explainIntersect(): Explanation {
   return {
     rule: "intersection",
     reason:
@@ -92,10 +96,10 @@ export function intersect(): Note {
   };
 }
 
-export function orderChain(): Note {
+export function explainOrderChain(): Explanation {
   return { rule: "order-chain", reason: "Rewrite it from least to greatest, as on a number line." };
 }
 
-export function splitChain(): Note {
+export function explainSplitChain(): Explanation {
   return { rule: "split-chain", reason: "Write it as two inequalities that both have to be true." };
 }

@@ -1,56 +1,57 @@
 import { holds } from "../../sets/truth";
 import { phrase } from "../../syntax/build";
 import { termsOf, variablesOf } from "../../syntax/traverse";
-import { cannotSolve, type Board } from "../board";
 import type { Statement } from "../problem";
-import { clearDenominators, crossMultiply, hasFraction } from "./clearing";
-import { isolate, tidy } from "./isolate";
-import { isOrdering, isSolved, mentions, sidesOf } from "./sides";
-import { coreOf, partsOf } from "./terms";
-import * as say from "./wording";
+import { createUnsupportedError, type StepWriter } from "../step-writer";
+import { clearDenominators, crossMultiply, hasFraction, hasNestedFraction } from "./clearing";
+import { isolate, prepareSides } from "./isolate";
+import { isInequality, isSolved, hasVariable, getSides } from "./sides";
+import { getCore, getTermParts } from "./terms";
+import * as wording from "./wording";
 
 /** A lone fraction, as in (2/3)x + 4 = 10, is quicker to undo than to clear. */
 function isWorthClearing(line: Statement, unknown: string): boolean {
-  const terms = sidesOf(line).flatMap(termsOf);
-  const parts = terms.map(partsOf);
-  if (parts.some(({ above, below }) => [...above, ...below].some(hasFraction))) return false;
-  const below = parts.flatMap((part) => part.below);
-  if (below.some((factor) => isOrdering(line) || variablesOf(factor).length === 0)) return false;
+  const terms = getSides(line).flatMap(termsOf);
+  const parts = terms.map(getTermParts);
+  if (hasNestedFraction(line)) return false;
+  const divisors = parts.flatMap((part) => part.divisors);
+  if (divisors.some((factor) => isInequality(line) || variablesOf(factor).length === 0))
+    return false;
   const fractions = terms.filter(hasFraction);
-  const withUnknown = fractions.filter((term) => mentions(term, unknown));
+  const withUnknown = fractions.filter((term) => hasVariable(term, unknown));
   if (withUnknown.length === 0) return false;
-  const isTangled = withUnknown.some(
-    (term) => coreOf(term, unknown)?.kind === "sum" || partsOf(term).above.length > 1,
+  const hasCompoundNumerator = withUnknown.some(
+    (term) => getCore(term, unknown)?.kind === "sum" || getTermParts(term).factors.length > 1,
   );
-  const isRepeated = sidesOf(line)
+  const isRepeated = getSides(line)
     .flatMap(termsOf)
-    .filter((term) => mentions(term, unknown)).length;
+    .filter((term) => hasVariable(term, unknown)).length;
   const branches = line.kind === "list" ? line.items.length : 1;
-  const hasSums = terms.length > sidesOf(line).length;
-  return isTangled || isRepeated > branches || (fractions.length > branches && hasSums);
+  const hasSums = terms.length > getSides(line).length;
+  return hasCompoundNumerator || isRepeated > branches || (fractions.length > branches && hasSums);
 }
 
 function hasDecimalsToGather(line: Statement, unknown: string): boolean {
-  const isOnBothSides = sidesOf(line).every((side) => mentions(side, unknown));
+  const isOnBothSides = getSides(line).every((side) => hasVariable(side, unknown));
   return isOnBothSides && !hasFraction(line);
 }
 
 /** With the unknown gone, the line is true for every value or for none. */
-function conclude(board: Board, line: Statement, unknown: string): void {
+function concludeWithoutUnknown(writer: StepWriter, line: Statement, unknown: string): void {
   const isTrue = holds(line);
-  if (!isTrue && variablesOf(line).length > 0) throw cannotSolve();
+  if (!isTrue && variablesOf(line).length > 0) throw createUnsupportedError();
   const answer = phrase(isTrue ? "all real numbers" : "no solution");
-  board.write(say.unknownCancels(line, unknown, isTrue), answer);
+  writer.writeStep(wording.explainUnknownCancels(line, unknown, isTrue), answer);
 }
 
-export function solveLinear(board: Board, start: Statement, unknown: string): void {
-  let line = (start.kind === "relation" && crossMultiply(board, start, unknown)) || start;
-  if (isWorthClearing(line, unknown)) line = clearDenominators(board, line);
-  line = tidy(board, line, unknown);
+export function solveLinear(writer: StepWriter, start: Statement, unknown: string): void {
+  let line = (start.kind === "relation" && crossMultiply(writer, start, unknown)) || start;
+  if (isWorthClearing(line, unknown)) line = clearDenominators(writer, line);
+  line = prepareSides(writer, line, unknown);
   if (isWorthClearing(line, unknown) || hasDecimalsToGather(line, unknown)) {
-    line = tidy(board, clearDenominators(board, line), unknown);
+    line = prepareSides(writer, clearDenominators(writer, line), unknown);
   }
-  line = isolate(board, line, unknown);
-  if (!mentions(line, unknown)) conclude(board, line, unknown);
-  else if (!isSolved(line, unknown)) throw cannotSolve();
+  line = isolate(writer, line, unknown);
+  if (!hasVariable(line, unknown)) concludeWithoutUnknown(writer, line, unknown);
+  else if (!isSolved(line, unknown)) throw createUnsupportedError();
 }

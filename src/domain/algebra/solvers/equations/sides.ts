@@ -1,57 +1,94 @@
 import { REVERSED } from "../../sets/links";
-import { relation } from "../../syntax/build";
+import { negation, relation, sum } from "../../syntax/build";
 import type { Expr, MathNode, Relation } from "../../syntax/nodes";
+import { print } from "../../syntax/print";
 import { mapExpressions, someNode, substitute } from "../../syntax/traverse";
-import type { Board } from "../board";
 import type { Statement, Values } from "../problem";
+import type { StepWriter } from "../step-writer";
 
 /** Solves a statement on a board. Solvers that split a problem up are handed one for the parts. */
-export type Solver = (board: Board, statement: Statement, unknown: string) => void;
+export type Solver = (writer: StepWriter, statement: Statement, unknown: string) => void;
 
-export function mentions(node: MathNode, letter: string): boolean {
+export function hasVariable(node: MathNode, letter: string): boolean {
   return someNode(node, (part) => part.kind === "variable" && part.name === letter);
 }
 
 /** Whether the letter is somewhere inside absolute-value bars, or under a root. */
-export function holdsWithin(node: MathNode, kind: "absolute" | "root", letter: string): boolean {
-  return someNode(node, (part) => part.kind === kind && mentions(part, letter));
+export function isVariableInside(
+  node: MathNode,
+  kind: "absolute" | "root",
+  letter: string,
+): boolean {
+  return someNode(node, (part) => part.kind === kind && hasVariable(part, letter));
 }
 
-export function relationsOf(node: MathNode): Relation[] {
-  if (node.kind === "list") return node.items.flatMap(relationsOf);
+export function getRelations(node: MathNode): Relation[] {
+  if (node.kind === "list") return node.items.flatMap(getRelations);
   return node.kind === "relation" ? [node] : [];
 }
 
-export function sidesOf(node: MathNode): Expr[] {
-  return relationsOf(node).flatMap(({ sides }) => sides);
+export function getSides(node: MathNode): Expr[] {
+  return getRelations(node).flatMap(({ sides }) => sides);
 }
 
 export function mapSides<Line extends Statement>(line: Line, change: (side: Expr) => Expr): Line {
   return mapExpressions(line, change) as Line;
 }
 
-export function withValues<Line extends Statement>(line: Line, values: Values): Line {
+export function substituteValues<Line extends Statement>(line: Line, values: Values): Line {
   return mapSides(line, (side) => substitute(side, values));
 }
 
 /** Whether the order of the sides matters, as it does not for = and ≠. */
-export function isOrdering(line: Statement): boolean {
-  return relationsOf(line).some(({ comparators: [first] }) => REVERSED[first] !== first);
+export function isInequality(line: Statement): boolean {
+  return getRelations(line).some(({ comparators: [first] }) => REVERSED[first] !== first);
 }
 
-export function withSignsReversed<Line extends Statement>(line: Line): Line {
-  if (line.kind === "list") return { ...line, items: relationsOf(line).map(withSignsReversed) };
+export function reverseComparators<Line extends Statement>(line: Line): Line {
+  if (line.kind === "list") return { ...line, items: getRelations(line).map(reverseComparators) };
   return { ...line, comparators: line.comparators.map((sign) => REVERSED[sign]) };
 }
 
-export function withSidesSwapped({ sides, comparators }: Relation): Relation {
+export function mirrorRelation({ sides, comparators }: Relation): Relation {
   return relation(sides[1], REVERSED[comparators[0]], sides[0]);
 }
 
 /** Whether the unknown stands alone, and nowhere else, in every part of the line. */
 export function isSolved(line: MathNode, unknown: string): boolean {
-  return relationsOf(line).every(({ sides }) => {
-    const [holder, another] = sides.filter((side) => mentions(side, unknown));
-    return holder?.kind === "variable" && !another;
+  return getRelations(line).every(({ sides }) => {
+    const [container, another] = sides.filter((side) => hasVariable(side, unknown));
+    return container?.kind === "variable" && !another;
   });
+}
+
+export function subtractSides({ sides: [left, right] }: Relation): Expr {
+  return sum([left, negation(right)]);
+}
+
+export function isInDenominator(node: MathNode, unknown: string): boolean {
+  return someNode(
+    node,
+    (part) => part.kind === "quotient" && hasVariable(part.denominator, unknown),
+  );
+}
+
+/** True for 2^x and x^(−1), which have no solver, and for x^0, which is undefined at 0. */
+export function hasUnsupportedPower(node: MathNode, unknown: string): boolean {
+  return someNode(
+    node,
+    (part) =>
+      part.kind === "power" &&
+      hasVariable(part, unknown) &&
+      !/^[1-9]\d*$/.test(print(part.exponent)),
+  );
+}
+
+/** Whether `node` is written as a polynomial in `unknown`, and so is defined for all its values. */
+export function isPolynomialIn(node: MathNode, unknown: string): boolean {
+  return (
+    !isVariableInside(node, "absolute", unknown) &&
+    !isVariableInside(node, "root", unknown) &&
+    !isInDenominator(node, unknown) &&
+    !hasUnsupportedPower(node, unknown)
+  );
 }

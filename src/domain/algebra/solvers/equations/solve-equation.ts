@@ -1,13 +1,23 @@
-import type { Worked } from "../../steps/step";
-import { Board } from "../board";
-import type { ProblemOf } from "../problem";
-import { withValues } from "./sides";
-import { solveStatement } from "./statement";
+import type { ProblemOf, SolverResult, Statement } from "../problem";
+import { chooseQuadraticMethod } from "../quadratics/polynomial";
+import { StepWriter } from "../step-writer";
+import { writeSubstitution } from "../substitution";
+import { substituteValues } from "./sides";
+import { classifyStatement, solveStatement } from "./statement";
 
-export function solveEquation({ statement, unknown, values, method }: ProblemOf<"solve">): Worked {
-  const board = new Board(statement);
-  const note = { rule: "substitute", reason: "Put in the given values." };
-  const line = values ? board.write(note, withValues(statement, values)) : statement;
-  solveStatement(board, line, unknown, method);
-  return { steps: board.steps, answer: board.line };
+/** The statement of `problem` with its given values substituted. */
+export function getStatementToSolve({ statement, values }: ProblemOf<"solve">): Statement {
+  return values ? substituteValues(statement, values) : statement;
+}
+
+export function solveEquation(problem: ProblemOf<"solve">): SolverResult {
+  const { statement, unknown, values, method } = problem;
+  const writer = new StepWriter(getStatementToSolve(problem));
+  writer.line = statement;
+  const line = values ? writeSubstitution(writer, statement, values) : statement;
+  solveStatement(writer, line, unknown, method);
+  if (line.kind === "list" || classifyStatement(line, unknown) !== "polynomial") {
+    return writer.getResult();
+  }
+  return { ...writer.getResult(), method: chooseQuadraticMethod(line, unknown, method) };
 }

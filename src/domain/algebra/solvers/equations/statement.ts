@@ -4,37 +4,32 @@ import { signOf } from "../../exact/surds";
 import { surdOf, valueOf } from "../../exact/value";
 import { differenceOf, linksOf } from "../../sets/links";
 import { equation, phrase, power, rational } from "../../syntax/build";
-import type { List, MathNode, Relation } from "../../syntax/nodes";
-import { print } from "../../syntax/print";
-import { someNode, variablesOf } from "../../syntax/traverse";
-import { cannotSolve, type Board } from "../board";
+import type { List, Relation } from "../../syntax/nodes";
+import { variablesOf } from "../../syntax/traverse";
 import type { QuadraticMethod, Statement } from "../problem";
 import { solvePolynomial } from "../quadratics/polynomial";
+import { createUnsupportedError, type StepWriter } from "../step-writer";
 import { solveAbsolute } from "./absolute";
-import * as say from "./case-wording";
+import * as wording from "./case-wording";
 import { clearDenominators, crossMultiply } from "./clearing";
 import { orderChain, solveParts, splitChain } from "./compound";
 import { rejectExtraneous } from "./extraneous";
 import { isolatePart } from "./isolate-part";
 import { solveLinear } from "./linear";
-import { holdsWithin, isOrdering, mentions, relationsOf } from "./sides";
+import {
+  getRelations,
+  hasUnsupportedPower,
+  hasVariable,
+  isInDenominator,
+  isInequality,
+  isPolynomialIn,
+  isVariableInside,
+} from "./sides";
 
-function isInDenominator(node: MathNode, unknown: string): boolean {
-  return someNode(node, (part) => part.kind === "quotient" && mentions(part.denominator, unknown));
-}
-
-/** 2^x and x^(−1) are out of reach, and x^0 would lose its exception at 0. */
-function hasOddPower(node: MathNode, unknown: string): boolean {
-  return someNode(
-    node,
-    (part) =>
-      part.kind === "power" && mentions(part, unknown) && !/^[1-9]\d*$/.test(print(part.exponent)),
-  );
-}
+type StatementKind = "compound" | "linear" | "fractional" | "radical" | "absolute" | "polynomial";
 
 function isLinear(line: Relation, unknown: string): boolean {
-  if (holdsWithin(line, "absolute", unknown) || holdsWithin(line, "root", unknown)) return false;
-  if (isInDenominator(line, unknown)) return false;
+  if (!isPolynomialIn(line, unknown)) return false;
   return linksOf(line).every((link) => {
     const { top } = differenceOf(link);
     return degree(top, unknown) <= 1 && !symbolsOf(top).some(isOpaqueSymbol);
@@ -42,70 +37,84 @@ function isLinear(line: Relation, unknown: string): boolean {
 }
 
 /** The two cases of an absolute value or a square take the same moves, so they are made together. */
-function movesTogether(line: List, unknown: string): boolean {
-  const parts = relationsOf(line);
+function canSolveTogether(line: List, unknown: string): boolean {
+  const parts = getRelations(line);
   const isAlike = ({ sides: [left, right, third] }: Relation): boolean =>
-    left === parts[0]?.sides[0] && !mentions(right, unknown) && !third;
+    left === parts[0]?.sides[0] && !hasVariable(right, unknown) && !third;
   return line.joiner === "or" && parts.every((part) => isAlike(part) && isLinear(part, unknown));
 }
 
-function solveChain(board: Board, chain: Relation, unknown: string): void {
-  const places = chain.sides.map((side) => mentions(side, unknown)).join();
+function solveChain(writer: StepWriter, chain: Relation, unknown: string): void {
+  const unknownPositions = chain.sides.map((side) => hasVariable(side, unknown)).join();
   if (chain.sides.length > 3 || !chain.comparators.every((sign) => /[<>]/.test(sign))) {
-    throw cannotSolve();
+    throw createUnsupportedError();
   }
-  if (places !== "false,true,false" || !isLinear(chain, unknown)) {
-    return solveStatement(board, splitChain(board, chain), unknown);
+  if (unknownPositions !== "false,true,false" || !isLinear(chain, unknown)) {
+    return solveStatement(writer, splitChain(writer, chain), unknown);
   }
-  solveLinear(board, chain, unknown);
-  orderChain(board, unknown);
+  solveLinear(writer, chain, unknown);
+  orderChain(writer, unknown);
 }
 
-function solveFractional(board: Board, start: Relation, unknown: string): void {
-  if (start.comparators[0] !== "=") throw cannotSolve();
-  const line = crossMultiply(board, start, unknown) ?? clearDenominators(board, start);
-  if (isInDenominator(line, unknown)) throw cannotSolve();
-  solveStatement(board, line, unknown);
-  rejectExtraneous(board, start, unknown, say.NO_ZERO_DENOMINATOR);
+function solveFractional(writer: StepWriter, start: Relation, unknown: string): void {
+  if (start.comparators[0] !== "=") throw createUnsupportedError();
+  const line = crossMultiply(writer, start, unknown) ?? clearDenominators(writer, start);
+  if (isInDenominator(line, unknown)) throw createUnsupportedError();
+  solveStatement(writer, line, unknown);
+  rejectExtraneous(writer, start, unknown, wording.NO_ZERO_DENOMINATOR);
 }
 
-function solveRadical(board: Board, start: Relation, unknown: string): void {
-  if (start.comparators[0] !== "=" || variablesOf(start).length > 1) throw cannotSolve();
-  const [radical, other] = isolatePart(board, start, unknown, "root").sides;
-  if (radical.kind !== "root" || radical.index !== 2) throw cannotSolve();
+function solveRadical(writer: StepWriter, start: Relation, unknown: string): void {
+  if (start.comparators[0] !== "=" || variablesOf(start).length > 1) throw createUnsupportedError();
+  const [radical, other] = isolatePart(writer, start, unknown, "root").sides;
+  if (radical.kind !== "root" || radical.index !== 2) throw createUnsupportedError();
   const number = surdOf(other);
   if (number && signOf(number) < 0) {
-    board.write(say.rootNeverNegative(other), phrase("no solution"));
+    writer.writeStep(wording.explainRootNeverNegative(other), phrase("no solution"));
     return;
   }
   const squared = equation(radical.radicand, power(other, rational(2)));
-  solveStatement(board, board.write(say.squareSides(), squared, squared.sides), unknown);
-  rejectExtraneous(board, start, unknown, say.SQUARING_ADDS);
+  solveStatement(
+    writer,
+    writer.writeStep(wording.explainSquareSides(), squared, squared.sides),
+    unknown,
+  );
+  rejectExtraneous(writer, start, unknown, wording.SQUARING_ADDS);
 }
 
-/** Works an equation or inequality down to its solution, which is the board's last line. */
+export function classifyStatement(statement: Statement, unknown: string): StatementKind {
+  if (statement.kind === "list" || statement.sides.length > 2) return "compound";
+  if (isInDenominator(statement, unknown)) return "fractional";
+  if (isVariableInside(statement, "root", unknown)) return "radical";
+  if (isVariableInside(statement, "absolute", unknown)) return "absolute";
+  return isLinear(statement, unknown) ? "linear" : "polynomial";
+}
+
+/** Solves an equation or inequality for `unknown`. The solution is left in `writer.line`. */
 export function solveStatement(
-  board: Board,
+  writer: StepWriter,
   statement: Statement,
   unknown: string,
   method?: QuadraticMethod,
 ): void {
   // A side that is undefined or too large is refused before any move is made.
-  for (const { sides } of relationsOf(statement)) sides.forEach(valueOf);
-  const isCompound = statement.kind === "list" || statement.sides.length > 2;
+  for (const { sides } of getRelations(statement)) sides.forEach(valueOf);
+  const kind = classifyStatement(statement, unknown);
   const hasOtherLetters = variablesOf(statement).some((letter) => letter !== unknown);
-  if (hasOddPower(statement, unknown) || (isCompound && hasOtherLetters && isOrdering(statement))) {
-    throw cannotSolve();
+  if (
+    hasUnsupportedPower(statement, unknown) ||
+    (kind === "compound" && hasOtherLetters && isInequality(statement))
+  ) {
+    throw createUnsupportedError();
   }
 
   if (statement.kind === "list") {
-    if (movesTogether(statement, unknown)) solveLinear(board, statement, unknown);
-    else solveParts(board, statement, unknown, solveStatement);
-  } else if (isCompound) solveChain(board, statement, unknown);
-  else if (isLinear(statement, unknown)) solveLinear(board, statement, unknown);
-  else if (isInDenominator(statement, unknown)) solveFractional(board, statement, unknown);
-  else if (holdsWithin(statement, "root", unknown)) solveRadical(board, statement, unknown);
-  else if (holdsWithin(statement, "absolute", unknown)) {
-    solveAbsolute(board, statement, unknown, solveStatement);
-  } else solvePolynomial(board, statement, unknown, solveStatement, method);
+    if (canSolveTogether(statement, unknown)) solveLinear(writer, statement, unknown);
+    else solveParts(writer, statement, unknown, solveStatement);
+  } else if (kind === "compound") solveChain(writer, statement, unknown);
+  else if (kind === "linear") solveLinear(writer, statement, unknown);
+  else if (kind === "fractional") solveFractional(writer, statement, unknown);
+  else if (kind === "radical") solveRadical(writer, statement, unknown);
+  else if (kind === "absolute") solveAbsolute(writer, statement, unknown, solveStatement);
+  else solvePolynomial(writer, statement, unknown, solveStatement, method);
 }

@@ -2,78 +2,85 @@ import { formula, type Markup } from "../../../typeset/markup";
 import type { Expr } from "../../syntax/nodes";
 import { print } from "../../syntax/print";
 import { variablesOf } from "../../syntax/traverse";
-import type { Note } from "../board";
 import type { Statement } from "../problem";
-import { isOrdering } from "./sides";
+import type { Explanation } from "../step-writer";
+import { isInequality } from "./sides";
 
 /** Why a term is taken from every side. */
 export type Purpose =
-  { readonly leave: Expr } | { readonly gather: string } | { readonly to: Markup };
+  { readonly leave: Expr } | { readonly gatherUnknownTerms: string } | { readonly to: Markup };
 
-function everySide(line: Statement): string {
+function describeSides(line: Statement): string {
   if (line.kind === "list")
-    return `both sides of each ${isOrdering(line) ? "inequality" : "equation"}`;
+    return `both sides of each ${isInequality(line) ? "inequality" : "equation"}`;
   return line.sides.length > 2 ? "all three parts" : "both sides";
 }
 
-function signWarning(line: Statement, by: Expr, doing: string): string {
-  if (!isOrdering(line)) return "";
-  const signs = everySide(line) === "both sides" ? "the inequality sign" : "each inequality sign";
+function describeSignChange(line: Statement, by: Expr, doing: string): string {
+  if (!isInequality(line)) return "";
+  const signs =
+    describeSides(line) === "both sides" ? "the inequality sign" : "each inequality sign";
   return by.kind === "negation"
     ? ` ${doing} by a negative number reverses the order, so **flip ${signs}**.`
     : ` It is positive, so ${signs} stays the same.`;
 }
 
-function aim(purpose: Purpose): Markup {
+function describePurpose(purpose: Purpose): Markup {
   if ("leave" in purpose) return `get ${formula(purpose.leave)} by itself`;
-  return "to" in purpose ? purpose.to : `bring the $${purpose.gather}$ terms to one side`;
+  return "to" in purpose
+    ? purpose.to
+    : `bring the $${purpose.gatherUnknownTerms}$ terms to one side`;
 }
 
-export function removeTerm(line: Statement, term: Expr, purpose: Purpose): Note {
-  const [rule, move] =
+export function explainRemoveTerm(line: Statement, term: Expr, purpose: Purpose): Explanation {
+  const [rule, operation] =
     term.kind === "negation"
       ? ["add-to-both-sides", `Add ${formula(term.operand)} to`]
       : ["subtract-from-both-sides", `Subtract ${formula(term)} from`];
-  return { rule, reason: `${move} ${everySide(line)} to ${aim(purpose)}.` };
+  return { rule, reason: `${operation} ${describeSides(line)} to ${describePurpose(purpose)}.` };
 }
 
-export function divide(line: Statement, divisor: Expr, core: Expr): Note {
+export function explainDivide(line: Statement, divisor: Expr, core: Expr): Explanation {
   const goal =
     print(divisor) === "-1"
       ? `remove the minus sign in front of ${formula(core)}`
       : `undo multiplying ${formula(core)} by ${formula(divisor)}`;
   return {
     rule: "divide-both-sides",
-    reason: `Divide ${everySide(line)} by ${formula(divisor)} to ${goal}.${signWarning(line, divisor, "Dividing")}`,
+    reason: `Divide ${describeSides(line)} by ${formula(divisor)} to ${goal}.${describeSignChange(line, divisor, "Dividing")}`,
   };
 }
 
-export function multiply(line: Statement, multiplier: Expr): Note {
+export function explainMultiply(line: Statement, multiplier: Expr): Explanation {
   return {
     rule: "multiply-both-sides",
-    reason: `Multiply ${everySide(line)} by ${formula(multiplier)} to undo dividing by ${formula(multiplier)}.${signWarning(line, multiplier, "Multiplying")}`,
+    reason: `Multiply ${describeSides(line)} by ${formula(multiplier)} to undo dividing by ${formula(multiplier)}.${describeSignChange(line, multiplier, "Multiplying")}`,
   };
 }
 
-export function multiplyByReciprocal(line: Statement, reciprocal: Expr, fraction: Expr): Note {
+export function explainMultiplyByReciprocal(
+  line: Statement,
+  reciprocal: Expr,
+  fraction: Expr,
+): Explanation {
   return {
     rule: "multiply-by-reciprocal",
-    reason: `To undo multiplying by ${formula(fraction)}, multiply ${everySide(line)} by its reciprocal, ${formula(reciprocal)}.${signWarning(line, reciprocal, "Multiplying")}`,
+    reason: `To undo multiplying by ${formula(fraction)}, multiply ${describeSides(line)} by its reciprocal, ${formula(reciprocal)}.${describeSignChange(line, reciprocal, "Multiplying")}`,
   };
 }
 
-export function simplifySides(line: Statement): Note {
-  return { rule: "simplify-sides", reason: `Simplify ${everySide(line)}.` };
+export function explainSimplifySides(line: Statement): Explanation {
+  return { rule: "simplify-sides", reason: `Simplify ${describeSides(line)}.` };
 }
 
-export function leaveAlone(line: Statement, unknown: string): Note {
+export function explainLeaveAlone(line: Statement, unknown: string): Explanation {
   return {
     rule: "simplify-sides",
-    reason: `Simplify ${everySide(line)}, so that $${unknown}$ stands alone.`,
+    reason: `Simplify ${describeSides(line)}, so that $${unknown}$ stands alone.`,
   };
 }
 
-function arithmetic(value: Expr): Markup {
+function describeArithmetic(value: Expr): Markup {
   const letters = variablesOf(value);
   if (value.kind === "quotient") {
     const [top, bottom] = [formula(value.numerator), formula(value.denominator)];
@@ -88,39 +95,42 @@ function arithmetic(value: Expr): Markup {
   return `${letters.length > 0 ? "Simplify" : "Work out"} ${formula(value)}.`;
 }
 
-export function workOut(values: readonly Expr[]): Note {
+export function explainWorkOut(values: readonly Expr[]): Explanation {
   const [value, another] = values;
-  const each = `Work out ${values.map((own) => formula(own)).join(" and ")}.`;
-  return { rule: "work-out", reason: value && !another ? arithmetic(value) : each };
+  const each = `Work out ${values.map((item) => formula(item)).join(" and ")}.`;
+  return { rule: "work-out", reason: value && !another ? describeArithmetic(value) : each };
 }
 
-export function swapSides(line: Statement, wanted: string): Note {
-  const turned = isOrdering(line) ? " The sign turns around with them." : "";
-  return { rule: "swap-sides", reason: `Swap the sides to put $${wanted}$ on the left.${turned}` };
+export function explainSwapSides(line: Statement, requested: string): Explanation {
+  const turned = isInequality(line) ? " The sign turns around with them." : "";
+  return {
+    rule: "swap-sides",
+    reason: `Swap the sides to put $${requested}$ on the left.${turned}`,
+  };
 }
 
-export function factorOut(core: Expr): Note {
+export function explainFactorOut(core: Expr): Explanation {
   return {
     rule: "factor-out-unknown",
     reason: `Factor out ${formula(core)}, so that it appears only once.`,
   };
 }
 
-export function clearFractions(denominator: Expr): Note {
+export function explainClearFractions(denominator: Expr): Explanation {
   return {
     rule: "clear-fractions",
     reason: `To clear the fractions, multiply every term by the common denominator, ${formula(denominator)}.`,
   };
 }
 
-export function clearDecimals(powerOfTen: Expr): Note {
+export function explainClearDecimals(powerOfTen: Expr): Explanation {
   return {
     rule: "clear-decimals",
     reason: `Multiply every term by ${formula(powerOfTen)} to turn the decimals into whole numbers.`,
   };
 }
 
-export function crossMultiply(): Note {
+export function explainCrossMultiply(): Explanation {
   return {
     rule: "cross-multiply",
     reason:
@@ -128,9 +138,21 @@ export function crossMultiply(): Note {
   };
 }
 
-export function unknownCancels(line: Statement, unknown: string, isTrue: boolean): Note {
+export function explainUnknownCancels(
+  line: Statement,
+  unknown: string,
+  isTrue: boolean,
+): Explanation {
   return {
     rule: isTrue ? "always-true" : "never-true",
     reason: `No $${unknown}$ is left, and ${formula(line)} is ${isTrue} whatever $${unknown}$ is.`,
+  };
+}
+
+export function explainDivideThrough(divisor: Expr): Explanation {
+  const goal = divisor.kind === "negation" ? "the first term positive" : "the numbers smaller";
+  return {
+    rule: "divide-both-sides",
+    reason: `Divide every term by ${formula(divisor)} to make ${goal}.`,
   };
 }

@@ -12,23 +12,26 @@ export interface Quadratic {
   readonly c: Fraction;
 }
 
-export function quadraticOf(expr: Expr, letter: string): Quadratic | undefined {
+export function getQuadratic(expr: Expr, letter: string): Quadratic | undefined {
   const polynomial = polynomialOf(expr);
   if (!polynomial || degree(polynomial, letter) !== 2) return undefined;
-  const [a, b, c] = [2, 1, 0].map((own) => asRational(coefficientOf(polynomial, letter, own)));
+  const [a, b, c] = [2, 1, 0].map((item) => asRational(coefficientOf(polynomial, letter, item)));
   return a && b && c && { a, b, c };
 }
 
-export function discriminantOf({ a, b, c }: Quadratic): Fraction {
+export function getDiscriminant({ a, b, c }: Quadratic): Fraction {
   return b.mul(b).sub(a.mul(c).mul(4));
 }
 
 /** b² − 4ac with the numbers put in, then multiplied out, then added up. */
-export function discriminantLines(quadratic: Quadratic, write: NumberWriter): [Expr, Expr, Expr] {
+export function buildDiscriminantLines(
+  quadratic: Quadratic,
+  write: NumberWriter,
+): [Expr, Expr, Expr] {
   const { a, b, c } = quadratic;
   return [
     sum([power(write(b), rational(2)), negation(product([rational(4), write(a), write(c)]))]),
     sum([write(b.mul(b)), c.n === 0n ? negation(write(c)) : write(a.mul(c).mul(-4))]),
-    write(discriminantOf(quadratic)),
+    write(getDiscriminant(quadratic)),
   ];
 }

@@ -15,46 +15,59 @@ import {
 import type { Expr, MathNode, Relation } from "../../syntax/nodes";
 import { print } from "../../syntax/print";
 import { signChoices } from "../../syntax/traverse";
-import { cannotSolve, type Board } from "../board";
-import { writtenValue } from "../equations/written-value";
-import { discriminantLines, discriminantOf, quadraticOf } from "./coefficients";
+import { writeValue } from "../equations/write-value";
+import { createUnsupportedError, type StepWriter } from "../step-writer";
+import { buildDiscriminantLines, getDiscriminant, getQuadratic } from "./coefficients";
 import { toSimplestStandardForm } from "./standard-form";
-import * as say from "./wording";
+import * as wording from "./wording";
 
-export function solveByFormula(board: Board, start: Relation, unknown: string): void {
-  const quadratic = quadraticOf(toSimplestStandardForm(board, start, unknown).sides[0], unknown);
-  if (!quadratic) throw cannotSolve();
+export function solveByFormula(writer: StepWriter, start: Relation, unknown: string): void {
+  const quadratic = getQuadratic(toSimplestStandardForm(writer, start, unknown).sides[0], unknown);
+  if (!quadratic) throw createUnsupportedError();
   const { a, b } = quadratic;
-  const equalTo = (values: readonly Expr[]): MathNode =>
+  const buildRootsLine = (values: readonly Expr[]): MathNode =>
     list(
       values.map((value) => equation(variable(unknown), value)),
       "or",
     );
-  const withRoot = (radical: Expr): Expr =>
+  const buildFormula = (radical: Expr): Expr =>
     quotient(sum([rational(b.neg()), plusMinus(radical)]), rational(a.mul(2)));
 
-  const [substituted, multiplied, discriminant] = discriminantLines(quadratic, rational);
+  const [substituted, multiplied, discriminant] = buildDiscriminantLines(quadratic, rational);
   const top = sum([negation(rational(b)), plusMinus(root(substituted))]);
   const filled = quotient(top, product([rational(2), rational(a)]));
-  board.write(say.quadraticFormula(quadratic, unknown), equalTo([filled]), [filled]);
-  board.write(say.multiplyOut(), equalTo([withRoot(root(multiplied))]), [multiplied]);
-  board.write(say.underRoot(multiplied), equalTo([withRoot(root(discriminant))]), [discriminant]);
-  if (discriminantOf(quadratic).s < 0n) {
-    board.write(say.negativeDiscriminant(discriminant), phrase("no solution"));
+  writer.writeStep(wording.explainQuadraticFormula(quadratic, unknown), buildRootsLine([filled]), [
+    filled,
+  ]);
+  writer.writeStep(wording.explainMultiplyOut(), buildRootsLine([buildFormula(root(multiplied))]), [
+    multiplied,
+  ]);
+  writer.writeStep(
+    wording.explainUnderRoot(multiplied),
+    buildRootsLine([buildFormula(root(discriminant))]),
+    [discriminant],
+  );
+  if (getDiscriminant(quadratic).s < 0n) {
+    writer.writeStep(wording.explainNegativeDiscriminant(discriminant), phrase("no solution"));
     return;
   }
 
-  const size = writtenValue(valueOf(root(discriminant)), rational);
-  board.write(say.simplifyRoot(root(discriminant), size), equalTo([withRoot(size)]), [size]);
-  const choices = signChoices(withRoot(size));
-  const roots = choices.map((choice) => writtenValue(valueOf(choice), board.writeNumber));
-  if (discriminantOf(quadratic).n === 0n)
-    board.write(say.oneRoot(), equalTo(roots.slice(1)), roots);
-  else if (print(equalTo(choices)) === print(equalTo(roots)))
-    board.amend(say.WRITE_BOTH, equalTo(roots));
-  else if (size.kind !== "number") board.write(say.reduceRoots(), equalTo(roots), roots);
+  const size = writeValue(valueOf(root(discriminant)), rational);
+  writer.writeStep(
+    wording.explainSimplifyRoot(root(discriminant), size),
+    buildRootsLine([buildFormula(size)]),
+    [size],
+  );
+  const choices = signChoices(buildFormula(size));
+  const roots = choices.map((choice) => writeValue(valueOf(choice), writer.writeNumber));
+  if (getDiscriminant(quadratic).n === 0n)
+    writer.writeStep(wording.explainOneRoot(), buildRootsLine(roots.slice(1)), roots);
+  else if (print(buildRootsLine(choices)) === print(buildRootsLine(roots)))
+    writer.amendLastStep(wording.WRITE_BOTH, buildRootsLine(roots));
+  else if (size.kind !== "number")
+    writer.writeStep(wording.explainReduceRoots(), buildRootsLine(roots), roots);
   else {
-    board.write(say.splitSigns(), equalTo(choices), choices);
-    board.write(say.workOutRoots(), equalTo(roots), roots);
+    writer.writeStep(wording.explainSplitSigns(), buildRootsLine(choices), choices);
+    writer.writeStep(wording.explainWorkOutRoots(), buildRootsLine(roots), roots);
   }
 }

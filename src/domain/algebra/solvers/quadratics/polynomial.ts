@@ -2,15 +2,14 @@ import { asRational } from "../../exact/polynomial";
 import { squareRoot } from "../../exact/surds";
 import type { Relation } from "../../syntax/nodes";
 import { variablesOf } from "../../syntax/traverse";
-import { cannotSolve, type Board } from "../board";
-import type { Solver } from "../equations/sides";
+import { subtractSides, type Solver } from "../equations/sides";
 import type { QuadraticMethod } from "../problem";
-import { discriminantOf, quadraticOf, type Quadratic } from "./coefficients";
+import { createUnsupportedError, type StepWriter } from "../step-writer";
+import { getDiscriminant, getQuadratic, type Quadratic } from "./coefficients";
 import { solveByFormula } from "./formula";
 import { completeTheSquare, isLoneSquare, solveBySquareRoots } from "./square-roots";
-import { leftMinusRight } from "./standard-form";
-import * as say from "./wording";
-import { factorsOfZero, solveByFactoring } from "./zero-product";
+import * as wording from "./wording";
+import { getZeroFactors, solveByFactoring } from "./zero-product";
 
 const METHODS = {
   factoring: solveByFactoring,
@@ -20,20 +19,20 @@ const METHODS = {
 } as const;
 
 function isFactorable(quadratic: Quadratic): boolean {
-  const discriminant = discriminantOf(quadratic);
+  const discriminant = getDiscriminant(quadratic);
   return discriminant.s >= 0n && asRational(squareRoot(discriminant)) !== undefined;
 }
 
 /** The methods that suit an equation, starting with the one that a teacher would choose. */
-export function methodsFor(line: Relation, unknown: string): QuadraticMethod[] {
-  const quadratic = quadraticOf(leftMinusRight(line), unknown);
+export function listQuadraticMethods(line: Relation, unknown: string): QuadraticMethod[] {
+  const quadratic = getQuadratic(subtractSides(line), unknown);
   const isSquare = isLoneSquare(line, unknown) || quadratic?.b.n === 0n;
   if (!quadratic) {
     if (isSquare) return ["square-roots"];
     return variablesOf(line).length === 1 ? ["factoring"] : [];
   }
   const methods = new Set<QuadraticMethod>();
-  if (factorsOfZero(line, unknown)?.[1]) methods.add("factoring");
+  if (getZeroFactors(line, unknown)?.[1]) methods.add("factoring");
   if (isSquare) methods.add("square-roots");
   if (isFactorable(quadratic)) methods.add("factoring");
   methods.add("quadratic-formula");
@@ -41,19 +40,28 @@ export function methodsFor(line: Relation, unknown: string): QuadraticMethod[] {
   return [...methods];
 }
 
+/** The `requested` method if it applies to `line`, and otherwise the preferred one. */
+export function chooseQuadraticMethod(
+  line: Relation,
+  unknown: string,
+  requested?: QuadraticMethod,
+): QuadraticMethod | undefined {
+  const methods = listQuadraticMethods(line, unknown);
+  if (requested && methods.includes(requested)) return requested;
+  const needsCompleting = requested === "square-roots" && methods.includes("completing-the-square");
+  return needsCompleting ? "completing-the-square" : methods[0];
+}
+
 /** Solves an equation of degree two or more. */
 export function solvePolynomial(
-  board: Board,
+  writer: StepWriter,
   line: Relation,
   unknown: string,
   solve: Solver,
   named?: QuadraticMethod,
 ): void {
-  const methods = line.comparators[0] === "=" ? methodsFor(line, unknown) : [];
-  const wanted =
-    named === "square-roots" && !methods.includes(named) ? "completing-the-square" : named;
-  const method = methods.find((own) => own === wanted) ?? methods[0];
-  if (!method) throw cannotSolve();
-  if (named === "factoring" && method !== named) board.introduce(say.DOES_NOT_FACTOR);
-  METHODS[method](board, line, unknown, solve);
+  const method = line.comparators[0] === "=" && chooseQuadraticMethod(line, unknown, named);
+  if (!method) throw createUnsupportedError();
+  if (named === "factoring" && method !== named) writer.prefixNextReason(wording.DOES_NOT_FACTOR);
+  METHODS[method](writer, line, unknown, solve);
 }

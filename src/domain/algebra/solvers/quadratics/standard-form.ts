@@ -1,48 +1,46 @@
-import Fraction from "fraction.js";
-import { gcd } from "../../exact/integers";
 import { degree } from "../../exact/polynomial";
 import { polynomialToExpr } from "../../exact/to-expression";
 import { polynomialOf } from "../../exact/value";
-import { equation, negation, rational, sum } from "../../syntax/build";
+import { equation, rational, sum } from "../../syntax/build";
 import type { Expr, Relation } from "../../syntax/nodes";
 import { termsOf } from "../../syntax/traverse";
-import { cannotSolve, type Board } from "../board";
-import { makeMove } from "../equations/balance";
-import { clearDenominators, scaleTerms } from "../equations/clearing";
+import { applyOperation } from "../equations/balance";
+import { clearDenominators, divideByCommonFactor } from "../equations/clearing";
 import { simplifySides, swapSides } from "../equations/isolate";
-import { nonzeroTerms, opposite, partsOf } from "../equations/terms";
-import * as say from "./wording";
+import { getNonzeroTerms, negateTerm } from "../equations/terms";
+import { createUnsupportedError, type StepWriter } from "../step-writer";
+import * as wording from "./wording";
 
-export function leftMinusRight({ sides: [left, right] }: Relation): Expr {
-  return sum([left, negation(right)]);
-}
-
-export function inStandardOrder(board: Board, expr: Expr): Expr {
+export function writeStandardOrder(writer: StepWriter, expr: Expr): Expr {
   const polynomial = polynomialOf(expr);
-  if (!polynomial) throw cannotSolve();
-  return polynomialToExpr(polynomial, board.writeNumber);
+  if (!polynomial) throw createUnsupportedError();
+  return polynomialToExpr(polynomial, writer.writeNumber);
 }
 
 /** Brings every term to the left, highest power first, and leaves 0 on the right. */
-export function setToZero(board: Board, start: Relation, unknown: string): Relation {
-  let line = simplifySides(board, start);
+export function setToZero(writer: StepWriter, start: Relation, unknown: string): Relation {
+  let line = simplifySides(writer, start);
   const [left = 0, right = 0] = line.sides.map((side) => degree(polynomialOf(side) ?? new Map()));
-  if (right > left) line = swapSides(board, line, unknown);
-  const moved = nonzeroTerms(line.sides[1]);
+  if (right > left) line = swapSides(writer, line, unknown);
+  const moved = getNonzeroTerms(line.sides[1]);
   if (moved.length === 0) {
-    const ordered = inStandardOrder(board, line.sides[0]);
-    return board.write(say.orderTerms(), equation(ordered, rational(0)), [ordered]);
+    const ordered = writeStandardOrder(writer, line.sides[0]);
+    return writer.writeStep(wording.explainOrderTerms(), equation(ordered, rational(0)), [ordered]);
   }
-  const shown = (side: Expr): Expr => sum([...termsOf(side), ...moved.map(opposite)]);
-  const result = (side: Expr): Expr => inStandardOrder(board, shown(side));
-  return makeMove(board, line, { note: say.setToZero(moved), shown, result });
+  const unsimplified = (side: Expr): Expr => sum([...termsOf(side), ...moved.map(negateTerm)]);
+  const result = (side: Expr): Expr => writeStandardOrder(writer, unsimplified(side));
+  return applyOperation(writer, line, {
+    explanation: wording.explainSetToZero(moved),
+    unsimplified,
+    result,
+  });
 }
 
 /** Sets an equation to zero with the smallest whole coefficients, the first one positive. */
-export function toSimplestStandardForm(board: Board, start: Relation, unknown: string): Relation {
-  const line = clearDenominators(board, setToZero(board, start, unknown));
-  const coefficients = termsOf(line.sides[0]).map((term) => partsOf(term).coefficient);
-  const shared = coefficients.map(({ n }) => n).reduce(gcd) * (coefficients[0]?.s ?? 1n);
-  if (shared === 1n) return line;
-  return scaleTerms(board, line, say.divideThrough(rational(shared)), new Fraction(1n, shared));
+export function toSimplestStandardForm(
+  writer: StepWriter,
+  start: Relation,
+  unknown: string,
+): Relation {
+  return divideByCommonFactor(writer, clearDenominators(writer, setToZero(writer, start, unknown)));
 }

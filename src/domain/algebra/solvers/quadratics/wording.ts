@@ -2,7 +2,7 @@ import { formula, type Markup } from "../../../typeset/markup";
 import type { NumberWriter } from "../../exact/to-expression";
 import { power, rational } from "../../syntax/build";
 import type { Expr } from "../../syntax/nodes";
-import type { Note } from "../board";
+import type { Explanation } from "../step-writer";
 import type { Quadratic } from "./coefficients";
 
 export const DOES_NOT_FACTOR =
@@ -11,16 +11,19 @@ export const FACTOR_LEFT = "Factor the left side.";
 export const MAKE_ROOM = "make room for completing the square";
 export const WRITE_BOTH = "Then write one solution with plus and one with minus.";
 
-export function coefficients({ a, b, c }: Quadratic, write: NumberWriter = rational): Markup {
+export function describeCoefficients(
+  { a, b, c }: Quadratic,
+  write: NumberWriter = rational,
+): Markup {
   const [first, second, third] = [a, b, c].map((value) => formula(write(value)).slice(1));
   return `$a=${first}, $b=${second} and $c=${third}`;
 }
 
-export function orderTerms(): Note {
+export function explainOrderTerms(): Explanation {
   return { rule: "order-terms", reason: "Write the terms in order, highest power first." };
 }
 
-export function setToZero(terms: readonly Expr[]): Note {
+export function explainSetToZero(terms: readonly Expr[]): Explanation {
   const moves = terms.map((term) =>
     term.kind === "negation" ? `add ${formula(term.operand)}` : `subtract ${formula(term)}`,
   );
@@ -30,15 +33,7 @@ export function setToZero(terms: readonly Expr[]): Note {
   };
 }
 
-export function divideThrough(divisor: Expr): Note {
-  const goal = divisor.kind === "negation" ? "the first term positive" : "the numbers smaller";
-  return {
-    rule: "divide-both-sides",
-    reason: `Divide every term by ${formula(divisor)} to make ${goal}.`,
-  };
-}
-
-export function zeroProduct(factors: readonly Expr[]): Note {
+export function explainZeroProduct(factors: readonly Expr[]): Explanation {
   const which = factors.length > 1 ? "each factor" : "the repeated factor";
   return {
     rule: "zero-product",
@@ -46,106 +41,106 @@ export function zeroProduct(factors: readonly Expr[]): Note {
   };
 }
 
-export function solveEach(unknown: string): Note {
+export function explainSolveEach(unknown: string): Explanation {
   return { rule: "solve-each", reason: `Solve each small equation for $${unknown}$.` };
 }
 
-export function negativeSquare(value: Expr): Note {
+export function explainNegativeSquare(value: Expr): Explanation {
   return {
     rule: "square-roots",
     reason: `The square of a real number is never negative, so it can't be ${formula(value)}.`,
   };
 }
 
-export function zeroSquare(): Note {
+export function explainZeroSquare(): Explanation {
   return { rule: "square-roots", reason: "Take the square root of both sides. Zero has only one." };
 }
 
-export function takeRoots(value: Expr): Note {
+export function explainTakeRoots(value: Expr): Explanation {
   return {
     rule: "square-roots",
     reason: `Take the square root of both sides. ${formula(value)} has two square roots, one positive and one negative.`,
   };
 }
 
-export function simplifyAndSplit(radical: Expr): Note {
+export function explainSimplifyAndSplit(radical: Expr): Explanation {
   return {
     rule: "split-signs",
     reason: `Simplify ${formula(radical)}, and write one equation for each sign.`,
   };
 }
 
-export function makeMonic(a: Expr, unknown: string): Note {
+export function explainMakeMonic(a: Expr, unknown: string): Explanation {
   return {
     rule: "divide-both-sides",
     reason: `Divide every term by ${formula(a)}, because this method needs a plain $${unknown}^2$.`,
   };
 }
 
-export function halveAndSquare(b: Expr, half: Expr, added: Expr): Markup {
+export function describeHalfSquared(b: Expr, half: Expr, added: Expr): Markup {
   return `Half of ${formula(b)} is ${formula(half)}, and ${formula(power(half, rational(2)))} is ${formula(added)}.`;
 }
 
-export function completeSquare(b: Expr, half: Expr, added: Expr): Note {
+export function explainCompleteSquare(b: Expr, half: Expr, added: Expr): Explanation {
   return {
     rule: "complete-the-square",
-    reason: `${halveAndSquare(b, half, added)} Add that to both sides to complete the square.`,
+    reason: `${describeHalfSquared(b, half, added)} Add that to both sides to complete the square.`,
   };
 }
 
-export function writeAsSquare(): Note {
+export function explainWriteAsSquare(): Explanation {
   return {
     rule: "write-as-square",
     reason: "The left side is now a perfect square. Factor it, and add up the right side.",
   };
 }
 
-export function quadraticFormula(quadratic: Quadratic, unknown: string): Note {
+export function explainQuadraticFormula(quadratic: Quadratic, unknown: string): Explanation {
   const subject = "abc".includes(unknown) ? "" : `${unknown}=`;
   return {
     rule: "quadratic-formula",
-    reason: `Put ${coefficients(quadratic)} into the quadratic formula, $${subject}(-b±sqrt(b^2-4ac))/(2a)$.`,
+    reason: `Put ${describeCoefficients(quadratic)} into the quadratic formula, $${subject}(-b±sqrt(b^2-4ac))/(2a)$.`,
   };
 }
 
-export function multiplyOut(): Note {
+export function explainMultiplyOut(): Explanation {
   return { rule: "work-out", reason: "Work out the square and the products. Watch the signs." };
 }
 
-export function underRoot(radicand: Expr): Note {
+export function explainUnderRoot(radicand: Expr): Explanation {
   return { rule: "work-out", reason: `Work out ${formula(radicand)} under the root.` };
 }
 
-export function negativeDiscriminant(discriminant: Expr): Note {
+export function explainNegativeDiscriminant(discriminant: Expr): Explanation {
   return {
     rule: "negative-discriminant",
     reason: `The number under the root, ${formula(discriminant)}, is negative, so it has no real square root.`,
   };
 }
 
-export function simplifyRoot(radical: Expr, size: Expr): Note {
+export function explainSimplifyRoot(radical: Expr, size: Expr): Explanation {
   const how = size.kind === "number" ? "" : " by taking out its perfect-square factor";
   return { rule: "simplify-root", reason: `Simplify ${formula(radical)}${how}.` };
 }
 
-export function oneRoot(): Note {
+export function explainOneRoot(): Explanation {
   return {
     rule: "work-out",
     reason: "Adding or subtracting $0$ changes nothing, so there is one solution. Simplify it.",
   };
 }
 
-export function reduceRoots(): Note {
+export function explainReduceRoots(): Explanation {
   return {
     rule: "reduce-roots",
     reason: `Cancel any factor shared by the denominator and both terms above it. ${WRITE_BOTH}`,
   };
 }
 
-export function splitSigns(): Note {
+export function explainSplitSigns(): Explanation {
   return { rule: "split-signs", reason: "Write one solution with plus and one with minus." };
 }
 
-export function workOutRoots(): Note {
+export function explainWorkOutRoots(): Explanation {
   return { rule: "work-out", reason: "Work out each fraction." };
 }

@@ -9,12 +9,14 @@ export interface Pattern {
   readonly change: Fraction;
 }
 
-export function termAfter(term: Fraction, { kind, change }: Pattern): Fraction {
-  return kind === "arithmetic" ? term.add(change) : term.mul(change);
+/** The term at the 1-based `position`. */
+export function getTerm({ kind, first, change }: Pattern, position: number): Fraction {
+  const offset = position - 1;
+  return kind === "arithmetic" ? first.add(change.mul(offset)) : first.mul(change.pow(offset));
 }
 
-/** The pattern that every listed term follows. It takes three terms to show one. */
-export function patternOf(terms: readonly Expr[]): Pattern | undefined {
+/** The pattern that every listed term follows. At least three terms are required. */
+export function findPattern(terms: readonly Expr[]): Pattern | undefined {
   const values = terms.flatMap((term) => rationalOf(term) ?? []);
   const [first, second, third] = values;
   if (!first || !second || !third || values.length < terms.length) return undefined;
@@ -23,6 +25,6 @@ export function patternOf(terms: readonly Expr[]): Pattern | undefined {
     candidates.push({ kind: "geometric", first, change: second.div(first) });
   }
   return candidates.find((pattern) =>
-    values.every((value, at) => values[at + 1]?.equals(termAfter(value, pattern)) ?? true),
+    values.every((value, index) => value.equals(getTerm(pattern, index + 1))),
   );
 }

@@ -1,0 +1,17 @@
+import { formula } from "../../typeset/markup";
+import type { Worked } from "../steps/step";
+import { equation } from "../syntax/build";
+import { isExpr, type Call } from "../syntax/nodes";
+import { evaluate } from "./evaluate";
+import type { ProblemOf } from "./problem";
+import { StepWriter } from "./step-writer";
+
+export function findFunctionValue(problem: ProblemOf<"function-value">): Worked {
+  const { name, parameter, rule, input } = problem;
+  const call: Call = { kind: "call", name, argument: input };
+  const { steps, answer } = evaluate(rule, new Map([[parameter, input]]));
+  const writer = new StepWriter(rule);
+  writer.prefixNextReason(`${formula(call)} is the output when the input is ${formula(input)}.`);
+  writer.copySteps(steps, (line) => (isExpr(line) && line !== rule ? equation(call, line) : line));
+  return writer.getResult(answer);
+}
