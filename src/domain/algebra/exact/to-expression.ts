@@ -1,3 +1,4 @@
+import { partition } from "es-toolkit/array";
 import type Fraction from "fraction.js";
 import { negation, power, product, quotient, rational, root, sum, variable } from "../syntax/build";
 import type { Expr } from "../syntax/nodes";
@@ -17,7 +18,8 @@ export function termToExpr(term: Term, writeNumber: NumberWriter = rational): Ex
     const top = termToExpr({ ...term, coefficient: coefficient.mul(coefficient.d) });
     return quotient(top, number.denominator);
   }
-  const factors: Expr[] = powers.map(([name, exponent]) =>
+  const ordered = partition(powers, ([name]) => name === "π").flat();
+  const factors: Expr[] = ordered.map(([name, exponent]) =>
     exponent === 1 ? variable(name) : power(variable(name), rational(exponent)),
   );
   if (radicand !== 1n) factors.push(root(rational(radicand)));

@@ -61,7 +61,7 @@ export const distribute = rule("distribute", "product", ({ factors }, term) => {
   const reason = say.distribute(multiplier, inside);
   const smaller = [
     { after: sum(products.map(([written]) => written)), reason },
-    { after, reason: say.WORK_OUT_PRODUCTS },
+    { after, reason: say.explainProducts(products) },
   ];
   return { after, reason, smaller, takesSign: true };
 });

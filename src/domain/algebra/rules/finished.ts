@@ -1,6 +1,6 @@
 import { exactRoot } from "../exact/integers";
 import type { Expr } from "../syntax/nodes";
-import { termsOf } from "../syntax/traverse";
+import { termsOf, variablesOf } from "../syntax/traverse";
 import { monomialIn, type Factor } from "./monomial";
 import { isFraction, unsigned } from "./read";
 
@@ -19,8 +19,12 @@ function isFinishedFactor({ base, exponent }: Factor): boolean {
         !isDisguised && inside.coefficient.d === 1n && inside.factors.every(isWholePowerOfLetter)
       );
     }
-    case "absolute":
-      return exponent.equals(1) && isFinished(base.operand);
+    case "absolute": {
+      // No rule takes the coefficient out of |−3x| or finds the sign of |π − 4|.
+      const hasCoefficient = monomialIn(base.operand)?.coefficient.equals(1) === false;
+      const isConstant = variablesOf(base.operand).length === 0;
+      return exponent.abs().equals(1) && !hasCoefficient && !isConstant && isFinished(base.operand);
+    }
     case "power":
       return (
         (base.base.kind === "number" || base.base.kind === "variable") && isFinished(base.exponent)

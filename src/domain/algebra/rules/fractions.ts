@@ -7,6 +7,7 @@ import { factorsOf, termsOf } from "../syntax/traverse";
 import { invert, monomialIn, writeFraction, writeMonomial, writeTerm } from "./monomial";
 import {
   decimalIn,
+  hasDecimal,
   isFraction,
   isNegated,
   isOne,
@@ -18,6 +19,7 @@ import {
   writerFor,
 } from "./read";
 import * as say from "./wording/fractions";
+import { TIMES_ONE } from "./wording/polynomials";
 
 export const mixedNumber = rule("mixed-number", "mixed", (node) => {
   const { whole, numerator, denominator } = node;
@@ -110,6 +112,27 @@ export const cancelDenominator = rule("multiply", "product", ({ factors }, term)
     reason: say.cancelDenominator(unsigned(number), size.denominator, unsigned(multiplier)),
     takesSign: true,
   };
+});
+
+export const multiplyFractionByOne = rule("multiply", "product", ({ factors }) => {
+  const [fraction, other] = factors.filter((factor) => !isOne(factor));
+  if (!fraction || other || !isFraction(unsigned(fraction))) return undefined;
+  return { after: fraction, reason: TIMES_ONE };
+});
+
+/** 4/9 · 15/8 becomes 1/3 · 5/2, which keeps the products small. */
+export const cancelBeforeMultiplying = rule("cancel-across", "product", (node) => {
+  const [left, right, extra] = (!hasDecimal(node) && readAll(node.factors, numberIn)) || [];
+  if (!left || !right || extra) return undefined;
+  const first = { numerator: left.n, denominator: right.d, divisor: gcd(left.n, right.d) };
+  const second = { numerator: right.n, denominator: left.d, divisor: gcd(right.n, left.d) };
+  const cancellations = [first, second].filter(({ divisor }) => divisor > 1n);
+  if (cancellations.length === 0) return undefined;
+  const factors = [
+    rational(left.div(first.divisor).mul(second.divisor)),
+    rational(right.div(second.divisor).mul(first.divisor)),
+  ];
+  return { after: product(factors, "dot"), reason: say.explainCancellations(cancellations) };
 });
 
 function productWithoutOnes(factors: readonly Expr[]): Expr {

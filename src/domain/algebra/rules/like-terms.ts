@@ -1,10 +1,11 @@
 import type Fraction from "fraction.js";
-import { rule, type Stage } from "../steps/rule";
+import { earlyRule, rule, type Stage } from "../steps/rule";
 import { negation, product, sum } from "../syntax/build";
 import type { Expr, Sum } from "../syntax/nodes";
 import { termsOf } from "../syntax/traverse";
+import { isFinished } from "./finished";
 import { likeness, monomialIn, writeFactor, writeMonomial, type Factor } from "./monomial";
-import { isZero, numberIn, signedLike, unsigned, writerFor } from "./read";
+import { isNegated, isZero, numberIn, signedLike, unsigned, writerFor } from "./read";
 import * as say from "./wording/polynomials";
 
 /** Terms that differ only in their coefficients. A term of any other shape is alone in its group. */
@@ -49,6 +50,27 @@ function inStandardOrder(groups: readonly Group[]): Group[] {
     (a, b) => degreeOf(b) - degreeOf(a) || groups.indexOf(a) - groups.indexOf(b),
   );
 }
+
+function isCombinedPolynomial(expr: Expr): boolean {
+  return expr.kind === "sum" && isFinished(expr) && groupsIn(expr).length === expr.terms.length;
+}
+
+/** Early, so that both pairs of parentheses in (a + b) − (c + d) are removed in one step. */
+export const subtractPolynomials = earlyRule("distribute", "sum", ({ terms }) => {
+  if (terms[0]?.kind !== "sum" || !terms.map(unsigned).every(isCombinedPolynomial))
+    return undefined;
+  const subtrahends = terms.filter(isNegated).map(unsigned);
+  if (subtrahends.length === 0) return undefined;
+  const expanded = terms.map((term) => ({
+    isSubtracted: isNegated(term),
+    parts: termsOf(unsigned(term)).map((part) => signedLike(term, part)),
+  }));
+  return {
+    after: sum(expanded.flatMap(({ parts }) => parts)),
+    changed: expanded.flatMap(({ isSubtracted, parts }) => (isSubtracted ? parts : [])),
+    reason: say.explainSubtraction(subtrahends),
+  };
+});
 
 export const removeParentheses = rule("distribute", "sum", ({ terms }) => {
   const inner = terms.filter(({ kind }) => kind === "sum");

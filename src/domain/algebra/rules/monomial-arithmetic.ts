@@ -9,6 +9,7 @@ import {
   factorIn,
   mergeFactors,
   monomialIn,
+  UNIT,
   writeFactor,
   writeFraction,
   writeMonomial,
@@ -25,22 +26,27 @@ import {
   readAll,
   signedLike,
   unsigned,
+  wholeIn,
   writerFor,
 } from "./read";
 import * as say from "./wording/monomials";
 
 /** At most one number, in front, and then each base once. 3 · 2ⁿ may keep its dot. */
-function isTidy(parts: readonly Expr[], { style }: Product): boolean {
+function isStandardMonomial(parts: readonly Expr[], { style }: Product): boolean {
   const [first] = parts;
   const hasCoefficient = first && !isNegated(first) && !isOne(first) && numberIn(first);
-  const letters = hasCoefficient ? parts.slice(1) : parts;
-  const monomial = letters.every(factorIn) && monomialIn(product(letters));
-  if (!monomial || mergeFactors(monomial).factors.length < letters.length) return false;
-  return style === "implicit" || monomial.factors.some(({ base }) => base.kind === "power");
+  const factors = readAll(hasCoefficient ? parts.slice(1) : parts, factorIn);
+  if (!factors) return false;
+  const hasRepeatedBase =
+    factors.length > 1 &&
+    mergeFactors({ coefficient: UNIT, factors }).factors.length < factors.length;
+  return (
+    !hasRepeatedBase && (style === "implicit" || factors.some(({ base }) => base.kind === "power"))
+  );
 }
 
 /** The small products that make up a product of monomials: its numbers, each letter, its roots. */
-function productsWithin(parts: readonly Monomial[], term: Expr): Pairs {
+function getPartialProducts(parts: readonly Monomial[], term: Expr): Pairs {
   const write = writerFor(term);
   const numbers = parts
     .map(({ coefficient }, at) =>
@@ -49,7 +55,8 @@ function productsWithin(parts: readonly Monomial[], term: Expr): Pairs {
     .filter((number) => !isOne(number));
   const byBase = new Map<string, Expr[]>();
   for (const factor of parts.flatMap(({ factors }) => factors)) {
-    const key = factor.base.kind === "root" ? "roots" : factor.key;
+    const isNumericRoot = factor.base.kind === "root" && !!wholeIn(factor.base.radicand);
+    const key = isNumericRoot ? "roots" : factor.key;
     byBase.set(key, [...(byBase.get(key) ?? []), writeFactor(factor)]);
   }
   return [numbers, ...byBase.values()].flatMap((group) => {
@@ -63,9 +70,10 @@ function productsWithin(parts: readonly Monomial[], term: Expr): Pairs {
 
 /** Multiplies the monomials of a product. Sums among its factors wait to be distributed over. */
 export const multiplyMonomials = rule("multiply", "product", (node, term) => {
+  if (isStandardMonomial(node.factors, node)) return undefined;
   const written = node.factors.filter(monomialIn);
   const waiting = node.factors.filter((factor) => !written.includes(factor));
-  if (written.length < 2 || isTidy(written, node)) return undefined;
+  if (written.length < 2 || isStandardMonomial(written, node)) return undefined;
   const whole = monomialIn(signedLike(term, product(written)));
   const parts = readAll(written, monomialIn);
   if (!whole || !parts) return undefined;
@@ -73,7 +81,19 @@ export const multiplyMonomials = rule("multiply", "product", (node, term) => {
   const { coefficient, factors } = mergeFactors(whole);
   const number = writerFor(node)(coefficient);
   const after = writeTerm(number, [...factors.map(writeFactor), ...waiting]);
-  const reason = say.multiplyMonomials(productsWithin(parts, term), written.some(isOne));
+  const products = getPartialProducts(parts, term);
+  // In 2√3 · √3 the roots yield a coefficient, so the partial products do not reach the result.
+  const hasRootCoefficient = !coefficient.equals(whole.coefficient) && !whole.coefficient.equals(1);
+  const total: Pairs =
+    products.length === 0 || hasRootCoefficient
+      ? [
+          [
+            signedLike(term, product(written, node.style)),
+            writeTerm(number, factors.map(writeFactor)),
+          ],
+        ]
+      : [];
+  const reason = say.explainMonomialProduct(products, total);
   const unadded = factors.map((factor) => {
     const exponents = whole.factors.filter(({ key }) => key === factor.key);
     if (exponents.length < 2 || factor.base.kind === "root") return writeFactor(factor);

@@ -23,7 +23,7 @@ export interface Monomial {
   readonly factors: readonly Factor[];
 }
 
-const UNIT = new Fraction(1);
+export const UNIT = new Fraction(1);
 
 export function factorIn(expr: Expr): Factor | undefined {
   switch (expr.kind) {

@@ -3,7 +3,7 @@ import { tryMath } from "../errors";
 import { valueOf } from "../exact/value";
 import { LIMITS, tooLarge } from "../limits";
 import { earlyRule, rule } from "../steps/rule";
-import { power, product, quotient, rational, root } from "../syntax/build";
+import { absolute, power, product, quotient, rational, root } from "../syntax/build";
 import type { Expr } from "../syntax/nodes";
 import { factorsOf } from "../syntax/traverse";
 import { factorIn, monomialIn, writeFactor, writeFraction } from "./monomial";
@@ -44,7 +44,7 @@ export const firstPower = rule("evaluate-power", "power", (node) =>
   isOne(node.exponent) ? { after: node.base, reason: say.firstPower(node) } : undefined,
 );
 
-function raiseNumber({ s, n, d }: Fraction, exponent: bigint): Fraction {
+export function raiseNumber({ s, n, d }: Fraction, exponent: bigint): Fraction {
   const digits = Math.log10(Number(n > d ? n : d)) * Number(exponent);
   if (digits > LIMITS.digits) throw tooLarge();
   const times = digits === 0 ? 2n + (exponent % 2n) : exponent;
@@ -68,7 +68,13 @@ export const evaluatePower = rule("evaluate-power", "power", (node) => {
   return { after, reason: say.evaluatePower(node, after, expanded), smaller };
 });
 
-/** A letter keeps its negative exponent until the end, and a product shares it out first. */
+/** True for x⁻³ and (x⁻²y)⁻³, which the other exponent rules go on with, and false for (2y)⁻³. */
+function keepsNegativeExponent(base: Expr): boolean {
+  const monomial = contains(base, "variable") && !contains(base, "root") && monomialIn(base);
+  if (!monomial) return false;
+  return monomial.coefficient.equals(1) || monomial.factors.some(({ exponent }) => exponent.lt(0));
+}
+
 export const negativeExponent = rule("negative-exponent", "power", (node) => {
   const { base, exponent } = node;
   if (!numberIn(exponent)?.lt(0)) return undefined;
@@ -79,7 +85,7 @@ export const negativeExponent = rule("negative-exponent", "power", (node) => {
     const after = raised(signedLike(base, writeFraction(size.denominator, size.numerator)));
     return { after, reason: say.FLIP_FRACTION };
   }
-  if (contains(base, "variable") && !contains(base, "root") && monomialIn(base)) return undefined;
+  if (keepsNegativeExponent(base)) return undefined;
   const after = quotient(rational(1), raised(base));
   return { after, reason: say.negativeExponent(node, after) };
 });
@@ -111,12 +117,21 @@ function losesSign(inner: Fraction, outer: Fraction): boolean {
 export const powerOfPower = rule("power-of-power", "power", (node) => {
   const inner = node.base.kind === "power" ? factorIn(node.base) : undefined;
   const outer = numberIn(node.exponent);
-  if (!inner || !outer || losesSign(inner.exponent, outer)) return undefined;
-  const after = writeFactor({ ...inner, exponent: inner.exponent.mul(outer) });
+  if (!inner || !outer) return undefined;
+  const exponent = inner.exponent.mul(outer);
+  const after = writeFactor({ ...inner, exponent });
+  if (losesSign(inner.exponent, outer)) {
+    if (exponent.d !== 1n || exponent.lt(0)) return undefined;
+    const magnitude = absolute(after);
+    return {
+      after: magnitude,
+      reason: { ...say.powerOfPower(node, magnitude), why: say.WHY_BARS },
+    };
+  }
   const exponents = product([rational(inner.exponent), node.exponent], "dot");
   const smaller = [
     { after: power(inner.base, exponents), reason: say.MULTIPLY_EXPONENTS },
-    { after, reason: say.exponentProduct(exponents, inner.exponent.mul(outer)) },
+    { after, reason: say.exponentProduct(exponents, exponent) },
   ];
   return { after, reason: say.powerOfPower(node, after), smaller };
 });
@@ -147,4 +162,12 @@ export const powerOfProduct = rule("power-of-product", "power", (node) => {
     after: product(factors.map((factor) => power(factor, exponent))),
     reason: say.powerOfProduct(node),
   };
+});
+
+export const evenPowerOfAbsolute = rule("even-power", "power", (node) => {
+  const { base } = node;
+  const exponent = wholeIn(node.exponent);
+  if (base.kind !== "absolute" || !exponent || exponent % 2n !== 0n) return undefined;
+  const after = power(base.operand, node.exponent);
+  return { after, reason: say.explainEvenPower(node, after) };
 });

@@ -2,14 +2,15 @@ import { extractRoot } from "../exact/integers";
 import { signOf } from "../exact/surds";
 import { surdOf } from "../exact/value";
 import { earlyRule, rule } from "../steps/rule";
-import { absolute, power, product, quotient, rational, root, sum } from "../syntax/build";
+import { power, product, quotient, rational, root, sum } from "../syntax/build";
 import type { Expr, Quotient, Root } from "../syntax/nodes";
 import { factorsOf } from "../syntax/traverse";
-import { monomialIn, writeFactor, writeTerm, type Factor } from "./monomial";
+import { monomialIn } from "./monomial";
 import {
   contains,
   hasDecimal,
   isFraction,
+  isNegated,
   isOne,
   numberIn,
   opposite,
@@ -32,13 +33,12 @@ export const perfectRoot = rule("simplify-root", "root", (node) => {
   const size = radicand && rationalRoot(radicand.abs(), node.index);
   if (!size) return undefined;
   const after = signedLike(node.radicand, writerFor(node)(size));
-  return { after, reason: say.perfectRoot(node, after) };
+  return { after, reason: say.explainPerfectRoot(node, after) };
 });
 
 export const rootOfFraction = rule("root-of-fraction", "root", ({ radicand, index }) => {
   const value = numberIn(radicand);
-  if (!value) return undefined;
-  if (hasDecimal(radicand)) {
+  if (value && hasDecimal(radicand)) {
     const fraction = rational(value);
     return {
       after: root(fraction, index),
@@ -46,69 +46,19 @@ export const rootOfFraction = rule("root-of-fraction", "root", ({ radicand, inde
       reason: say.decimalAsFraction(radicand, fraction),
     };
   }
-  const size = unsigned(radicand);
-  if (!isFraction(size)) return undefined;
+  const fraction = unsigned(radicand);
+  if (!isFraction(fraction) || !monomialIn(fraction) || contains(fraction, "root"))
+    return undefined;
+  // √(x/y) is also real where both are negative, but √x/√y is not.
+  const assumesPositive =
+    index !== 3 &&
+    !!monomialIn(fraction.denominator)?.factors.some(({ exponent }) => exponent.n % 2n === 1n);
+  if (assumesPositive && isNegated(radicand)) return undefined;
   const after = quotient(
-    root(signedLike(radicand, size.numerator), index),
-    root(size.denominator, index),
+    root(signedLike(radicand, fraction.numerator), index),
+    root(fraction.denominator, index),
   );
-  return { after, reason: say.ROOT_OF_FRACTION };
-});
-
-/**
- * What comes out of a root for one letter. An odd power needs bars, as in √(x²) = |x|, unless the
- * root exists only where the letter is not negative, as in √(x³) = x√x.
- */
-function rootOfFactor(factor: Factor, all: readonly Factor[], index: Root["index"]): Expr[] {
-  const exponent = factor.exponent.div(index).floor();
-  if (exponent.n === 0n) return [];
-  const odd = all.filter((other) => other.exponent.n % 2n === 1n);
-  const isSignKnown = index === 3 || (odd.length === 1 && odd[0] === factor) || factor.key === "π";
-  const taken = writeFactor({ ...factor, exponent });
-  return [isSignKnown || exponent.n % 2n === 0n ? taken : absolute(taken)];
-}
-
-export const simplifyRoot = rule("simplify-root", "root", (node) => {
-  const { radicand, index } = node;
-  const { coefficient, factors } = monomialIn(radicand) ?? {};
-  const isPlain = factors?.every(
-    ({ base, exponent }) => base.kind === "variable" && exponent.d === 1n && exponent.gt(0),
-  );
-  if (coefficient?.d !== 1n || !factors || !isPlain) return undefined;
-  const { outside, inside } = extractRoot(coefficient.n, index);
-  const [signOutside, signInside] = index === 3 ? [coefficient.s, 1n] : [1n, coefficient.s];
-  const taken = writeTerm(
-    rational(signOutside * outside),
-    factors.flatMap((factor) => rootOfFactor(factor, factors, index)),
-  );
-  if (isOne(taken)) return undefined;
-
-  const letters = (share: (factor: Factor) => Factor["exponent"]): Expr[] =>
-    factors.flatMap((factor) =>
-      share(factor).n === 0n ? [] : writeFactor({ ...factor, exponent: share(factor) }),
-    );
-  const perfect = writeTerm(
-    rational(signOutside * outside ** BigInt(index)),
-    letters(({ exponent }) => exponent.sub(exponent.mod(index))),
-  );
-  const rest = writeTerm(
-    rational(signInside * inside),
-    letters(({ exponent }) => exponent.mod(index)),
-  );
-  const takeRoot = say.perfectRoot(root(perfect, index), taken);
-  if (isOne(rest)) return { after: taken, reason: takeRoot };
-
-  const after = writeTerm(taken, [root(rest, index)]);
-  const split = product([perfect, rest], "dot");
-  const smaller = [
-    { after: root(split, index), reason: say.findPerfectFactor(node, split) },
-    {
-      after: product([root(perfect, index), root(rest, index)], "dot"),
-      reason: say.ROOT_OF_PRODUCT,
-    },
-    { after, reason: takeRoot },
-  ];
-  return { after, reason: say.simplifyRoot(node, split, after), smaller };
+  return { after, reason: say.explainRootOfFraction(assumesPositive) };
 });
 
 /** Early, so that (√8)² is 8 without a detour through 2√2. */

@@ -5,7 +5,9 @@ import { earlyRule, type Rewrite, type Stage } from "../steps/rule";
 import { decimal, power, product, quotient, rational } from "../syntax/build";
 import type { Expr } from "../syntax/nodes";
 import { factorsOf } from "../syntax/traverse";
+import { raiseNumber } from "./powers";
 import { decimalIn, signedLike, unsigned, wholeIn } from "./read";
+import { powerOfProduct } from "./wording/powers";
 import * as say from "./wording/scientific";
 
 /** coefficient × 10^exponent, whether or not the coefficient is between 1 and 10. */
@@ -50,8 +52,19 @@ export function normalize({ coefficient, exponent }: Scaled): Stage {
   };
 }
 
+/** The two stages that lead to `result`, and a third if its coefficient is out of range. */
+function createRewrite(first: Stage, second: Stage, result: Scaled): Rewrite {
+  return isScientific(result)
+    ? { ...second, leadUp: [first] }
+    : { ...normalize(result), leadUp: [first, second] };
+}
+
 /** Multiplies or divides the coefficients and the powers of ten separately. */
-function combine(left: Scaled, right: Scaled, verb: "Multiply" | "Divide"): Rewrite | undefined {
+function combineScaled(
+  left: Scaled,
+  right: Scaled,
+  verb: "Multiply" | "Divide",
+): Rewrite | undefined {
   const isProduct = verb === "Multiply";
   const join = (a: Expr, b: Expr): Expr => (isProduct ? product([a, b], "dot") : quotient(a, b));
   const result = {
@@ -69,22 +82,42 @@ function combine(left: Scaled, right: Scaled, verb: "Multiply" | "Divide"): Rewr
       [tens, powerOfTen(result.exponent)],
     ]),
   };
-  return isScientific(result)
-    ? { ...worked, leadUp: [grouped] }
-    : { ...normalize(result), leadUp: [grouped, worked] };
+  return createRewrite(grouped, worked, result);
 }
 
 export const multiplyScientific = earlyRule("multiply-scientific", "product", ({ factors }) => {
   const halves =
     factors.length === 4 ? [product(factors.slice(0, 2)), product(factors.slice(2))] : factors;
   const [left, right] = halves.length === 2 ? halves.map(scaledIn) : [];
-  return left && right && combine(left, right, "Multiply");
+  return left && right && combineScaled(left, right, "Multiply");
 });
 
 export const divideScientific = earlyRule("divide-scientific", "quotient", (node) => {
   const top = scaledIn(node.numerator);
   const bottom = scaledIn(node.denominator);
-  return top && bottom && combine(top, bottom, "Divide");
+  return top && bottom && combineScaled(top, bottom, "Divide");
+});
+
+export const raiseScientific = earlyRule("raise-scientific", "power", (node) => {
+  const base =
+    node.base.kind === "product" && node.base.style !== "implicit" && scaledIn(node.base);
+  const exponent = wholeIn(node.exponent);
+  if (!base || !exponent || exponent === 1n) return undefined;
+  const result = {
+    coefficient: raiseNumber(base.coefficient, exponent),
+    exponent: base.exponent * Number(exponent),
+  };
+  const coefficientPower = power(decimal(base.coefficient), node.exponent);
+  const tenPower = power(powerOfTen(base.exponent), node.exponent);
+  const reason = say.explainPowers([
+    [coefficientPower, decimal(result.coefficient)],
+    [tenPower, powerOfTen(result.exponent)],
+  ]);
+  return createRewrite(
+    { after: product([coefficientPower, tenPower], "cross"), reason: powerOfProduct(node) },
+    { after: writeScaled(result), reason },
+    result,
+  );
 });
 
 /** An unwritten product, such as 3x² at x = 10, is left to the order of operations. */

@@ -7,6 +7,7 @@ import * as fractions from "./fractions";
 import * as likeTerms from "./like-terms";
 import * as monomials from "./monomial-arithmetic";
 import * as powers from "./powers";
+import * as radicands from "./radicands";
 import * as roots from "./roots";
 import { SAME_BASE } from "./same-base";
 import * as scientific from "./scientific";
@@ -23,6 +24,7 @@ export const SIMPLIFYING: readonly Rule[] = [
 
   scientific.multiplyScientific,
   scientific.divideScientific,
+  scientific.raiseScientific,
   ...SAME_BASE,
   scientific.moveDecimalPoint,
 
@@ -31,13 +33,14 @@ export const SIMPLIFYING: readonly Rule[] = [
   powers.negativeExponent,
   powers.powerOfProduct,
   powers.powerOfPower,
+  powers.evenPowerOfAbsolute,
   powers.evaluatePower,
   powers.rationalExponent,
   roots.undoRoot,
   roots.powerOfRoot,
   roots.perfectRoot,
   roots.rootOfFraction,
-  roots.simplifyRoot,
+  radicands.simplifyRoot,
   distribute.squareBinomial,
   distribute.expandPower,
 
@@ -59,7 +62,10 @@ export const SIMPLIFYING: readonly Rule[] = [
   arithmetic.multiplyByZero,
   arithmetic.multiplyNumbers,
   fractions.cancelDenominator,
+  fractions.multiplyFractionByOne,
+  fractions.cancelBeforeMultiplying,
   fractions.multiplyFractions,
+  radicands.multiplyRoots,
   monomials.multiplyMonomials,
   distribute.multiplyConjugates,
   distribute.multiplyPolynomials,
@@ -68,6 +74,7 @@ export const SIMPLIFYING: readonly Rule[] = [
 
   arithmetic.doubleNegative,
   arithmetic.negativeZero,
+  likeTerms.subtractPolynomials,
   likeTerms.removeParentheses,
   likeTerms.cancelOpposites,
   arithmetic.addNumbers,

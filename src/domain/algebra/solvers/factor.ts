@@ -1,47 +1,53 @@
 import { MathError } from "../errors";
+import { leadingCommonFactor } from "../exact/division";
 import { primeFactors } from "../exact/integers";
+import { degree } from "../exact/polynomial";
 import { polynomialOf } from "../exact/value";
 import { factorize } from "../factoring/factorize";
-import { flatFactors } from "../rules/factoring/collect-factors";
+import { flattenFactors } from "../rules/factoring/collect-factors";
 import { FACTORING } from "../rules/factoring/methods";
-import { coefficientsIn } from "../rules/factoring/trinomials";
-import { readSum, rootOfTerm } from "../rules/factoring/written-sum";
-import { contains, wholeIn } from "../rules/read";
+import { getCoefficients } from "../rules/factoring/trinomials";
+import { readSum, getTermRoot } from "../rules/factoring/written-sum";
+import { isFinished } from "../rules/finished";
+import { contains, hasDecimal, wholeIn } from "../rules/read";
 import * as say from "../rules/wording/factoring";
-import { andThen, applyRules, cannotFinish, unfoldLoneStep, withStep } from "../steps/driver";
+import { andThen, applyRules, cannotFinish, unfoldLoneStep, appendStep } from "../steps/driver";
 import type { Reason } from "../steps/reason";
 import type { Worked } from "../steps/step";
 import { phrase, power, product, rational } from "../syntax/build";
 import { isExpr, type Expr, type Sum } from "../syntax/nodes";
-import { someNode } from "../syntax/traverse";
+import { someNode, termsOf } from "../syntax/traverse";
 import { simplify } from "./simplify";
 
 function factorWholeNumber(whole: bigint): Worked {
   let worked: Worked = { steps: [], answer: rational(whole) };
   const primes = primeFactors(whole);
-  if (primes.has(whole)) return withStep(worked, "prime", phrase("prime"), say.primeNumber(whole));
+  if (primes.has(whole))
+    return appendStep(worked, "prime", phrase("prime"), say.explainPrimeNumber(whole));
   const powers: Expr[] = [];
   let rest = whole;
   for (const [prime, count] of primes) {
-    const reason = say.divideOutPrime(rest, prime);
+    const reason = say.explainPrimeDivision(rest, prime);
     rest /= prime ** BigInt(count);
     powers.push(count === 1 ? rational(prime) : power(rational(prime), rational(count)));
     const line = product(rest === 1n ? powers : [...powers, rational(rest)], "dot");
-    worked = withStep(worked, "prime-factor", line, reason);
+    worked = appendStep(worked, "prime-factor", line, reason);
   }
   return worked;
 }
 
-function whyPrime(polynomial: Sum): Reason {
+function explainPrime(polynomial: Sum): Reason {
   const terms = readSum(polynomial)?.terms ?? [];
-  const numbers = coefficientsIn(terms);
-  if (numbers) return say.noPair(numbers.a * numbers.c, numbers.b);
-  return say.noPattern(terms.length === 2 && terms.every((term) => rootOfTerm(term, 2)));
+  const numbers = getCoefficients(terms);
+  if (numbers) return say.explainMissingPair(numbers.a * numbers.c, numbers.b);
+  return say.explainMissingPattern(
+    terms.length === 2 && terms.every((term) => getTermRoot(term, 2)),
+  );
 }
 
 /** The methods can miss a factor, as in x⁴ + 4, so their result is checked without them. */
 function isFullyFactored(expr: Expr): boolean {
-  return flatFactors(expr).every(({ base }) => {
+  return flattenFactors(expr).every(({ base }) => {
     if (base.kind === "quotient") return isFullyFactored(base.numerator);
     if (base.kind !== "sum") return true;
     const polynomial = polynomialOf(base);
@@ -51,11 +57,23 @@ function isFullyFactored(expr: Expr): boolean {
 }
 
 /** Whether a sum stands where it cannot be a factor, as in (2x + 4)/2 or x^(1 + 1). */
-function hasBuriedSum(expr: Expr): boolean {
+function hasNestedSum(expr: Expr): boolean {
   return someNode(expr, (part) => {
     if (part.kind === "sum" || part.kind === "product" || part.kind === "negation") return false;
     if (part.kind === "power" && wholeIn(part.exponent)) return false;
     return isExpr(part) && contains(part, "sum");
+  });
+}
+
+/** (x − 1/2)(x + 1/2) is the textbook answer, so its fractions are not factored out as well. */
+function endsInFractionalFactors({ answer }: Worked): boolean {
+  if (answer.kind !== "product" && answer.kind !== "power") return false;
+  if (!contains(answer, "quotient") && !hasDecimal(answer)) return false;
+  return flattenFactors(answer).every(({ base }) => {
+    const polynomial = base.kind === "sum" && isFinished(base) && polynomialOf(base);
+    if (!polynomial || polynomial.size < termsOf(base).length) return false;
+    const { coefficient } = leadingCommonFactor([...polynomial.values()]);
+    return degree(polynomial) === 1 && coefficient.n === 1n;
   });
 }
 
@@ -69,10 +87,10 @@ export function factor(expr: Expr): Worked {
   }
   if (polynomial.size < 2) return simplify(expr);
 
-  const prepared = hasBuriedSum(expr) ? simplify(expr) : { steps: [], answer: expr };
-  const worked = andThen(prepared, (line) => applyRules(line, FACTORING));
+  const prepared = hasNestedSum(expr) ? simplify(expr) : { steps: [], answer: expr };
+  const worked = andThen(prepared, (line) => applyRules(line, FACTORING, endsInFractionalFactors));
   const { answer } = worked;
   if (!isExpr(answer) || !isFullyFactored(answer)) throw cannotFinish();
   if (answer.kind !== "sum") return unfoldLoneStep(worked);
-  return withStep(worked, "prime", phrase("prime"), whyPrime(answer));
+  return appendStep(worked, "prime", phrase("prime"), explainPrime(answer));
 }

@@ -1,3 +1,4 @@
+import { hasPolynomialDivisor, simplifyRational } from "../rational/simplify-rational";
 import { isFinished } from "../rules/finished";
 import { POSITIVE_EXPONENTS } from "../rules/monomial-arithmetic";
 import { isFraction, isOne, unsigned, wholeIn } from "../rules/read";
@@ -51,9 +52,18 @@ export function requireFinished(worked: Worked): Worked {
   return worked;
 }
 
-/** An expression in simplest form. One that is already there comes back with no steps. */
-export function simplify(expr: Expr): Worked {
+function applySimplifyingRules(expr: Expr): Worked {
   const worked = applyRules(expr, SIMPLIFYING, isBetterLeft);
   if (isBetterLeft(worked)) return worked;
   return unfoldLoneStep(requireFinished(andThen(worked, withPositiveExponents)));
+}
+
+/** An expression in simplest form. One that is already there comes back with no steps. */
+export function simplify(expr: Expr): Worked {
+  const worked =
+    (hasPolynomialDivisor(expr) && simplifyRational(expr)) || applySimplifyingRules(expr);
+  // No rule changes x/3 + 2/5, so as a problem of its own it asks for a single fraction.
+  const isFractionSum =
+    worked.steps.length === 0 && expr.kind === "sum" && expr.terms.map(unsigned).every(isFraction);
+  return (isFractionSum && simplifyRational(expr)) || worked;
 }

@@ -7,7 +7,7 @@ import { print } from "../syntax/print";
 import { variablesOf } from "../syntax/traverse";
 import { Matcher, type Match } from "./matcher";
 import { wordReasons, type Reason } from "./reason";
-import { replaceIn } from "./replace";
+import { replaceNodes } from "./replace";
 import type { DeadEnd, Rule, Stage } from "./rule";
 import type { Step, Worked } from "./step";
 
@@ -18,6 +18,11 @@ type Track = readonly [target: Expr, stages: readonly Stage[]];
 
 export function cannotFinish(): MathError {
   return new MathError("unsupported", "That one goes beyond the steps that I can show.");
+}
+
+/** A line is stored as `text` with two markers around each highlight, and must parse again. */
+function assertLineFits(text: string, highlightCount: number): void {
+  if (text.length + 2 * highlightCount > LIMITS.characters) throw tooLarge();
 }
 
 /** Moves the tracks on side by side, one step for each stage. A shorter track waits at its end. */
@@ -31,7 +36,12 @@ function stepsAlong(line: MathNode, rule: string, tracks: readonly Track[]): Ste
       if (stage) reached.set(target, stage);
     }
     const reason = wordReasons(tracks.flatMap(([, stages]) => stages[at]?.reason ?? []));
-    steps.push({ rule, reason, before: steps[at - 1]?.after ?? line, ...replaceIn(line, reached) });
+    steps.push({
+      rule,
+      reason,
+      before: steps[at - 1]?.after ?? line,
+      ...replaceNodes(line, reached),
+    });
   }
   return steps;
 }
@@ -75,7 +85,7 @@ export function applyRules(
   const written = [print(start)];
   let answer = start;
   for (let moves = 0; !isDone?.({ steps, answer }); moves += 1) {
-    const matches = matcher.nextMatches(answer);
+    const matches = matcher.findNextMatches(answer);
     const [first] = matches;
     if (!first) break;
     if (moves === MOST_STEPS) throw cannotFinish();
@@ -85,8 +95,7 @@ export function applyRules(
       // A move that changes only the tree, not what is written, is no step for a reader.
       if (text === written[written.length - 1]) continue;
       if (written.includes(text)) throw cannotFinish();
-      // A line is stored as text with two marks around each highlight, and must parse again.
-      if (text.length + 2 * step.changed.length > LIMITS.characters) throw tooLarge();
+      assertLineFits(text, step.changed.length);
       written.push(text);
       steps.push(steps.length === 0 ? withStartingPlace(step, first) : step);
     }
@@ -100,14 +109,17 @@ export function andThen(first: Worked, next: (line: MathNode) => Worked): Worked
   return { steps: [...first.steps, ...steps], answer };
 }
 
-/** Adds a step that rewrites the whole line. */
-export function withStep<Answer extends MathNode>(
+/** Appends a step that rewrites the whole line, unless `after` is written as the line already is. */
+export function appendStep<Answer extends MathNode>(
   { steps, answer }: Worked,
   rule: string,
   after: Answer,
   reason: Reason,
 ): Worked<Answer> {
+  const text = print(after);
+  if (text === print(answer)) return { steps, answer: after };
   const changed = isExpr(after) ? [after] : [];
+  assertLineFits(text, changed.length);
   return {
     steps: [...steps, { rule, reason: wordReasons([reason]), before: answer, after, changed }],
     answer: after,

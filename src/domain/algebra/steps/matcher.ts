@@ -1,3 +1,5 @@
+import { groupBy, partition } from "es-toolkit/array";
+import { memoize } from "es-toolkit/function";
 import { needsBrackets } from "../syntax/brackets";
 import { isExpr, type Expr, type MathNode } from "../syntax/nodes";
 import { childrenOf } from "../syntax/traverse";
@@ -15,10 +17,12 @@ export interface Match {
   readonly within: readonly Grouping[];
 }
 
-function groupingOf(parent: Expr, child: Expr, index: number): Grouping | undefined {
+function getGrouping(parent: Expr, child: Expr, index: number): Grouping | undefined {
   if (parent.kind === "absolute" || parent.kind === "root") return parent.kind;
   if (parent.kind === "quotient" && parent.style === "bar") return "fraction";
   if (parent.kind === "power" && index === 1) return "exponent";
+  // The parentheses of 8(5²) only separate two numbers.
+  if (parent.kind === "product" && child.kind === "power") return undefined;
   return needsBrackets(parent, child, index) ? "parentheses" : undefined;
 }
 
@@ -33,22 +37,46 @@ function isSubtractedNumber(parent: Expr, child: Expr): boolean {
   return parent.kind === "sum" && child.kind === "negation" && child.operand.kind === "number";
 }
 
-/** Finds the next move on each line of one piece of work. */
+type RulesByKind = Partial<Record<Expr["kind"], readonly Rule[]>>;
+
+const indexRules = memoize((rules: readonly Rule[]): { early: RulesByKind; late: RulesByKind } => {
+  const [early, late] = partition(rules, ({ isEarly }) => isEarly);
+  return { early: groupBy(early, ({ kind }) => kind), late: groupBy(late, ({ kind }) => kind) };
+});
+
+function findFirstMatch(
+  rules: RulesByKind,
+  term: Expr,
+  within: readonly Grouping[],
+): Match | undefined {
+  const node = underSign(term);
+  for (const rule of rules[node.kind] ?? []) {
+    const result = rule.apply(node, term);
+    if (result) return { rule, target: "takesSign" in result ? term : node, result, within };
+  }
+  return undefined;
+}
+
+/** Finds the next rewrites for each successive line of one solution. */
 export class Matcher {
   private readonly rules: readonly Rule[];
-  /** Trees are immutable, so a part that no rule fits is never looked at again. */
+  private readonly index: ReturnType<typeof indexRules>;
+  /** Trees are immutable, so a subtree that no rule matches is never visited again. */
   private readonly finished = new Set<Expr>();
 
   constructor(rules: readonly Rule[]) {
     this.rules = rules;
+    this.index = indexRules(rules);
   }
 
   /**
    * The innermost grouping goes first and, within it, the earliest rule. Moves of the same name
    * elsewhere in the line are made in the same step.
    */
-  nextMatches(line: MathNode): Match[] {
-    const matches = this.inLine(line);
+  findNextMatches(line: MathNode): Match[] {
+    const matches: Match[] = [];
+    this.collectFromLine(line, matches);
+    if (matches.length < 2) return matches;
     const [first] = [...matches].sort(
       (a, b) =>
         b.within.length - a.within.length ||
@@ -60,35 +88,30 @@ export class Matcher {
     );
   }
 
-  private inLine(line: MathNode): Match[] {
-    if (isExpr(line)) return this.inTerm(line, []);
-    return childrenOf(line).flatMap((part) => this.inLine(part));
+  private collectFromLine(line: MathNode, matches: Match[]): void {
+    if (isExpr(line)) this.collectFromTerm(line, [], matches);
+    else for (const part of childrenOf(line)) this.collectFromLine(part, matches);
   }
 
-  private inTerm(term: Expr, within: readonly Grouping[]): Match[] {
-    if (term.kind === "number" || term.kind === "variable" || this.finished.has(term)) return [];
-    const early = this.firstMatch(term, within, true);
-    if (early) return [early];
-
-    const node = underSign(term);
-    const inside = childrenOf(node).flatMap((child, index) => {
-      if (isSubtractedNumber(node, child)) return [];
-      const grouping = groupingOf(node, child, index);
-      return this.inTerm(child, grouping ? [grouping, ...within] : within);
-    });
-    if (inside.length > 0) return inside;
-
-    const own = this.firstMatch(term, within, false);
-    if (!own) this.finished.add(term);
-    return own ? [own] : [];
-  }
-
-  private firstMatch(term: Expr, within: readonly Grouping[], isEarly: boolean): Match | undefined {
-    const node = underSign(term);
-    for (const rule of this.rules) {
-      const result = rule.kind === node.kind && rule.isEarly === isEarly && rule.apply(node, term);
-      if (result) return { rule, target: "takesSign" in result ? term : node, result, within };
+  private collectFromTerm(term: Expr, within: readonly Grouping[], matches: Match[]): void {
+    if (term.kind === "number" || term.kind === "variable" || this.finished.has(term)) return;
+    const earlyMatch = findFirstMatch(this.index.early, term, within);
+    if (earlyMatch) {
+      matches.push(earlyMatch);
+      return;
     }
-    return undefined;
+
+    const node = underSign(term);
+    const countBefore = matches.length;
+    childrenOf(node).forEach((child, index) => {
+      if (isSubtractedNumber(node, child)) return;
+      const grouping = getGrouping(node, child, index);
+      this.collectFromTerm(child, grouping ? [grouping, ...within] : within, matches);
+    });
+    if (matches.length > countBefore) return;
+
+    const match = findFirstMatch(this.index.late, term, within);
+    if (match) matches.push(match);
+    else this.finished.add(term);
   }
 }

@@ -1,4 +1,5 @@
-import type { Expr, MathNode } from "../syntax/nodes";
+import { negation, product } from "../syntax/build";
+import type { Expr, MathNode, Product } from "../syntax/nodes";
 import { childrenOf, mapExpressions, someNode, withChildren } from "../syntax/traverse";
 import type { Stage } from "./rule";
 
@@ -6,8 +7,12 @@ function isArithmetic(expr: Expr): boolean {
   return !someNode(expr, ({ kind }) => kind === "variable" || kind === "root");
 }
 
-/** What stands in a parent where its child `before` stood: one node, or several spliced in. */
-function fit(parent: Expr | undefined, before: Expr, after: Expr): readonly Expr[] {
+function isImplicitProduct(expr: Expr | undefined): expr is Product & { style: "implicit" } {
+  return expr?.kind === "product" && expr.style === "implicit";
+}
+
+/** The children that replace `before` in `parent`: `after` itself, or its terms or factors. */
+function getReplacements(parent: Expr | undefined, before: Expr, after: Expr): readonly Expr[] {
   if (parent?.kind === "sum") {
     if (after.kind === "sum" && before.kind !== "sum") return after.terms;
     const wasAdded = before !== parent.terms[0] && (before.kind !== "negation" || before.bracketed);
@@ -19,26 +24,48 @@ function fit(parent: Expr | undefined, before: Expr, after: Expr): readonly Expr
   if (parent?.kind === "product" && before.kind === "sum" && after.kind === "product") {
     if (someNode(after, ({ kind }) => kind === "sum")) return after.factors;
   }
+  // 3√(x³) becomes 3x√x: there is no second coefficient left to multiply.
+  if (isImplicitProduct(parent) && before.kind === "root" && after.kind === "product") {
+    if (after.style === "implicit" && !after.factors.some(isArithmetic)) return after.factors;
+  }
   return [after];
 }
 
-/** The line with each of the given nodes rewritten, and the new nodes to highlight. */
-export function replaceIn(
+/** Writes (−27)y³ as −27y³, which saves a step that would only remove parentheses. */
+function hoistCoefficientSign(term: Expr): Expr {
+  const [coefficient, ...factors] = isImplicitProduct(term) ? term.factors : [];
+  if (coefficient?.kind !== "negation" || !isArithmetic(coefficient)) return term;
+  const isMonomial = factors.every(
+    (factor) => (factor.kind === "power" ? factor.base : factor).kind === "variable",
+  );
+  return isMonomial ? negation(product([coefficient.operand, ...factors])) : term;
+}
+
+/** Returns `line` with each key of `stages` rewritten, and the new nodes to highlight. */
+export function replaceNodes(
   line: MathNode,
   stages: ReadonlyMap<Expr, Stage>,
 ): { after: MathNode; changed: Expr[] } {
-  const changed: Expr[] = [];
-  const rewrite = (node: Expr, parent?: Expr): readonly Expr[] => {
+  const highlights: Expr[] = [];
+  const rewriteNode = (node: Expr, parent?: Expr): readonly Expr[] => {
     const stage = stages.get(node);
     if (stage) {
-      const placed = fit(parent, node, stage.after);
-      changed.push(...(stage.changed ?? placed));
-      return placed;
+      // Highlights go by identity, so a node that may also occur elsewhere in the line is copied.
+      const replacement = stage.changed ? stage.after : { ...stage.after };
+      const replacements = getReplacements(parent, node, replacement);
+      highlights.push(...(stage.changed ?? replacements));
+      return replacements;
     }
     const before = childrenOf(node);
-    const after = before.flatMap((child) => rewrite(child, node));
-    const isSame = after.every((child, index) => child === before[index]);
-    return [isSame ? node : withChildren(node, after)];
+    const after: Expr[] = [];
+    for (const child of before) after.push(...rewriteNode(child, node));
+    if (after.every((child, index) => child === before[index])) return [node];
+    const rebuilt = withChildren(node, after);
+    const canHoist = before[0]?.kind === "power" && parent?.kind !== "negation";
+    const hoisted = canHoist ? hoistCoefficientSign(rebuilt) : rebuilt;
+    if (hoisted !== rebuilt) highlights.push(hoisted);
+    return [hoisted];
   };
-  return { after: mapExpressions(line, (expr) => rewrite(expr)[0] ?? expr), changed };
+  const after = mapExpressions(line, (expr) => rewriteNode(expr)[0] ?? expr);
+  return { after, changed: highlights };
 }

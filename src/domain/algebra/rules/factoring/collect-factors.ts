@@ -10,30 +10,37 @@ import * as say from "../wording/factoring";
 
 interface RepeatedFactor {
   readonly base: Expr;
-  readonly times: bigint;
+  readonly multiplicity: bigint;
 }
 
 /** Everything that a term multiplies together, through any signs, powers and nesting. */
-export function flatFactors(expr: Expr, times = 1n): RepeatedFactor[] {
+export function flattenFactors(expr: Expr, multiplicity = 1n): RepeatedFactor[] {
   if (expr.kind === "negation")
-    return [{ base: rational(-1), times }, ...flatFactors(expr.operand, times)];
-  if (expr.kind === "product") return expr.factors.flatMap((factor) => flatFactors(factor, times));
+    return [{ base: rational(-1), multiplicity }, ...flattenFactors(expr.operand, multiplicity)];
+  if (expr.kind === "product")
+    return expr.factors.flatMap((factor) => flattenFactors(factor, multiplicity));
   const exponent = expr.kind === "power" && wholeIn(expr.exponent);
-  return exponent ? flatFactors(expr.base, times * exponent) : [{ base: expr, times }];
+  return exponent
+    ? flattenFactors(expr.base, multiplicity * exponent)
+    : [{ base: expr, multiplicity }];
 }
 
-function writeRepeated({ base, times }: RepeatedFactor): Expr {
-  return times === 1n ? base : power(base, rational(times));
+function writeRepeated({ base, multiplicity }: RepeatedFactor): Expr {
+  return multiplicity === 1n ? base : power(base, rational(multiplicity));
 }
 
-function collect(_: Expr, term: Expr): Rewrite | undefined {
+function collectFactors(_: Expr, term: Expr): Rewrite | undefined {
   const sums: RepeatedFactor[] = [];
   const singles: RepeatedFactor[] = [];
   let hasRepeat = false;
-  for (const factor of flatFactors(term)) {
+  for (const factor of flattenFactors(term)) {
     const earlier =
       factor.base.kind === "sum" && sums.find(({ base }) => sameValue(base, factor.base));
-    if (earlier) sums[sums.indexOf(earlier)] = { ...earlier, times: earlier.times + factor.times };
+    if (earlier)
+      sums[sums.indexOf(earlier)] = {
+        ...earlier,
+        multiplicity: earlier.multiplicity + factor.multiplicity,
+      };
     else (factor.base.kind === "sum" ? sums : singles).push(factor);
     hasRepeat ||= !!earlier;
   }
@@ -46,5 +53,5 @@ function collect(_: Expr, term: Expr): Rewrite | undefined {
 
 /** One monomial in front, and each other factor once. */
 export const COLLECT_FACTORS = (["negation", "product", "power"] as const).map((kind) =>
-  rule("collect-factors", kind, collect),
+  rule("collect-factors", kind, collectFactors),
 );

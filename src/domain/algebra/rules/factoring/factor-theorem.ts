@@ -4,10 +4,10 @@ import { sortedTerms } from "../../exact/to-expression";
 import { factorize } from "../../factoring/factorize";
 import { product, rational } from "../../syntax/build";
 import * as say from "../wording/factoring";
-import { factoringMethod } from "./written-sum";
+import { createFactoringRule } from "./written-sum";
 
 /** The last resort, for a cubic or higher in one letter that fits no pattern. */
-export const factorTheorem = factoringMethod("factor-theorem", ({ node, terms, write }) => {
+export const factorTheorem = createFactoringRule("factor-theorem", ({ node, terms, write }) => {
   const polynomial = fromTerms(terms);
   const [name, other] = symbolsOf(polynomial);
   if (!name || other || degree(polynomial) < 3) return undefined;
@@ -20,6 +20,6 @@ export const factorTheorem = factoringMethod("factor-theorem", ({ node, terms, w
   const zero = rational(number.coefficient.div(lead.coefficient).neg());
   return {
     after: product([write(lead, number), write(...sortedTerms(rest))]),
-    reason: say.factorTheorem(node, name, zero, write(lead, number)),
+    reason: say.explainFactorTheorem(node, name, zero, write(lead, number)),
   };
 });

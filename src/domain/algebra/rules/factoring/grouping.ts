@@ -6,8 +6,8 @@ import type { Expr } from "../../syntax/nodes";
 import { factorsOf } from "../../syntax/traverse";
 import { signedLike, unsigned } from "../read";
 import * as say from "../wording/factoring";
-import { squaredBinomialIn } from "./special-products";
-import { factoringMethod, rootOfTerm, scaleTerm, sizeOf } from "./written-sum";
+import { findSquaredBinomial } from "./special-products";
+import { createFactoringRule, getTermRoot, scaleTerm, getAbsoluteTerm } from "./written-sum";
 
 interface Pairing {
   readonly pairs: readonly Term[][];
@@ -17,11 +17,11 @@ interface Pairing {
   readonly inside: readonly Term[];
 }
 
-export function pairingOf(terms: readonly Term[]): Pairing | undefined {
+export function findPairing(terms: readonly Term[]): Pairing | undefined {
   if (terms.length !== 4) return undefined;
   for (const partner of [1, 2, 3]) {
-    const front = terms.filter((_, at) => at === 0 || at === partner);
-    const back = terms.filter((_, at) => at !== 0 && at !== partner);
+    const front = terms.filter((_, index) => index === 0 || index === partner);
+    const back = terms.filter((_, index) => index !== 0 && index !== partner);
     const first = leadingCommonFactor(front);
     const inside = divideEach(front, first);
     const binomial = fromTerms(inside);
@@ -35,41 +35,44 @@ export function pairingOf(terms: readonly Term[]): Pairing | undefined {
   return undefined;
 }
 
-export const groupInPairs = factoringMethod("grouping", ({ terms, write }) => {
-  const pairing = pairingOf(terms);
+export const groupInPairs = createFactoringRule("grouping", ({ terms, write }) => {
+  const pairing = findPairing(terms);
   if (!pairing) return undefined;
   const binomial = write(...pairing.inside);
   const commons = pairing.outside.map((term) => write(term));
   // A common factor of 1 is written, or it would seem to come from nowhere in the next line.
-  const factored = (common: Expr): Expr =>
+  const writeFactoredPair = (common: Expr): Expr =>
     signedLike(common, product([...factorsOf(unsigned(common)), binomial]));
   return {
     leadUp: [
       { after: sum(pairing.pairs.map((pair) => write(...pair))), reason: say.PAIR_UP },
-      { after: sum(commons.map(factored)), reason: say.factorPairs(commons) },
+      { after: sum(commons.map(writeFactoredPair)), reason: say.explainPairFactors(commons) },
     ],
     after: product([binomial, write(...pairing.outside)]),
-    reason: say.sharedBinomial(binomial),
+    reason: say.explainSharedFactor(binomial),
   };
 });
 
 /** x² − 10x + 25 − y² is (x − 5)² − y², which is then a difference of squares. */
-export const groupPerfectSquare = factoringMethod("group-perfect-square", ({ terms, write }) => {
-  for (const lone of terms.length === 4 ? terms : []) {
-    const rest = terms.filter((term) => term !== lone);
-    const trinomial = sortedTerms(
-      fromTerms(rest.map((term) => scaleTerm(term, -lone.coefficient.s))),
-    );
-    const binomial = rootOfTerm(sizeOf(lone), 2) && squaredBinomialIn(trinomial);
-    if (!binomial) continue;
-    const square = power(write(...binomial), rational(2));
-    const isLoneFirst = lone.coefficient.gt(0);
-    const grouped = isLoneFirst ? negation(square) : square;
-    return {
-      after: sum(isLoneFirst ? [write(lone), grouped] : [grouped, write(lone)]),
-      changed: [grouped],
-      reason: say.groupPerfectSquare(write(...rest), grouped),
-    };
-  }
-  return undefined;
-});
+export const groupPerfectSquare = createFactoringRule(
+  "group-perfect-square",
+  ({ terms, write }) => {
+    for (const lone of terms.length === 4 ? terms : []) {
+      const rest = terms.filter((term) => term !== lone);
+      const trinomial = sortedTerms(
+        fromTerms(rest.map((term) => scaleTerm(term, -lone.coefficient.s))),
+      );
+      const binomial = getTermRoot(getAbsoluteTerm(lone), 2) && findSquaredBinomial(trinomial);
+      if (!binomial) continue;
+      const square = power(write(...binomial), rational(2));
+      const isLoneFirst = lone.coefficient.gt(0);
+      const grouped = isLoneFirst ? negation(square) : square;
+      return {
+        after: sum(isLoneFirst ? [write(lone), grouped] : [grouped, write(lone)]),
+        changed: [grouped],
+        reason: say.explainPerfectSquareGroup(write(...rest), grouped),
+      };
+    }
+    return undefined;
+  },
+);

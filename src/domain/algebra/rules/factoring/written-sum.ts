@@ -18,17 +18,17 @@ export interface WrittenSum {
   readonly write: (...terms: Term[]) => Expr;
 }
 
-function read(node: Sum): WrittenSum | undefined {
+function parseSum(node: Sum): WrittenSum | undefined {
   const groups = new Map<string, Expr>();
-  const hideGroups = (expr: Expr): Expr => {
-    if (expr.kind !== "sum") return mapChildren(expr, hideGroups);
+  const replaceGroups = (expr: Expr): Expr => {
+    if (expr.kind !== "sum") return mapChildren(expr, replaceGroups);
     // The tilde sorts after the letters, so a group is written last in its term.
     const name = `~${fingerprint(valueOf(expr).top)}`;
     if (!groups.has(name)) groups.set(name, expr);
     return variable(name);
   };
   const terms = readAll(node.terms, (term) => {
-    const [only, other] = polynomialOf(hideGroups(term))?.values() ?? [];
+    const [only, other] = polynomialOf(replaceGroups(term))?.values() ?? [];
     return other ? undefined : only;
   });
   const writeNumber = writerFor(node);
@@ -38,15 +38,15 @@ function read(node: Sum): WrittenSum | undefined {
 }
 
 /** Every method is tried on the same sum, which is read once for all of them. */
-const readings = new WeakMap<Sum, WrittenSum | undefined>();
+const cache = new WeakMap<Sum, WrittenSum | undefined>();
 
 export function readSum(node: Sum): WrittenSum | undefined {
-  if (!readings.has(node)) readings.set(node, read(node));
-  return readings.get(node);
+  if (!cache.has(node)) cache.set(node, parseSum(node));
+  return cache.get(node);
 }
 
 /** Early, so that a repeated group is seen before it is itself factored. */
-export function factoringMethod(
+export function createFactoringRule(
   name: string,
   apply: (written: WrittenSum) => Rewrite | undefined,
 ): Rule {
@@ -60,12 +60,12 @@ export function scaleTerm(term: Term, factor: bigint): Term {
   return { ...term, coefficient: term.coefficient.mul(factor) };
 }
 
-export function sizeOf(term: Term): Term {
+export function getAbsoluteTerm(term: Term): Term {
   return scaleTerm(term, term.coefficient.s);
 }
 
 /** The term whose square or cube this positive term is, if there is one. */
-export function rootOfTerm(term: Term, index: 2 | 3): Term | undefined {
+export function getTermRoot(term: Term, index: 2 | 3): Term | undefined {
   if (term.powers.some(([, exponent]) => exponent % index !== 0)) return undefined;
   const coefficient = rationalRoot(term.coefficient, index);
   const powers = term.powers.map(([name, exponent]) => [name, exponent / index] as const);

@@ -1,5 +1,5 @@
 import { formula, type Markup } from "../../../typeset/markup";
-import { equality, listInWords, type Reason } from "../../steps/reason";
+import { equalities, equality, listInWords, type Pairs, type Reason } from "../../steps/reason";
 import { product, rational, variable } from "../../syntax/build";
 import type { Expr } from "../../syntax/nodes";
 import { contains, hasDecimal, isNegated } from "../read";
@@ -13,6 +13,9 @@ export const STANDARD_ORDER: Reason = {
   action: "Put the terms in order, with the highest power first",
 };
 export const PAIR_UP: Reason = { action: "There are four terms, so group them in pairs" };
+export const SPLIT_INTO_GROUPS: Reason = {
+  action: "Split the terms into two groups that have a factor in common",
+};
 export const REPEATED_FACTOR: Reason = {
   action: "Write the repeated factor once, with an exponent",
 };
@@ -20,7 +23,7 @@ export const COLLECT_FACTORS: Reason = {
   action: "Write the factors as one product, with any single term in front",
 };
 
-function whyThisFactor(common: Expr): Markup {
+function describeCommonFactor(common: Expr): Markup {
   if (isNegated(common))
     return `The first term is negative, so use a negative common factor, ${formula(common)}.`;
   if (contains(common, "quotient") || hasDecimal(common))
@@ -28,17 +31,19 @@ function whyThisFactor(common: Expr): Markup {
   return `The greatest common factor of the terms is ${formula(common)}.`;
 }
 
-export function commonFactor(common: Expr): Reason {
-  return { action: `${whyThisFactor(common)} Write it in front, and divide each term by it` };
-}
-
-export function showCommonFactor(common: Expr): Reason {
+export function explainCommonFactor(common: Expr): Reason {
   return {
-    action: `${whyThisFactor(common)} Write each term as ${formula(common)} times what is left`,
+    action: `${describeCommonFactor(common)} Write it in front, and divide each term by it`,
   };
 }
 
-export function pullOut(common: Expr): Reason {
+export function explainCommonFactorProducts(common: Expr): Reason {
+  return {
+    action: `${describeCommonFactor(common)} Write each term as ${formula(common)} times what is left`,
+  };
+}
+
+export function explainFactoringOut(common: Expr): Reason {
   return {
     action: "Factor out",
     details: [formula(common)],
@@ -46,24 +51,24 @@ export function pullOut(common: Expr): Reason {
   };
 }
 
-export function seeSquares(binomial: Expr): Reason {
+export function explainSquares(binomial: Expr): Reason {
   return {
     action: `${formula(binomial)} is one perfect square minus another. Write each term as a square`,
   };
 }
 
-export function differenceOfSquares(a: Expr, b: Expr): Reason {
+export function explainDifferenceOfSquares(a: Expr, b: Expr): Reason {
   return {
     action: "Use the difference of squares, $A^2-B^2=(A-B)(A+B)$. Here",
     details: patternParts(a, b),
   };
 }
 
-export function seeCubes(binomial: Expr): Reason {
+export function explainCubes(binomial: Expr): Reason {
   return { action: `Both terms of ${formula(binomial)} are perfect cubes. Write each as a cube` };
 }
 
-export function twoCubes(a: Expr, b: Expr, isDifference: boolean): Reason {
+export function explainCubesPattern(a: Expr, b: Expr, isDifference: boolean): Reason {
   return {
     action: isDifference
       ? "Use the difference of cubes, $A^3-B^3=(A-B)(A^2+AB+B^2)$. Here"
@@ -72,13 +77,13 @@ export function twoCubes(a: Expr, b: Expr, isDifference: boolean): Reason {
   };
 }
 
-export function seePerfectSquare(trinomial: Expr, a: Expr, b: Expr): Reason {
+export function explainPerfectSquareTerms(trinomial: Expr, a: Expr, b: Expr): Reason {
   return {
     action: `The first and last terms of ${formula(trinomial)} are the squares of ${formula(a)} and ${formula(b)}, and the middle term is twice their product`,
   };
 }
 
-export function perfectSquare(a: Expr, b: Expr, isDifference: boolean): Reason {
+export function explainPerfectSquarePattern(a: Expr, b: Expr, isDifference: boolean): Reason {
   const sign = isDifference ? "-" : "+";
   return {
     action: `Use the perfect square pattern, $A^2${sign}2AB+B^2=(A${sign}B)^2$. Here`,
@@ -86,65 +91,93 @@ export function perfectSquare(a: Expr, b: Expr, isDifference: boolean): Reason {
   };
 }
 
-function findPair([p, q]: Pair): Markup {
+function describePair([p, q]: Pair): Markup {
   return `Find two numbers that multiply to $${p * q}$ and add to $${p + q}$: they are $${p}$ and $${q}$.`;
 }
 
-export function simpleTrinomial(pair: Pair): Reason {
-  return { action: `${findPair(pair)} Put one in each binomial` };
+export function explainPair(pair: Pair): Reason {
+  return { action: describePair(pair) };
 }
 
-export function splitMiddleTerm(a: bigint, c: bigint, pair: Pair, middle: Expr): Reason {
-  const ac = equality(product([rational(a), rational(c)], "dot"), rational(a * c));
+export function explainBinomials(firstTerm: Expr, lastTerms: readonly Expr[]): Reason {
   return {
-    action: `Multiply the first and last coefficients: ${ac}. ${findPair(pair)} Use them to split ${formula(middle)}`,
+    action: `Write two binomials that start with ${formula(firstTerm)}, and end them with`,
+    details: lastTerms.map((term) => formula(term)),
+    why: "You can check by multiplying them back out.",
   };
 }
 
-export function factorPairs(commons: readonly Expr[]): Reason {
+export function explainGroupFactors(groups: Pairs): Reason {
+  return { action: "Factor each group:", details: equalities(groups) };
+}
+
+export function explainMonicTrinomial(pair: Pair): Reason {
+  return { action: `${describePair(pair)} Put one in each binomial` };
+}
+
+export function explainMiddleTermSplit(a: bigint, c: bigint, pair: Pair, middle: Expr): Reason {
+  const ac = equality(product([rational(a), rational(c)], "dot"), rational(a * c));
+  return {
+    action: `Multiply the first and last coefficients: ${ac}. ${describePair(pair)} Use them to split ${formula(middle)}`,
+  };
+}
+
+export function explainPairFactors(commons: readonly Expr[]): Reason {
   const taken = commons.map(
-    (common, at) => `${formula(common)} from the ${at === 0 ? "first pair" : "second"}`,
+    (common, index) => `${formula(common)} from the ${index === 0 ? "first pair" : "second"}`,
   );
   return { action: `Factor ${listInWords(taken)}, so that the same binomial is left in both` };
 }
 
-export function sharedBinomial(binomial: Expr): Reason {
+export function explainSharedFactor(binomial: Expr): Reason {
   return { action: `Both parts have the factor ${formula(binomial)}, so factor it out` };
 }
 
-export function groupPerfectSquare(trinomial: Expr, square: Expr): Reason {
+export function explainPerfectSquareGroup(trinomial: Expr, square: Expr): Reason {
   return {
     action: "Three of the terms make a perfect square:",
     details: [equality(trinomial, square)],
   };
 }
 
-export function factorTheorem(polynomial: Expr, name: string, zero: Expr, factor: Expr): Reason {
+export function explainFactorTheorem(
+  polynomial: Expr,
+  name: string,
+  zero: Expr,
+  factor: Expr,
+): Reason {
   return {
     action: `${formula(polynomial)} is $0$ when ${equality(variable(name), zero)}, so ${formula(factor)} is a factor. Divide by it to get the other factor`,
   };
 }
 
-export function noPair(ac: bigint, b: bigint): Reason {
+export function explainMissingPair(ac: bigint, b: bigint): Reason {
   return {
     action: `The terms have no common factor, and no two integers multiply to $${ac}$ and add to $${b}$`,
     why: CALLED_PRIME,
   };
 }
 
-export function noPattern(isSumOfSquares: boolean): Reason {
+export function explainMissingPattern(isSumOfSquares: boolean): Reason {
   const obstacle = isSumOfSquares
     ? "this is a sum of squares, not a difference"
     : "they fit no factoring pattern";
   return { action: `The terms have no common factor, and ${obstacle}`, why: CALLED_PRIME };
 }
 
-export function divideOutPrime(whole: bigint, prime: bigint): Reason {
+export function explainPrimeDivision(whole: bigint, prime: bigint): Reason {
   return {
     action: `The smallest prime that divides $${whole}$ is $${prime}$. Divide by it as many times as you can`,
   };
 }
 
-export function primeNumber(whole: bigint): Reason {
+export function explainPrimeNumber(whole: bigint): Reason {
   return { action: `The only factors of $${whole}$ are $1$ and itself` };
+}
+
+export function explainOppositeFactor(before: Expr, after: Expr): Reason {
+  return {
+    action: "The two factors in parentheses are opposites, so take out a minus sign:",
+    details: [equality(before, after)],
+  };
 }

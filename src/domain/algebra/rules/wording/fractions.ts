@@ -97,3 +97,15 @@ export function multiplyFractions(term: Expr, products: Pairs, whole: Expr | und
     : "";
   return { action: `${preface}${action}:`, details: equalities(products), why };
 }
+
+export function explainCancellations(
+  cancellations: readonly { numerator: bigint; denominator: bigint; divisor: bigint }[],
+): Reason {
+  return {
+    action: "Cancel common factors before you multiply: divide",
+    details: cancellations.map(
+      ({ numerator, denominator, divisor }) =>
+        `the $${numerator}$ on top and the $${denominator}$ below by $${divisor}$`,
+    ),
+  };
+}

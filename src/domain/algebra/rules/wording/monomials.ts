@@ -2,7 +2,6 @@ import { formula, type Markup } from "../../../typeset/markup";
 import { equalities, listInWords, type Pairs, type Reason } from "../../steps/reason";
 import type { Expr } from "../../syntax/nodes";
 import { contains } from "../read";
-import { TIMES_ONE } from "./polynomials";
 
 const ADD_EXPONENTS = "To multiply powers of the same base, keep the base and add the exponents";
 const SUBTRACT_EXPONENTS =
@@ -18,12 +17,12 @@ function whyProduct(products: Pairs): Markup | undefined {
     : undefined;
 }
 
-export function multiplyMonomials(products: Pairs, hasFactorOfOne: boolean): Reason {
-  if (products.length > 0)
-    return { action: "Multiply:", details: equalities(products), why: whyProduct(products) };
-  return hasFactorOfOne
-    ? TIMES_ONE
-    : { action: "Write the product as one term, with its sign and number in front" };
+export function explainMonomialProduct(partialProducts: Pairs, total: Pairs): Reason {
+  return {
+    action: "Multiply:",
+    details: equalities([...partialProducts, ...total]),
+    why: whyProduct(partialProducts),
+  };
 }
 
 export function addExponents(hasCoefficients: boolean): Reason {

@@ -124,3 +124,14 @@ export function reduceEveryTerm(common: bigint): Reason {
     details: [`$${common}$`],
   };
 }
+
+export function explainSubtraction(subtrahends: readonly Expr[]): Reason {
+  return {
+    action: "Drop the parentheses. Subtracting changes the sign of every term of",
+    details: subtrahends.map((subtrahend) => formula(subtrahend)),
+  };
+}
+
+export function explainProducts(products: Pairs): Reason {
+  return { action: "Work out each product:", details: equalities(products) };
+}

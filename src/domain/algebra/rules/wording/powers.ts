@@ -9,6 +9,8 @@ export const ZERO_TO_THE_ZERO: Reason = {
   action: "$0^0$ is undefined",
   why: "A zero exponent gives $1$ only when the base is not $0$.",
 };
+export const WHY_BARS: Markup =
+  "The bars keep the root from being negative. Leave them out if your book says that variables are positive.";
 export const FLIP_FRACTION: Reason = {
   action:
     "A negative exponent means a reciprocal, so flip the fraction and make the exponent positive",
@@ -108,4 +110,11 @@ export function powerOfProduct({ base, exponent }: Power): Reason {
 export function powerOfQuotient(before: Power): Reason {
   const detail = `the top and bottom of ${formula(before.base)} to the power ${formula(before.exponent)}`;
   return { ...powerOfProduct(before), details: [detail] };
+}
+
+export function explainEvenPower(before: Power, after: Expr): Reason {
+  return {
+    action: "An even power is never negative, so the bars can go:",
+    details: [equality(before, after)],
+  };
 }

@@ -2,8 +2,9 @@ import { formula, type Markup } from "../../../typeset/markup";
 import { equality, type Reason } from "../../steps/reason";
 import { power, rational, root } from "../../syntax/build";
 import type { Expr, Power, Root } from "../../syntax/nodes";
+import { print } from "../../syntax/print";
 import { contains } from "../read";
-import { evenRootOfNegative } from "./powers";
+import { evenRootOfNegative, WHY_BARS } from "./powers";
 
 const ROOT_NAMES = { 2: "square root", 3: "cube root", 4: "fourth root" } as const;
 const PERFECT_NAMES = {
@@ -13,9 +14,6 @@ const PERFECT_NAMES = {
 } as const;
 const RAISING = { 2: "Squaring", 3: "Cubing", 4: "The fourth power" } as const;
 
-export const ROOT_OF_FRACTION: Reason = {
-  action: "The root of a fraction is the root of the top over the root of the bottom",
-};
 export const ROOT_OF_PRODUCT: Reason = {
   action: "The root of a product is the product of the roots",
 };
@@ -30,18 +28,18 @@ export function rootOfNegative({ radicand, index }: Root): Reason {
   };
 }
 
-function whyBars(after: Expr): Markup | undefined {
-  return contains(after, "absolute")
-    ? "The bars keep the root from being negative. Leave them out if your book says that variables are positive."
-    : undefined;
+function explainBars(after: Expr): Markup | undefined {
+  return contains(after, "absolute") ? WHY_BARS : undefined;
 }
 
-export function perfectRoot(before: Root, after: Expr): Reason {
-  const check = equality(power(after, rational(before.index)), before.radicand);
+export function explainPerfectRoot(before: Root, after: Expr): Reason {
+  const raised = power(after, rational(before.index));
+  const isEvident = print(raised) === print(before.radicand);
+  const check = isEvident ? "" : ` because ${equality(raised, before.radicand)}`;
   return {
     action: `Take the ${ROOT_NAMES[before.index]}:`,
-    details: [`${equality(before, after)} because ${check}`],
-    why: whyBars(after),
+    details: [equality(before, after) + check],
+    why: explainBars(after),
   };
 }
 
@@ -62,7 +60,7 @@ export function simplifyRoot(before: Root, split: Expr, after: Expr): Reason {
         comparators: ["=", "="],
       }),
     ],
-    why: whyBars(after),
+    why: explainBars(after),
   };
 }
 
@@ -90,5 +88,21 @@ export function conjugate(multiplier: Expr): Reason {
     action: "Multiply the top and bottom by the conjugate of the denominator,",
     details: [formula(multiplier)],
     why: "That makes a difference of squares below the bar, which has no root.",
+  };
+}
+
+export function explainRootOfFraction(assumesPositive: boolean): Reason {
+  return {
+    action: "The root of a fraction is the root of the top over the root of the bottom",
+    why: assumesPositive ? "This takes the variables to be positive, as textbooks do." : undefined,
+  };
+}
+
+export function explainRootProduct(before: Expr, after: Root, hasOutsideFactors: boolean): Reason {
+  return {
+    action: hasOutsideFactors
+      ? "Multiply what is outside the roots, then what is under them:"
+      : "To multiply roots, multiply what is under them:",
+    details: [equality(before, after)],
   };
 }

@@ -1,6 +1,7 @@
 import { formula, type Markup } from "../../../typeset/markup";
 import { equalities, type Pairs, type Reason } from "../../steps/reason";
 import type { Expr } from "../../syntax/nodes";
+import { MULTIPLY_EXPONENTS } from "./powers";
 
 export const REGROUP: Reason = {
   action: "Group the numbers in front, and group the powers of $10$",
@@ -35,5 +36,13 @@ export function normalize(coefficient: Expr, placesLeft: number, oldExponent: nu
 export function moveDecimalPoint(powerOfTen: Expr, exponent: number): Reason {
   return {
     action: `Multiplying by ${formula(powerOfTen)} moves the decimal point ${shift(exponent)}`,
+  };
+}
+
+export function explainPowers(powers: Pairs): Reason {
+  return {
+    action: "Work out each power:",
+    details: equalities(powers),
+    why: `${MULTIPLY_EXPONENTS.action}.`,
   };
 }
