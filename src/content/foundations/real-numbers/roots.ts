@@ -133,7 +133,8 @@ const rationalOrNot: Template = {
   make(random) {
     const prime = random.pick([2, 3, 5, 7]);
     const b = random.int(2, 4);
-    const a = random.intExcept(2, 9, prime, b, prime * b - b);
+    // Each value that is left out would make two of the choices equal.
+    const a = random.intExcept(2, 9, b, b * (prime - 1), b / (prime - 1));
     const root = `sqrt(${prime})`;
     const rationals = random.shuffle([
       [`sqrt(${a ** 2})+sqrt(${b ** 2})`, `${a + b}`],
