@@ -8,7 +8,7 @@ import { DevControls, type DevControlsProps } from "./DevControls";
 
 interface Props extends Omit<DevControlsProps, "onDone"> {
   /** The app. */
-  readonly children: ReactNode;
+  readonly children?: ReactNode;
 }
 
 /** Adds a handle on the right edge, narrower than any screen's margin, that opens the tools. */

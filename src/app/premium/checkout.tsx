@@ -29,7 +29,7 @@ export function Checkout({ billing }: { readonly billing: Billing }): ReactEleme
 
   const footer = (
     <>
-      {outcome && (
+      {outcome && (online || outcome === "paid") && (
         <LiveMessage message={OUTCOME_MESSAGES[outcome]}>
           <AppText variant="captionStrong" color={outcome === "failed" ? "danger" : "ink"} center>
             {OUTCOME_MESSAGES[outcome]}

@@ -51,7 +51,14 @@ export function ReadinessSection({ skills, detailed }: Props): ReactElement {
           />
         ) : (
           weakestSkillId && (
-            <Button label="Work on your weakest skill" onPress={() => openSkill(weakestSkillId)} />
+            <Button
+              label={
+                skills[weakestSkillId].attempts > 0
+                  ? "Work on your weakest skill"
+                  : "Start your next skill"
+              }
+              onPress={() => openSkill(weakestSkillId)}
+            />
           )
         )}
         <AppText variant="caption" color="muted" center>

@@ -8,7 +8,7 @@ import { themedStyles } from "../ui/theme";
 const BENEFITS = [
   "Unlimited practice",
   "Unlimited tutor asks",
-  "Full chapter tests and practice exams",
+  "Full chapter tests and exams",
   "Detailed exam readiness",
   "The full weekly report, with a PDF",
   "Streak freezes for missed days",

@@ -8,20 +8,23 @@ interface Props<T> {
   readonly items: readonly T[];
   /** The plural noun for the toggle label. */
   readonly noun: string;
+  readonly collapsedCount?: number;
   /** Items that stay visible while collapsed, whatever their index. */
   readonly isPinned?: (item: T) => boolean;
   readonly renderRow: (item: T, index: number) => ReactElement;
 }
 
-const COLLAPSED_ROW_COUNT = 3;
-
-/** A card that shows its first COLLAPSED_ROW_COUNT rows until it is expanded. */
-export function ExpandableList<T>({ items, noun, isPinned, renderRow }: Props<T>): ReactElement {
+/** A card that shows its first `collapsedCount` rows until it is expanded. */
+export function ExpandableList<T>({
+  items,
+  noun,
+  collapsedCount = 2,
+  isPinned,
+  renderRow,
+}: Props<T>): ReactElement {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
-  const collapsedItems = items.filter(
-    (item, index) => index < COLLAPSED_ROW_COUNT || isPinned?.(item),
-  );
+  const collapsedItems = items.filter((item, index) => index < collapsedCount || isPinned?.(item));
   return (
     <Card flush>
       {(isExpanded ? items : collapsedItems).map(renderRow)}

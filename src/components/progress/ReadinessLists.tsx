@@ -21,7 +21,7 @@ export function ReadinessLists({ readiness, detailed, onOpen }: Props): ReactEle
       {belowMastery.length > 0 && (
         <>
           <SectionTitle>{`${formatCount(belowMastery.length, "skill")} below mastery`}</SectionTitle>
-          <SkillList skills={belowMastery} detailed={detailed} onOpen={onOpen} />
+          <SkillList skills={belowMastery} collapsedCount={3} detailed={detailed} onOpen={onOpen} />
         </>
       )}
       {unconfirmed.length > 0 && (

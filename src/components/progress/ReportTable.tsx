@@ -30,9 +30,14 @@ function SkillRow({ row }: { readonly row: ReportRow }): ReactElement {
       </View>
       <View role="cell" style={styles.numericCell}>
         <AppText variant="strong">{masteryAfter}</AppText>
-        <AppText variant="captionStrong" tone={masteryAfter < masteryBefore ? "warning" : "accent"}>
-          {formatMasteryChange(row)}
-        </AppText>
+        {masteryAfter !== masteryBefore && (
+          <AppText
+            variant="captionStrong"
+            tone={masteryAfter < masteryBefore ? "warning" : "accent"}
+          >
+            {formatMasteryChange(row)}
+          </AppText>
+        )}
       </View>
     </View>
   );

@@ -34,6 +34,7 @@ export function getSkillTitles(skillIds: readonly SkillId[]): string[] {
 
 export function formatMasteryChange({ masteryBefore, masteryAfter }: ReportRow): string {
   const change = masteryAfter - masteryBefore;
+  if (change === 0) return "0";
   return change < 0 ? `−${-change}` : `+${change}`;
 }
 

@@ -16,18 +16,19 @@ import type { ReportRow, WeeklyReport } from "../../domain/models/report";
 const { ink, muted, line, accent, accentTint } = LIGHT.colors;
 
 const STYLE = `
-  body { margin: 0; padding: 40px; font: 14px/1.5 system-ui, sans-serif; color: ${ink}; }
+  @page { margin: 40px 0; }
+  body { margin: 0; padding: 0 40px; font: 12px/1.4 -apple-system, Roboto, Arial, sans-serif; color: ${ink}; }
   header { margin-bottom: 24px; text-align: center; }
   header p { margin: 4px; }
   h1 { margin: 0; font-size: 24px; color: ${accent}; }
-  h2 { margin: 20px 0 4px; font-size: 16px; }
+  h2 { margin: 20px 0 4px; font-size: 14px; }
   ul { margin: 0; }
   table { width: 100%; border-collapse: collapse; }
   tr { break-inside: avoid; }
-  th, td { padding: 8px 10px; border: 1px solid ${line}; text-align: right; }
+  th, td { padding: 5px 10px; border: 1px solid ${line}; text-align: right; }
   th { background: ${accentTint}; -webkit-print-color-adjust: exact; }
   th:first-child, td:first-child { text-align: left; }
-  footer { margin-top: 24px; font-size: 12px; color: ${muted}; }
+  footer { margin-top: 24px; font-size: 11px; color: ${muted}; }
 `;
 
 const HEADINGS = ["Skill", "Questions", "Correct", "Mastery", "Change"];

@@ -1,8 +1,11 @@
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
-/** Turns a page into a PDF and opens the system's share sheet with it. */
+// iOS ignores the CSS `@page` margins that Android uses.
+const IOS_MARGINS = { top: 40, bottom: 40, left: 0, right: 0 };
+
+/** Renders `html` to a PDF file and opens the system's share sheet with it. */
 export async function sharePdf(html: string): Promise<void> {
-  const { uri } = await printToFileAsync({ html });
+  const { uri } = await printToFileAsync({ html, margins: IOS_MARGINS });
   await shareAsync(uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
 }
