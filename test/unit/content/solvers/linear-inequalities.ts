@@ -1,16 +1,14 @@
-import { firstWrongLine, holdsAt, integersWhere, shadedOnNumberLine } from "../support/reading";
-
-const MEANINGS = [
-  [/at most|no more than/, "<="],
-  [/at least|no less than/, ">="],
-  [/less than/, "<"],
-  [/more than/, ">"],
-];
+import {
+  firstWrongLine,
+  holdsAt,
+  integersWhere,
+  readLimitComparator,
+  shadedOnNumberLine,
+} from "../support/reading";
 
 export const solvers = {
   "read-number-line": shadedOnNumberLine,
-  "translate-limit": ({ stem, numbers: [limit] }) =>
-    `x${MEANINGS.find(([words]) => words.test(stem))[1]}${limit}`,
+  "translate-limit": ({ stem, numbers: [limit] }) => `x${readLimitComparator(stem)}${limit}`,
   "budget-story": ({ numbers: [fee, rate, budget] }) =>
     Math.max(...integersWhere((count) => fee + rate * count <= budget)),
   "extreme-integer"({ stem, formulas: [inequality] }) {

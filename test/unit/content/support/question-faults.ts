@@ -4,7 +4,7 @@ import { readPhrase } from "../../../../src/domain/algebra/syntax/phrases";
 import { pressesFor, textAfter } from "../../../../src/domain/entry/presses";
 import { keyFaults } from "./confirm";
 import { formulasIn, sameMath } from "./reading";
-import { textFaults } from "./text-faults";
+import { findDisplayFaults } from "./display-faults";
 
 const FAR_POINTS = ["(0, 999)", "(0, -999)", "(999, 0)", "(-999, 0)"];
 
@@ -67,8 +67,8 @@ export function questionFaults(question) {
     kind !== "choice" && choices.length > 0 && "a typed question has choices",
     ...(kind === "choice" ? choiceFaults(question) : typedFaults(question)),
     new Set(hints.filter(Boolean)).size !== 2 && "it needs two different hints",
-    ...textFaults([stem, ...choices, ...hints, ...steps], figure),
-    ...(kind === "choice" ? [] : textFaults([`$${answer.replace("undefined", "0")}$`])),
+    ...findDisplayFaults([stem, ...choices, ...hints, ...steps], figure),
+    ...(kind === "choice" ? [] : findDisplayFaults([`$${answer.replace("undefined", "0")}$`])),
   ].filter(Boolean);
 }
 

@@ -1,3 +1,4 @@
+import { memoize } from "es-toolkit";
 import { sameValue } from "../../../../src/domain/algebra/exact/value";
 import { equivalent } from "../../../../src/domain/algebra/sets/equivalence";
 import { isExpr } from "../../../../src/domain/algebra/syntax/nodes";
@@ -18,6 +19,20 @@ const COMPARE = {
   ">=": (gap) => gap > -TOLERANCE,
 };
 
+const LIMIT_PHRASES = [
+  [/at most|no more than/, "<="],
+  [/at least|no less than/, ">="],
+  [/less than/, "<"],
+  [/more than/, ">"],
+];
+
+/** Solvers evaluate one formula at hundreds of points. */
+const parseCached = memoize((source) => parse(source));
+
+export function readLimitComparator(stem) {
+  return LIMIT_PHRASES.find(([pattern]) => pattern.test(stem))[1];
+}
+
 export function formulasIn(markup) {
   return readMarkup(markup)
     .flat()
@@ -33,7 +48,7 @@ export function numbersIn(markup) {
 
 /** The value of an expression, in floating point. */
 export function valueAt(source, values = {}) {
-  return floatValue(parse(source), values);
+  return floatValue(parseCached(source), values);
 }
 
 function isTrue(node, values) {
@@ -47,7 +62,7 @@ function isTrue(node, values) {
 
 /** Whether an equation, an inequality or a list of them is true, in floating point. */
 export function holdsAt(source, values = {}) {
-  return isTrue(parse(source), values);
+  return isTrue(parseCached(source), values);
 }
 
 /** The whole numbers from `min` to `max` that pass a test: solving by trying them all. */
