@@ -10,7 +10,7 @@ import { getSkill } from "../../content/catalog";
 import { useLesson } from "../../hooks/lesson/use-lesson";
 import { useSavedAnswer } from "../../hooks/practice/use-saved-answer";
 import type { ScreenProps } from "../navigation/routes";
-import { AskAfterwards } from "../practice/ask-afterwards";
+import { FeedbackActions } from "../practice/feedback-actions";
 
 export default function Lesson({ navigation, route }: ScreenProps<"Lesson">): ReactElement {
   const { skillId } = route.params;
@@ -47,9 +47,10 @@ export default function Lesson({ navigation, route }: ScreenProps<"Lesson">): Re
     );
   }
 
+  // Returns to an open Practice screen, or else replaces this one, so no set is mounted twice.
   const drill = {
     label: "Start drill",
-    onPress: () => navigation.replace("Practice", { set: "drill", skillId }),
+    onPress: () => navigation.popTo("Practice", { set: "drill", skillId }),
   };
   return (
     <QuestionScreen
@@ -73,8 +74,14 @@ export default function Lesson({ navigation, route }: ScreenProps<"Lesson">): Re
       feedback={
         result && {
           result,
-          more: <AskAfterwards questionId={question.id} answer={result.answer} />,
-          footer: <Verdict correct={result.correct} next={drill} />,
+          actions: <FeedbackActions questionId={question.id} answer={result.answer} />,
+          footer: (
+            <Verdict
+              correct={result.correct}
+              note="Lesson finished. A drill will make it stick."
+              next={drill}
+            />
+          ),
         }
       }
     />

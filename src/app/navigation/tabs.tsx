@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Recovery } from "../../components/shell/Recovery";
 import { TabIcon } from "../../components/shell/TabIcon";
 import type { IconName } from "../../components/ui/Icon";
-import { useTheme } from "../../components/ui/theme";
+import { useCappedTheme } from "../../components/ui/theme";
 import { useSettings } from "../../hooks/use-record";
 import Home from "../home/home";
 import { Deferred } from "./deferred";
@@ -20,12 +20,12 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 const HEIGHT_WITHOUT_LABEL = 47;
 
-function withIcon(icon: IconName): BottomTabNavigationOptions {
+function getTabOptions(icon: IconName): BottomTabNavigationOptions {
   return { tabBarIcon: ({ focused }) => <TabIcon icon={icon} focused={focused} /> };
 }
 
 export function Tabs({ navigation }: ScreenProps<"Tabs">): ReactElement | null {
-  const { colors, type } = useTheme();
+  const { colors, type } = useCappedTheme();
   const { bottom } = useSafeAreaInsets();
   const { hasStarted } = useSettings();
   const focused = useIsFocused();
@@ -44,7 +44,13 @@ export function Tabs({ navigation }: ScreenProps<"Tabs">): ReactElement | null {
         tabBarInactiveTintColor: colors.muted,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: "below-icon",
-        tabBarLabelStyle: { fontSize, lineHeight, fontWeight: "700", marginTop: 2 },
+        tabBarLabelStyle: {
+          fontFamily: "System",
+          fontSize,
+          lineHeight,
+          fontWeight: "700",
+          marginTop: 2,
+        },
         tabBarStyle: { height: HEIGHT_WITHOUT_LABEL + lineHeight + bottom, paddingTop: 3 },
       }}
       screenLayout={({ children }) => (
@@ -57,9 +63,9 @@ export function Tabs({ navigation }: ScreenProps<"Tabs">): ReactElement | null {
         </TabScene>
       )}
     >
-      <Tab.Screen name="Home" component={Home} options={withIcon("home")} />
-      <Tab.Screen name="Course" component={Deferred} options={withIcon("book-open")} />
-      <Tab.Screen name="Progress" component={Deferred} options={withIcon("bar-chart-2")} />
+      <Tab.Screen name="Home" component={Home} options={getTabOptions("home")} />
+      <Tab.Screen name="Course" component={Deferred} options={getTabOptions("book-open")} />
+      <Tab.Screen name="Progress" component={Deferred} options={getTabOptions("bar-chart-2")} />
     </Tab.Navigator>
   );
 }

@@ -11,11 +11,13 @@ import { usePlacement } from "../../hooks/onboarding/use-placement";
 import { useSavedAnswer } from "../../hooks/practice/use-saved-answer";
 import { useProgress } from "../../hooks/use-record";
 import type { ScreenProps } from "../navigation/routes";
+import { useSavedNotice } from "../practice/notices";
 
 export default function Placement({ navigation }: ScreenProps<"Placement">): ReactElement {
   const placement = usePlacement();
   const savedAnswer = useSavedAnswer("placement");
   const { skills } = useProgress();
+  useSavedNotice(placement.stage === "asking" && placement.answered > 0);
   if (placement.stage === "loading" || !savedAnswer.loaded) return <Screen />;
 
   if (placement.stage === "done") {

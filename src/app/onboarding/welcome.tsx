@@ -7,6 +7,7 @@ import { WelcomeBackdrop } from "../../components/onboarding/WelcomeBackdrop";
 import { AppText } from "../../components/ui/AppText";
 import { Button } from "../../components/ui/Button";
 import { Entrance } from "../../components/ui/Entrance";
+import { useTheme } from "../../components/ui/theme";
 import { SPACE } from "../../constants/theme";
 import { useServices } from "../../hooks/services-context";
 import { useSettings } from "../../hooks/use-record";
@@ -15,6 +16,7 @@ import type { ScreenProps } from "../navigation/routes";
 export default function Welcome({ navigation }: ScreenProps<"Welcome">): ReactElement {
   const { record } = useServices();
   const { hasStarted } = useSettings();
+  const { largeText } = useTheme();
   const focused = useIsFocused();
   const { top, bottom } = useSafeAreaInsets();
 
@@ -31,9 +33,11 @@ export default function Welcome({ navigation }: ScreenProps<"Welcome">): ReactEl
         ]}
       >
         <View style={styles.pitch}>
-          <Entrance style={styles.logo}>
-            <Logo />
-          </Entrance>
+          {!largeText && (
+            <Entrance style={styles.logo}>
+              <Logo />
+            </Entrance>
+          )}
           <Entrance order={1} style={styles.words}>
             <AppText variant="hero" color="onSolid" heading={1} center>
               Like Terms

@@ -10,8 +10,8 @@ import { useSavedAnswer, type SavedAnswer } from "../../hooks/practice/use-saved
 import { useDraft } from "../../hooks/use-draft";
 import { useAllowances } from "../../hooks/use-record";
 import type { PracticeParams, ScreenProps } from "../navigation/routes";
+import { EmptySet } from "./empty-set";
 import { LimitReached } from "./limit-reached";
-import { NothingDue } from "./nothing-due";
 import { SetQuestion } from "./set-question";
 import { SetResult } from "./set-result";
 import { TimedRound } from "./timed-round";
@@ -55,13 +55,13 @@ function RunningSet({ request, stored, savedAnswer }: RunningSetProps): ReactEle
   const set = usePracticeSet(request, stored);
   const { session, current, answers, limit } = set;
   if (current) {
-    const Asking = request.set === "timed" ? TimedRound : SetQuestion;
-    return <Asking key={session.id} set={set} current={current} savedAnswer={savedAnswer} />;
+    const QuestionView = request.set === "timed" ? TimedRound : SetQuestion;
+    return <QuestionView key={session.id} set={set} current={current} savedAnswer={savedAnswer} />;
   }
-  if (answers.length > 0) return <SetResult set={set} />;
+  if (answers.length > 0 || session.timer) return <SetResult set={set} />;
   return limit ? (
     <LimitReached request={request} limit={LIMITS[limit]} />
   ) : (
-    <NothingDue request={request} />
+    <EmptySet request={request} />
   );
 }

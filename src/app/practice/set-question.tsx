@@ -1,62 +1,76 @@
-import type { ReactElement } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
 import { FormulaSheet } from "../../components/practice/FormulaSheet";
 import { QuestionScreen } from "../../components/practice/QuestionScreen";
 import { SetHeader } from "../../components/practice/SetHeader";
 import { Verdict } from "../../components/practice/Verdict";
+import { describeMasteryChange } from "../../components/practice/verdict-wording";
 import { getSetHeading } from "../../components/practice/wording";
 import { AppText } from "../../components/ui/AppText";
+import { IconButton } from "../../components/ui/IconButton";
 import { FORMULA_SHEET } from "../../content/formula-sheet";
 import { skillOutline } from "../../domain/models/outline";
 import type { CurrentQuestion, PracticeSet } from "../../hooks/practice/use-practice-set";
 import type { SavedAnswer } from "../../hooks/practice/use-saved-answer";
 import { useProgress, useRemaining } from "../../hooks/use-record";
-import { AskAfterwards } from "./ask-afterwards";
+import { FeedbackActions } from "./feedback-actions";
 import { QuestionHelp } from "./question-help";
+import { useLimitNotice, useSavedNotice } from "./notices";
 
-export interface AskingProps {
+export interface SetQuestionProps {
   readonly set: PracticeSet;
   readonly current: CurrentQuestion;
   readonly savedAnswer: SavedAnswer;
 }
 
-export function SetQuestion({ set, current, savedAnswer }: AskingProps): ReactElement {
-  const { skills } = useProgress();
-  const left = useRemaining().practice;
+export function SetQuestion({ set, current, savedAnswer }: SetQuestionProps): ReactElement {
+  const navigation = useNavigation();
+  const [showFormulas, setShowFormulas] = useState(false);
   const { request, session, answers, updateItem, submitAnswer, showNextQuestion } = set;
   const { question, item, feedback } = current;
+  const { id: skillId, title: skillTitle, chapterId } = skillOutline(question.skillId);
+  const skill = useProgress().skills[skillId];
+  const remainingCount = useRemaining().practice;
   const { label, tone } = getSetHeading(request);
-  const number = session.items.length;
-  const total = session.plan.size ?? number;
+  const position = session.items.length;
+  const total = session.plan.size ?? position;
+  const isTest = session.plan.mode === "test";
+  useSavedNotice(isTest && answers.length > 0 && answers.length < total);
+  useLimitNotice(remainingCount === 0);
 
   const header = (
-    <SetHeader
-      label={Number.isFinite(left) ? `${label} · ${left} left today` : label}
-      title={request.set === "sample" ? "Sample question" : `Question ${number} of ${total}`}
-      tone={tone}
-      done={answers.length}
-      total={total}
-      right={
-        <FormulaSheet
-          formulas={FORMULA_SHEET}
-          chapterId={skillOutline(question.skillId).chapterId}
-        />
-      }
-    />
+    <>
+      <SetHeader
+        label={Number.isFinite(remainingCount) ? `${label} · ${remainingCount} left today` : label}
+        title={request.set === "sample" ? "Sample question" : `Question ${position} of ${total}`}
+        tone={tone}
+        done={answers.length}
+        total={total}
+        right={
+          <IconButton
+            icon="book"
+            label="Formula sheet"
+            variant="header"
+            onPress={() => setShowFormulas(true)}
+          />
+        }
+      />
+      <FormulaSheet
+        formulas={FORMULA_SHEET}
+        chapterId={chapterId}
+        visible={showFormulas}
+        onClose={() => setShowFormulas(false)}
+      />
+    </>
   );
 
-  const help =
-    session.plan.mode === "test" ? (
-      <AppText variant="caption" color="muted" center>
-        In a test, the steps come after you answer.
-      </AppText>
-    ) : (
-      <QuestionHelp
-        question={question}
-        item={item}
-        savedAnswer={savedAnswer}
-        onChange={updateItem}
-      />
-    );
+  const help = isTest ? (
+    <AppText variant="caption" color="muted" center>
+      In a test, the steps come after you answer.
+    </AppText>
+  ) : (
+    <QuestionHelp question={question} item={item} savedAnswer={savedAnswer} onChange={updateItem} />
+  );
 
   return (
     <QuestionScreen
@@ -68,17 +82,22 @@ export function SetQuestion({ set, current, savedAnswer }: AskingProps): ReactEl
       feedback={
         feedback && {
           result: feedback,
-          more: (
-            <AskAfterwards
+          actions: (
+            <FeedbackActions
               questionId={question.id}
               answer={feedback.answer}
-              work={item.workLines}
+              workLines={item.workLines}
+              onOpenLesson={() => navigation.navigate("Lesson", { skillId })}
             />
           ),
           footer: (
             <Verdict
               correct={feedback.correct}
-              mastery={{ skill: skills[question.skillId], from: feedback.masteryBefore }}
+              note={
+                describeMasteryChange(skill, feedback) ??
+                (request.set === "drill" ? undefined : skillTitle)
+              }
+              mastery={{ skill, from: feedback.masteryBefore }}
               next={{ label: "Next", onPress: showNextQuestion }}
             />
           ),

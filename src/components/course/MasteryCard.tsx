@@ -8,7 +8,7 @@ import { AppText } from "../ui/AppText";
 import { Badge } from "../ui/Badge";
 import { Card } from "../ui/Card";
 import { ProgressBar } from "../ui/ProgressBar";
-import { masteryAdvice, SKILL_STATES } from "./wording";
+import { describeMasteryGoal, SKILL_STATES } from "./wording";
 
 export function MasteryCard({ skill }: { readonly skill: SkillProgress }): ReactElement {
   const { chapterId } = skillOutline(skill.skillId);
@@ -33,7 +33,7 @@ export function MasteryCard({ skill }: { readonly skill: SkillProgress }): React
         height={10}
       />
       <AppText variant="caption" color="muted">
-        {masteryAdvice(skill)}
+        {describeMasteryGoal(skill)}
       </AppText>
     </Card>
   );

@@ -28,7 +28,7 @@ export function chapterLabel(chapterId: ChapterId): string {
 }
 
 /** How far a skill is from Mastered, in right answers: the bar itself never reaches 100. */
-export function masteryAdvice(skill: SkillProgress): string {
+export function describeMasteryGoal(skill: SkillProgress): string {
   if (skill.state === "mastered") return "You have this one. A drill now and then keeps it fresh.";
   const count = answersToMaster(skill);
   const answers = count === 1 ? "1 right answer" : `${count} right answers in a row`;

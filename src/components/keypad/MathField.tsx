@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import { getStringAsync } from "expo-clipboard";
 import {
   useEffect,
@@ -11,6 +12,7 @@ import { View } from "react-native";
 import { RADIUS, SPACE } from "../../constants/theme";
 import { LIMITS } from "../../domain/algebra/limits";
 import { wholeRow } from "../../domain/entry/cursor";
+import { describeCursor } from "../../domain/entry/describe-cursor";
 import { speakRow } from "../../domain/typeset/speech";
 import { announce } from "../ui/announce";
 import { AppText } from "../ui/AppText";
@@ -22,7 +24,10 @@ import { EntryView } from "./EntryView";
 import { HardwareKeys, KEEPS_FOCUS } from "./HardwareKeys";
 import type { MathEntry } from "./useMathEntry";
 
-const TOO_LONG = `That is too long. Use at most ${LIMITS.characters} characters.`;
+const LIMIT_MESSAGES = {
+  characters: `That is too long. Use at most ${LIMITS.characters} characters.`,
+  nesting: "That has too many fractions, powers or roots inside each other.",
+} as const;
 /** A screen reader reads the entry back when the typing pauses. */
 const READ_BACK_AFTER_MS = 900;
 
@@ -33,6 +38,8 @@ interface Props {
   readonly placeholder?: string;
   /** Enter was pressed on a hardware keyboard. */
   readonly onSubmit?: (text: string) => void;
+  /** The field was tapped. */
+  readonly onPress?: () => void;
   /** The learner changed the text. */
   readonly onChange?: (text: string) => void;
   /** Takes a paste of several lines. Without it, they are entered as a list. */
@@ -48,6 +55,7 @@ export function MathField({
   label,
   placeholder,
   onSubmit,
+  onPress,
   onChange,
   onPasteLines,
   status,
@@ -61,11 +69,14 @@ export function MathField({
   const keys = useRef<{ focus: () => void }>(null);
   const speech = speakRow(wholeRow(state.cursor)) || "empty";
 
+  const cursorDescription = describeCursor(state.cursor);
+
   useEffect(() => {
     if (text === "" || disabled) return;
-    const timer = setTimeout(() => announce(`Entered: ${speech}`), READ_BACK_AFTER_MS);
+    const message = compact([`Entered: ${speech}`, cursorDescription]).join(". ");
+    const timer = setTimeout(() => announce(message), READ_BACK_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [text, disabled, label, speech]);
+  }, [text, disabled, speech, cursorDescription]);
 
   const reportEdit = useEffectEvent(() => onChange?.(entry.getText()));
   useEffect(() => entry.subscribe((byLearner) => byLearner && reportEdit()), [entry]);
@@ -107,6 +118,7 @@ export function MathField({
           onPlace={(stop) => {
             entry.send({ kind: "place", stop });
             keys.current?.focus();
+            onPress?.();
           }}
           onLongPress={paste}
         />
@@ -116,10 +128,10 @@ export function MathField({
         {status === "correct" && <Icon name="check" color="accent" />}
         {status === "incorrect" && <Icon name="x" color="danger" />}
       </View>
-      {state.overflowed && (
-        <LiveMessage message={TOO_LONG}>
+      {state.exceededLimit && (
+        <LiveMessage message={LIMIT_MESSAGES[state.exceededLimit]}>
           <AppText variant="captionStrong" color="danger">
-            {TOO_LONG}
+            {LIMIT_MESSAGES[state.exceededLimit]}
           </AppText>
         </LiveMessage>
       )}

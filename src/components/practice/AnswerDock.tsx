@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme";
 import type { Question } from "../../domain/models/course";
@@ -9,59 +9,71 @@ import { Button } from "../ui/Button";
 import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { LiveMessage } from "../ui/LiveMessage";
-import { useTheme } from "../ui/theme";
+import { CappedFontScale, useTheme } from "../ui/theme";
 import type { AnswerForm } from "./useAnswerForm";
 
 interface Props {
   readonly question: Question;
   readonly form: AnswerForm;
-  /** It stays mounted under the feedback, so that the next question opens at once. */
-  readonly hidden: boolean;
+  /** The keypad stays mounted while hidden, so that the next question opens at once. */
+  readonly isHidden: boolean;
+  readonly isKeypadOpen: boolean;
+  readonly onKeypadOpenChange: (isOpen: boolean) => void;
 }
 
-export function AnswerDock({ question, form, hidden }: Props): ReactElement {
+export function AnswerDock({
+  question,
+  form,
+  isHidden,
+  isKeypadOpen,
+  onKeypadOpenChange,
+}: Props): ReactElement {
   const { largeText, tones } = useTheme();
-  const [keypadShown, setKeypadShown] = useState(true);
-  const { entry, refusal, edit, submit } = form;
-  const typed = !question.choices;
+  const { entry, errorMessage, saveDraft, submitAnswer } = form;
+  const isTyped = !question.choices;
   return (
-    <View style={hidden && styles.hidden}>
-      {refusal ? (
+    <View style={isHidden && styles.hidden}>
+      {errorMessage ? (
         <LiveMessage
-          message={refusal}
-          style={[styles.refusal, { backgroundColor: tones.warning.tint }]}
+          message={errorMessage}
+          style={[styles.error, { backgroundColor: tones.warning.tint }]}
         >
           <Icon name="edit-3" size={16} tone="warning" />
-          <AppText variant="captionStrong" style={styles.fill}>
-            {refusal}
-          </AppText>
+          <CappedFontScale>
+            <AppText variant="captionStrong" style={styles.fill}>
+              {errorMessage}
+            </AppText>
+          </CappedFontScale>
         </LiveMessage>
       ) : null}
-      {!hidden && !typed && <Button label="Submit" onPress={submit} style={styles.alone} />}
-      {!hidden && typed && (
+      {!isHidden && !isTyped && (
+        <Button label="Submit" onPress={submitAnswer} style={styles.choiceSubmit} />
+      )}
+      {!isHidden && isTyped && (
         <View style={styles.row}>
           <IconButton
-            icon={keypadShown ? "chevrons-down" : "grid"}
-            label={keypadShown ? "Hide keypad" : "Show keypad"}
-            onPress={() => setKeypadShown(!keypadShown)}
+            icon={isKeypadOpen ? "chevrons-down" : "grid"}
+            label={isKeypadOpen ? "Hide keypad" : "Show keypad"}
+            onPress={() => onKeypadOpenChange(!isKeypadOpen)}
           />
           <View style={styles.field}>
             <MathField
               entry={entry}
               label="Your answer"
-              placeholder="Your answer"
-              onChange={edit}
-              onSubmit={submit}
+              placeholder={isKeypadOpen ? "Your answer" : "Tap to type"}
+              onPress={() => onKeypadOpenChange(true)}
+              onChange={saveDraft}
+              onSubmit={submitAnswer}
             />
           </View>
           {largeText ? (
-            <IconButton icon="check" label="Submit" variant="primary" onPress={submit} />
+            <IconButton icon="check" label="Submit" variant="primary" onPress={submitAnswer} />
           ) : (
-            <Button label="Submit" onPress={submit} />
+            <Button label="Submit" onPress={submitAnswer} />
           )}
         </View>
       )}
-      <View style={!(typed && keypadShown) && styles.hidden}>
+      <View style={!(isTyped && isKeypadOpen) && styles.hidden}>
         <Keypad entry={entry} keys={question.extraKeys} />
       </View>
     </View>
@@ -71,14 +83,14 @@ export function AnswerDock({ question, form, hidden }: Props): ReactElement {
 const styles = StyleSheet.create({
   hidden: { display: "none" },
   fill: { flex: 1 },
-  refusal: {
+  error: {
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.md,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
   },
-  alone: { margin: SPACE.md },
+  choiceSubmit: { margin: SPACE.md },
   row: {
     flexDirection: "row",
     alignItems: "center",

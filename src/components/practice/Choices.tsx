@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useEffect, useRef, type ReactElement } from "react";
 import { View } from "react-native";
 import { RADIUS, SPACE } from "../../constants/theme";
 import type { Markup } from "../../domain/typeset/markup";
@@ -7,45 +7,51 @@ import { MathText } from "../math/MathText";
 import { IconTile } from "../ui/IconTile";
 import { themedStyles } from "../ui/theme";
 import { Touchable } from "../ui/Touchable";
+import { getVerdictStyle } from "./verdict-wording";
 
 interface Props {
   readonly choices: readonly Markup[];
-  readonly chosen: string;
-  /** Given once the question is graded. */
-  readonly rightChoice?: string;
-  readonly onChoose: (choice: Markup) => void;
+  readonly selectedChoice: string;
+  /** Defined once the question is graded. */
+  readonly correctChoice?: string;
+  readonly onSelect: (choice: Markup) => void;
 }
 
 const MARK_SIZE = 24;
 
-export function Choices({ choices, chosen, rightChoice, onChoose }: Props): ReactElement {
+export function Choices({ choices, selectedChoice, correctChoice, onSelect }: Props): ReactElement {
   const styles = useStyles();
-  const graded = rightChoice !== undefined;
+  const firstChoice = useRef<View>(null);
+  const isGraded = correctChoice !== undefined;
+
+  // The Next button that had the keyboard focus has just unmounted.
+  useEffect(() => firstChoice.current?.focus(), []);
+
   return (
     <View role="radiogroup" aria-label="Choices" style={styles.group}>
-      {choices.map((choice) => {
-        const checked = choice === chosen;
-        const right = choice === rightChoice;
-        const wrong = graded && checked && !right;
+      {choices.map((choice, index) => {
+        const isSelected = choice === selectedChoice;
+        const isCorrect = choice === correctChoice;
+        const isWrong = isGraded && isSelected && !isCorrect;
+        const { icon, tone } = getVerdictStyle(isCorrect);
         return (
           <Touchable
             key={choice}
+            ref={index === 0 ? firstChoice : undefined}
             role="radio"
-            aria-checked={checked}
-            aria-label={speakMarkup(choice) + (right ? ", the right answer" : "")}
-            onPress={() => !graded && onChoose(choice)}
-            style={[styles.choice, (checked || right) && styles.checked, wrong && styles.wrong]}
+            aria-checked={isSelected}
+            aria-label={speakMarkup(choice) + (isCorrect ? ", the right answer" : "")}
+            onPress={() => !isGraded && onSelect(choice)}
+            style={[
+              styles.choice,
+              (isSelected || isCorrect) && styles.selected,
+              isWrong && styles.wrong,
+            ]}
           >
-            {right || wrong ? (
-              <IconTile
-                icon={right ? "check" : "x"}
-                tone={right ? "accent" : "danger"}
-                size={MARK_SIZE}
-                solid
-                round
-              />
+            {isCorrect || isWrong ? (
+              <IconTile icon={icon} tone={tone} size={MARK_SIZE} solid round />
             ) : (
-              <View style={[styles.radio, checked && styles.radioChecked]} />
+              <View style={[styles.radio, isSelected && styles.radioSelected]} />
             )}
             <View style={styles.text}>
               <MathText markup={choice} variant="reading" align="left" />
@@ -71,8 +77,8 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     borderRadius: RADIUS.button,
     backgroundColor: colors.card,
   },
-  checked: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  wrong: { borderColor: colors.danger, backgroundColor: tones.danger.tint },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  wrong: { borderColor: tones.warning.ink, backgroundColor: tones.warning.tint },
   radio: {
     width: MARK_SIZE,
     height: MARK_SIZE,
@@ -80,6 +86,6 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     borderColor: colors.outline,
     borderRadius: RADIUS.pill,
   },
-  radioChecked: { borderWidth: 7, borderColor: colors.accent },
+  radioSelected: { borderWidth: 7, borderColor: colors.accent },
   text: { flex: 1 },
 }));

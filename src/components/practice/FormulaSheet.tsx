@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { SPACE } from "../../constants/theme";
 import type { ChapterId } from "../../domain/models/course";
@@ -8,7 +8,6 @@ import { chapterLabel } from "../course/wording";
 import { MathText } from "../math/MathText";
 import { AppText } from "../ui/AppText";
 import { Disclosure } from "../ui/Disclosure";
-import { IconButton } from "../ui/IconButton";
 import { Sheet } from "../ui/Sheet";
 import { themedStyles } from "../ui/theme";
 
@@ -16,50 +15,42 @@ interface Props {
   readonly formulas: Readonly<Record<ChapterId, readonly { name: string; body: Markup }[]>>;
   /** This chapter comes first, and open. */
   readonly chapterId: ChapterId;
+  readonly visible: boolean;
+  readonly onClose: () => void;
 }
 
-/** A header button, and the sheet that it opens. */
-export function FormulaSheet({ formulas, chapterId }: Props): ReactElement {
+export function FormulaSheet({ formulas, chapterId, visible, onClose }: Props): ReactElement {
   const styles = useStyles();
-  const [visible, setVisible] = useState(false);
-  const others = CHAPTERS.map(({ id }) => id).filter((id) => id !== chapterId);
+  const otherChapterIds = CHAPTERS.map(({ id }) => id).filter((id) => id !== chapterId);
   return (
-    <>
-      <IconButton
-        icon="book"
-        label="Formula sheet"
-        variant="header"
-        onPress={() => setVisible(true)}
-      />
-      <Sheet visible={visible} title="Formula sheet" onClose={() => setVisible(false)}>
-        <AppText variant="caption" color="muted">
-          Looking here costs nothing.
-        </AppText>
-        <View>
-          {[chapterId, ...others].map((id) => (
-            <Disclosure
-              key={id}
-              initiallyOpen={id === chapterId}
-              style={styles.chapter}
-              summary={
-                <AppText variant="strong" tone={id}>
-                  {chapterLabel(id)}
+    <Sheet visible={visible} title="Formula sheet" onClose={onClose}>
+      <AppText variant="caption" color="muted">
+        Looking here costs nothing.
+      </AppText>
+      <View>
+        {[chapterId, ...otherChapterIds].map((id) => (
+          <Disclosure
+            key={id}
+            initiallyOpen={id === chapterId}
+            style={styles.chapter}
+            summary={
+              <AppText variant="strong" tone={id}>
+                {chapterLabel(id)}
+              </AppText>
+            }
+          >
+            {formulas[id].map(({ name, body }) => (
+              <View key={name} style={styles.formula}>
+                <AppText variant="label" color="muted">
+                  {name}
                 </AppText>
-              }
-            >
-              {formulas[id].map(({ name, body }) => (
-                <View key={name} style={styles.formula}>
-                  <AppText variant="label" color="muted">
-                    {name}
-                  </AppText>
-                  <MathText markup={body} />
-                </View>
-              ))}
-            </Disclosure>
-          ))}
-        </View>
-      </Sheet>
-    </>
+                <MathText markup={body} />
+              </View>
+            ))}
+          </Disclosure>
+        ))}
+      </View>
+    </Sheet>
   );
 }
 

@@ -9,8 +9,10 @@ import { AnswerDock } from "./AnswerDock";
 import { Choices } from "./Choices";
 import { Explanation } from "./Explanation";
 import { QuestionCard } from "./QuestionCard";
-import { RevealArea } from "./Reveal";
+import { Reveal, RevealContext } from "./Reveal";
 import { useAnswerForm, type AnswerFormOptions } from "./useAnswerForm";
+import { useQuestionViewport } from "./useQuestionViewport";
+import { describeRightAnswer, getVerdictStyle } from "./verdict-wording";
 
 interface Props extends AnswerFormOptions {
   readonly header: ReactNode;
@@ -18,10 +20,10 @@ interface Props extends AnswerFormOptions {
   readonly help?: ReactNode;
   readonly feedback?: {
     readonly result: GradedAnswer;
-    /** Takes the keypad's place. */
+    /** Replaces the answer field and keypad. */
     readonly footer: ReactNode;
     /** Shown under the worked steps. */
-    readonly more?: ReactNode;
+    readonly actions?: ReactNode;
   };
 }
 
@@ -29,48 +31,56 @@ interface Props extends AnswerFormOptions {
 export function QuestionScreen({ header, help, feedback, ...options }: Props): ReactElement {
   const { question } = options;
   const form = useAnswerForm(options);
-  const scroll = useRef<ScrollView>(null);
-  const graded = feedback !== undefined;
+  const scrollRef = useRef<ScrollView>(null);
+  const { isKeypadOpen, setKeypadOpen, revealBlock } = useQuestionViewport(question.id, scrollRef);
+  const result = feedback?.result;
 
   useEffect(() => {
-    scroll.current?.scrollTo({ y: 0, animated: false });
-    if (!graded) announce(speakMarkup(question.stem));
-  }, [question, graded]);
+    if (!result) announce(speakMarkup(question.stem));
+    else if (!result.correct) announce(speakMarkup(describeRightAnswer(question)));
+    if (result?.mistake) announce(result.mistake.title);
+  }, [question, result]);
 
   return (
     <Screen
       header={header}
-      scrollRef={scroll}
+      scrollRef={scrollRef}
       contentStyle={styles.content}
       footerStyle={styles.footer}
+      footerTone={result && getVerdictStyle(result.correct).tone}
       footer={
         <View>
           {feedback?.footer}
-          <AnswerDock question={question} form={form} hidden={graded} />
+          <AnswerDock
+            question={question}
+            form={form}
+            isHidden={result !== undefined}
+            isKeypadOpen={isKeypadOpen}
+            onKeypadOpenChange={setKeypadOpen}
+          />
         </View>
       }
     >
-      <QuestionCard question={question} />
-      {question.choices && (
-        <Choices
-          choices={question.choices}
-          chosen={feedback?.result.answer ?? form.choice}
-          rightChoice={graded ? question.answer : undefined}
-          onChoose={form.choose}
-        />
-      )}
-      <RevealArea value={scroll}>
-        {feedback ? (
-          <Explanation
-            question={question}
-            result={feedback.result}
-            showAnswers={!question.choices}
+      <RevealContext key={question.id} value={revealBlock}>
+        <Reveal>
+          <QuestionCard question={question} />
+        </Reveal>
+        {question.choices && (
+          <Choices
+            choices={question.choices}
+            selectedChoice={result?.answer ?? form.choice}
+            correctChoice={result && question.answer}
+            onSelect={form.selectChoice}
           />
+        )}
+        {result ? (
+          <Explanation question={question} result={result} showAnswers={!question.choices}>
+            {feedback.actions}
+          </Explanation>
         ) : (
           help
         )}
-      </RevealArea>
-      {feedback?.more}
+      </RevealContext>
     </Screen>
   );
 }

@@ -1,32 +1,37 @@
 import {
   createContext,
   use,
+  useEffect,
+  useEffectEvent,
   useRef,
   type ReactElement,
   type ReactNode,
-  type RefObject,
 } from "react";
-import { View, type LayoutChangeEvent, type ScrollView } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "../../constants/theme";
 
-/** The scroll view whose content the `Reveal`s are direct children of. */
-export const RevealArea = createContext<RefObject<ScrollView | null> | null>(null);
+export type RevealHandler = (top: number, height: number) => void;
 
-/** This much of what comes before stays in sight. */
-const CONTEXT_HEIGHT = 130;
+/** Provided by the scroll view of which each `Reveal` is a direct child. */
+export const RevealContext = createContext<RevealHandler | undefined>(undefined);
 
-/** Scrolls into sight when it appears, where the keypad would otherwise cover it. */
+/** Asks the enclosing scroll view, on mount, to bring `children` into the viewport. */
 export function Reveal({ children }: { readonly children: ReactNode }): ReactElement {
-  const area = use(RevealArea);
-  const revealed = useRef(false);
+  const revealBlock = use(RevealContext);
+  const view = useRef<View>(null);
 
-  const reveal = ({ nativeEvent }: LayoutChangeEvent): void => {
-    if (revealed.current) return;
-    revealed.current = true;
-    area?.current?.scrollTo({
-      y: Math.max(0, nativeEvent.layout.y - CONTEXT_HEIGHT),
-      animated: false,
-    });
-  };
+  const revealSelf = useEffectEvent(() =>
+    view.current?.measure((_x, y, _width, height) => revealBlock?.(y, height)),
+  );
+  useEffect(() => {
+    revealSelf();
+  }, []);
 
-  return <View onLayout={reveal}>{children}</View>;
+  return (
+    <View ref={view} collapsable={false} style={styles.block}>
+      {children}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ block: { gap: SPACE.sm } });

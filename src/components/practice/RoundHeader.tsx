@@ -1,43 +1,35 @@
 import { useEffect, type ReactElement } from "react";
 import { RADIUS, SPACE, type Tone } from "../../constants/theme";
 import type { SessionTimer } from "../../domain/practice/session";
-import { countCorrect, type AnsweredQuestion } from "../../domain/practice/summary";
 import { announce } from "../ui/announce";
 import { AppText } from "../ui/AppText";
 import { themedStyles } from "../ui/theme";
 import { SetHeader } from "./SetHeader";
 
 interface Props {
-  readonly round: SessionTimer;
-  readonly answers: readonly AnsweredQuestion[];
+  readonly timer: SessionTimer;
+  readonly score: number;
   readonly tone?: Tone;
 }
 
 const WARNING_SECONDS = 10;
 
-function clockFace(seconds: number): string {
+function formatSeconds(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
 }
 
-export function RoundHeader({ round, answers, tone }: Props): ReactElement {
+export function RoundHeader({ timer: { seconds, secondsLeft }, score, tone }: Props): ReactElement {
   const styles = useStyles();
-  const { seconds, secondsLeft } = round;
-  const last = answers[answers.length - 1];
-  const verdict = last?.correct ? "Last one: correct" : "Last one: missed";
-  const nearlyOver = secondsLeft <= WARNING_SECONDS;
+  const isNearlyOver = secondsLeft <= WARNING_SECONDS;
 
   useEffect(() => {
-    if (answers.length > 0) announce(verdict);
-  }, [answers.length, verdict]);
-
-  useEffect(() => {
-    if (nearlyOver) announce("Time is nearly up");
-  }, [nearlyOver]);
+    if (isNearlyOver) announce("Time is nearly up");
+  }, [isNearlyOver]);
 
   return (
     <SetHeader
-      label={last ? verdict : "Timed fluency"}
-      title={`Score: ${countCorrect(answers)}`}
+      label="Timed fluency"
+      title={`Score: ${score}`}
       tone={tone}
       done={secondsLeft}
       total={seconds}
@@ -45,10 +37,10 @@ export function RoundHeader({ round, answers, tone }: Props): ReactElement {
         <AppText
           role="timer"
           variant="title"
-          color={nearlyOver ? "danger" : "onSolid"}
-          style={[styles.clock, nearlyOver && styles.nearlyOver]}
+          color={isNearlyOver ? "danger" : "onSolid"}
+          style={[styles.clock, isNearlyOver && styles.nearlyOver]}
         >
-          {clockFace(secondsLeft)}
+          {formatSeconds(secondsLeft)}
         </AppText>
       }
     />

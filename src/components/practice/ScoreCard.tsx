@@ -6,29 +6,32 @@ import { Card } from "../ui/Card";
 import type { IconName } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
 import { LiveMessage } from "../ui/LiveMessage";
+import { PopIn } from "../ui/PopIn";
 
 export interface Score {
   readonly icon: IconName;
   readonly title: string;
-  readonly right: number;
-  readonly asked: number;
+  readonly correctCount: number;
+  readonly questionCount: number;
   readonly note: string;
 }
 
-export function ScoreCard({ icon, title, right, asked, note }: Score): ReactElement {
-  const spoken = `${right} of ${asked} right`;
+export function ScoreCard({ icon, title, correctCount, questionCount, note }: Score): ReactElement {
+  const spoken = `${correctCount} of ${questionCount} right`;
   return (
     <Card style={styles.card}>
-      <IconTile icon={icon} size={64} solid round />
+      <PopIn>
+        <IconTile icon={icon} size={64} solid round />
+      </PopIn>
       <LiveMessage message={`${title}. ${spoken}`} style={styles.result}>
         <AppText variant="title" heading={2} center>
           {title}
         </AppText>
         <View accessible role="img" aria-label={spoken} style={styles.score}>
           <AppText variant="score" color="accent">
-            {right}
+            {correctCount}
           </AppText>
-          <AppText variant="title" color="muted">{`/ ${asked}`}</AppText>
+          <AppText variant="title" color="muted">{`/ ${questionCount}`}</AppText>
         </View>
       </LiveMessage>
       <AppText color="muted" center>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme";
+import type { SkillId } from "../../domain/models/course";
 import { skillOutline } from "../../domain/models/outline";
 import type { SkillTable } from "../../domain/models/progress";
 import { summarizeBySkill, type AnsweredQuestion } from "../../domain/practice/summary";
@@ -19,11 +20,12 @@ interface Props {
   readonly score: Score;
   readonly answers: readonly AnsweredQuestion[];
   readonly skills: SkillTable;
+  readonly onOpenSkill?: (skillId: SkillId) => void;
   /** Shown under the score. */
   readonly children?: ReactNode;
 }
 
-export function SetSummary({ score, answers, skills, children }: Props): ReactElement {
+export function SetSummary({ score, answers, skills, onOpenSkill, children }: Props): ReactElement {
   const misses = answers.filter(({ correct }) => !correct);
   return (
     <>
@@ -31,23 +33,26 @@ export function SetSummary({ score, answers, skills, children }: Props): ReactEl
         <ScoreCard {...score} />
         {children}
       </Entrance>
-      <Entrance order={1}>
-        <SectionTitle>Results by skill</SectionTitle>
-        <Card flush>
-          {summarizeBySkill(answers).map(
-            ({ skillId, correctCount, questionCount, masteryBefore }, index) => (
-              <ListRow
-                key={skillId}
-                title={skillOutline(skillId).title}
-                subtitle={`${correctCount} of ${questionCount} right`}
-                divider={index > 0}
-              >
-                <MasteryBar skill={skills[skillId]} from={masteryBefore} />
-              </ListRow>
-            ),
-          )}
-        </Card>
-      </Entrance>
+      {answers.length > 0 && (
+        <Entrance order={1}>
+          <SectionTitle>Results by skill</SectionTitle>
+          <Card flush>
+            {summarizeBySkill(answers).map(
+              ({ skillId, correctCount, questionCount, masteryBefore }, index) => (
+                <ListRow
+                  key={skillId}
+                  title={skillOutline(skillId).title}
+                  subtitle={`${correctCount} of ${questionCount} right`}
+                  divider={index > 0}
+                  onPress={onOpenSkill && (() => onOpenSkill(skillId))}
+                >
+                  <MasteryBar skill={skills[skillId]} from={masteryBefore} />
+                </ListRow>
+              ),
+            )}
+          </Card>
+        </Entrance>
+      )}
       {misses.length > 0 && (
         <Entrance order={2}>
           <SectionTitle>Worth another look</SectionTitle>

@@ -7,36 +7,44 @@ import { AppText } from "../ui/AppText";
 import { Button, type Action } from "../ui/Button";
 import { IconTile } from "../ui/IconTile";
 import { LiveMessage } from "../ui/LiveMessage";
+import { PopIn } from "../ui/PopIn";
+import { CappedFontScale } from "../ui/theme";
+import { getVerdictStyle } from "./verdict-wording";
 
 interface Props {
   readonly correct: boolean;
-  /** For a graded answer: the skill as it now stands, and its mastery before. */
+  readonly note?: string;
+  /** For a graded answer: the skill's progress after it, and its mastery before. */
   readonly mastery?: { readonly skill: SkillProgress; readonly from: number };
   readonly next: Action;
 }
 
-export function Verdict({ correct, mastery, next }: Props): ReactElement {
+export function Verdict({ correct, note, mastery, next }: Props): ReactElement {
   const button = useRef<View>(null);
-  const word = correct ? "Correct" : "Not quite";
-  const tone = correct ? "accent" : "warning";
+  const { label, icon, tone } = getVerdictStyle(correct);
 
-  // The field that had the keyboard's focus is gone, and Enter should carry on.
+  // The field that had the keyboard focus has just unmounted, and Enter should continue.
   useEffect(() => button.current?.focus(), []);
 
   return (
     <View style={styles.verdict}>
-      <View style={styles.row}>
-        <IconTile icon={correct ? "check" : "x"} tone={tone} size={46} solid={correct} round />
-        <View style={styles.text}>
-          <LiveMessage message={word}>
-            <AppText variant="section" tone={tone}>
-              {word}
-            </AppText>
-          </LiveMessage>
-          {mastery && <MasteryBar {...mastery} />}
+      <CappedFontScale>
+        <View style={styles.row}>
+          <PopIn>
+            <IconTile icon={icon} tone={tone} size={46} solid round />
+          </PopIn>
+          <View style={styles.text}>
+            <LiveMessage message={label}>
+              <AppText variant="section" tone={tone}>
+                {label}
+              </AppText>
+            </LiveMessage>
+            {note ? <AppText variant="caption">{note}</AppText> : null}
+            {mastery && <MasteryBar {...mastery} />}
+          </View>
         </View>
-      </View>
-      <Button ref={button} {...next} />
+        <Button ref={button} {...next} />
+      </CappedFontScale>
     </View>
   );
 }
@@ -44,5 +52,5 @@ export function Verdict({ correct, mastery, next }: Props): ReactElement {
 const styles = StyleSheet.create({
   verdict: { gap: SPACE.md, padding: SPACE.md },
   row: { flexDirection: "row", alignItems: "center", gap: SPACE.md, paddingHorizontal: SPACE.xs },
-  text: { flex: 1 },
+  text: { flex: 1, gap: 2 },
 });

@@ -2,7 +2,7 @@ import { useEffectEvent, useLayoutEffect, useRef, useState } from "react";
 import { checkQuestion } from "../../domain/algebra/checking/check-question";
 import type { Question } from "../../domain/models/course";
 import type { AnswerStore, Submission } from "../../domain/practice/submission";
-import { useMathEntry } from "../keypad/useMathEntry";
+import { useMathEntry, type MathEntry } from "../keypad/useMathEntry";
 
 export interface AnswerFormOptions {
   readonly question: Question;
@@ -12,56 +12,56 @@ export interface AnswerFormOptions {
 }
 
 export interface AnswerForm {
-  readonly entry: ReturnType<typeof useMathEntry>;
+  readonly entry: MathEntry;
   readonly choice: string;
   /** Why the last submission was not graded. */
-  readonly refusal?: string;
-  readonly choose: (choice: string) => void;
-  readonly edit: (text: string) => void;
-  readonly submit: () => void;
+  readonly errorMessage?: string;
+  readonly selectChoice: (choice: string) => void;
+  readonly saveDraft: (text: string) => void;
+  readonly submitAnswer: () => void;
 }
 
 export function useAnswerForm({ question, savedAnswer, onSubmit }: AnswerFormOptions): AnswerForm {
   const entry = useMathEntry();
   const [questionId, setQuestionId] = useState(question.id);
   const [choice, setChoice] = useState(() => savedAnswer.read(question.id));
-  const [refusal, setRefusal] = useState<string>();
-  /** When the question appeared, until it is submitted: a second tap then finds nothing open. */
-  const openSince = useRef<number>(undefined);
+  const [errorMessage, setErrorMessage] = useState<string>();
+  /** When the question appeared. Undefined after submission, so a second tap submits nothing. */
+  const startTime = useRef<number>(undefined);
 
-  // Reset in place and not by a key, because remounting the keypad would slow each new question.
+  // Reset during render and not by a key, because remounting the keypad would slow each question.
   if (questionId !== question.id) {
     setQuestionId(question.id);
     setChoice(savedAnswer.read(question.id));
-    setRefusal(undefined);
+    setErrorMessage(undefined);
   }
 
-  const open = useEffectEvent(() => {
+  const startQuestion = useEffectEvent(() => {
     entry.setText(question.choices ? "" : savedAnswer.read(question.id));
-    openSince.current = performance.now();
+    startTime.current = performance.now();
   });
-  useLayoutEffect(() => open(), [question.id]);
+  useLayoutEffect(() => startQuestion(), [question.id]);
 
-  const edit = (answer: string): void => {
-    setRefusal(undefined);
+  const saveDraft = (answer: string): void => {
+    setErrorMessage(undefined);
     savedAnswer.write(question.id, answer);
   };
 
-  const choose = (answer: string): void => {
+  const selectChoice = (answer: string): void => {
     setChoice(answer);
-    edit(answer);
+    saveDraft(answer);
   };
 
-  const submit = (): void => {
-    if (openSince.current === undefined) return;
+  const submitAnswer = (): void => {
+    if (startTime.current === undefined) return;
     const answer = question.choices ? choice : entry.getText();
-    const checked = checkQuestion(question, answer);
-    if ("message" in checked) return setRefusal(checked.message);
-    const ms = Math.round(performance.now() - openSince.current);
-    openSince.current = undefined;
+    const checkResult = checkQuestion(question, answer);
+    if ("message" in checkResult) return setErrorMessage(checkResult.message);
+    const ms = Math.round(performance.now() - startTime.current);
+    startTime.current = undefined;
     savedAnswer.write(question.id, "");
-    onSubmit({ answer, correct: checked.verdict === "correct", ms });
+    onSubmit({ answer, correct: checkResult.verdict === "correct", ms });
   };
 
-  return { entry, choice, refusal, choose, edit, submit };
+  return { entry, choice, errorMessage, selectChoice, saveDraft, submitAnswer };
 }

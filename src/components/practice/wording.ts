@@ -4,17 +4,8 @@ import { TEST_SIZES } from "../../domain/learning/scores";
 import type { SetRequest } from "../../domain/learning/set-plan";
 import { FREE } from "../../domain/learning/tier";
 import { skillOutline } from "../../domain/models/outline";
-import type { SkillTable } from "../../domain/models/progress";
-import type { PracticeSession } from "../../domain/practice/session";
-import {
-  countCorrect,
-  summarizeBySkill,
-  type AnsweredQuestion,
-} from "../../domain/practice/summary";
-import { formatCount } from "../../domain/words";
-import { chapterTitle, masteryAdvice } from "../course/wording";
+import { chapterTitle } from "../course/wording";
 import type { Limit } from "./PremiumSheet";
-import type { Score } from "./ScoreCard";
 
 export const LIMITS: Readonly<Record<"daily" | "sample" | "exam" | "targeted", Limit>> = {
   daily: {
@@ -71,47 +62,4 @@ export function getSetHeading(request: SetRequest): { label: string; title: stri
     case "exam":
       return { label: "Exam", title: "Practice exam" };
   }
-}
-
-const STRONG_SHARE = 0.7;
-
-export function describeScore(
-  { timer, plan, isFinished }: PracticeSession,
-  answers: readonly AnsweredQuestion[],
-  skills: SkillTable,
-): Score {
-  const score = { right: countCorrect(answers), asked: answers.length };
-  const missed = score.asked - score.right;
-
-  if (timer) {
-    const isRecord = score.right > timer.previousBest;
-    const best = Math.max(score.right, timer.previousBest);
-    const note = `Personal best: ${best} in ${timer.seconds} s`;
-    return isRecord
-      ? { ...score, icon: "award", title: "New personal best", note }
-      : { ...score, icon: "clock", title: "Round over", note };
-  }
-
-  const tallies = summarizeBySkill(answers);
-  const only = tallies.length === 1 && plan.mode === "drill" ? tallies[0] : undefined;
-  if (only && !only.masteredBefore && skills[only.skillId].state === "mastered") {
-    return {
-      ...score,
-      icon: "award",
-      title: "Skill mastered",
-      note: "You're ready for what comes next.",
-    };
-  }
-
-  const misses =
-    missed > 0
-      ? `Smart Review brings back ${formatCount(missed, "question")} tomorrow.`
-      : "Nothing to review.";
-  const note = only ? masteryAdvice(skills[only.skillId]) : misses;
-  if (!isFinished) return { ...score, icon: "moon", title: "Done for today", note };
-  if (missed === 0) return { ...score, icon: "star", title: "Every one right", note };
-  const strong = score.right >= STRONG_SHARE * score.asked;
-  return strong
-    ? { ...score, icon: "check", title: "Good work", note }
-    : { ...score, icon: "trending-up", title: "Keep going", note };
 }

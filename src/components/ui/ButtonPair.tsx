@@ -6,16 +6,23 @@ import { Button, type Action } from "./Button";
 interface Props {
   readonly primary: Action;
   readonly secondary?: Action;
+  readonly disabled?: boolean;
 }
 
 /** Side by side, or stacked where their labels do not fit. */
-export function ButtonPair({ primary, secondary }: Props): ReactElement {
+export function ButtonPair({ primary, secondary, disabled }: Props): ReactElement {
   return (
     <View style={styles.pair}>
       {secondary && (
-        <Button {...secondary} variant="tinted" tone="neutral" style={styles.secondary} />
+        <Button
+          {...secondary}
+          disabled={disabled}
+          variant="tinted"
+          tone="neutral"
+          style={styles.secondary}
+        />
       )}
-      <Button {...primary} style={styles.primary} />
+      <Button {...primary} disabled={disabled} style={styles.primary} />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE, type Tone } from "../../constants/theme";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
-import { useTheme } from "./theme";
+import { CappedFontScale, useTheme } from "./theme";
 
 interface Props {
   readonly title: string;
@@ -28,38 +28,34 @@ export function DetailHeader({
   children,
 }: Props): ReactElement {
   const navigation = useNavigation();
-  const { tones, largeText } = useTheme();
+  const { tones } = useTheme();
   const { top } = useSafeAreaInsets();
   return (
     <View
       style={[styles.header, { paddingTop: top + SPACE.sm, backgroundColor: tones[tone].solid }]}
     >
-      <View style={styles.row}>
-        <IconButton
-          icon="arrow-left"
-          label="Back"
-          variant="header"
-          onPress={onBack ?? navigation.goBack}
-        />
-        <View style={styles.titles}>
-          {label ? (
-            <AppText variant="label" color="onSolid">
-              {label}
+      <CappedFontScale>
+        <View style={styles.row}>
+          <IconButton
+            icon="arrow-left"
+            label="Back"
+            variant="header"
+            onPress={onBack ?? navigation.goBack}
+          />
+          <View style={styles.titles}>
+            {label ? (
+              <AppText variant="label" color="onSolid">
+                {label}
+              </AppText>
+            ) : null}
+            <AppText variant="section" color="onSolid" heading={1} numberOfLines={3}>
+              {title}
             </AppText>
-          ) : null}
-          {/* The header does not scroll, so under large text it must leave room for the content. */}
-          <AppText
-            variant={largeText ? "captionStrong" : "section"}
-            color="onSolid"
-            heading={1}
-            numberOfLines={2}
-          >
-            {title}
-          </AppText>
+          </View>
+          {right}
         </View>
-        {right}
-      </View>
-      {children}
+        {children}
+      </CappedFontScale>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MIN_TARGET, RADIUS, SPACE } from "../../constants/theme";
 import { AppText } from "./AppText";
-import { useTheme } from "./theme";
+import { CappedFontScale, useTheme } from "./theme";
 
 interface Props {
   readonly title: string;
@@ -24,20 +24,22 @@ export function GradientHeader({ title, subtitle, right, children }: Props): Rea
       end={{ x: 1, y: 1 }}
       style={[styles.header, { paddingTop: top + SPACE.lg }]}
     >
-      <View style={styles.row}>
-        <View style={styles.titles}>
-          <AppText variant="title" color="onSolid" heading={1}>
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="captionStrong" color="onSolid">
-              {subtitle}
+      <CappedFontScale>
+        <View style={styles.row}>
+          <View style={styles.titles}>
+            <AppText variant="title" color="onSolid" heading={1}>
+              {title}
             </AppText>
-          ) : null}
+            {subtitle ? (
+              <AppText variant="captionStrong" color="onSolid">
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {right}
         </View>
-        {right}
-      </View>
-      {children}
+        {children}
+      </CappedFontScale>
     </LinearGradient>
   );
 }

@@ -8,14 +8,16 @@ import {
   type ViewStyle,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SPACE } from "../../constants/theme";
-import { themedStyles } from "./theme";
+import { SPACE, type Tone } from "../../constants/theme";
+import { themedStyles, useTheme } from "./theme";
 
 interface Props {
   readonly header?: ReactNode;
   /** Pinned under the content and above the keyboard. */
   readonly footer?: ReactNode;
   readonly footerStyle?: StyleProp<ViewStyle>;
+  /** Tints the footer, including the safe area under it. */
+  readonly footerTone?: Tone;
   /** Turn off for content that scrolls itself; it then gets no padding. */
   readonly scroll?: boolean;
   readonly scrollRef?: Ref<ScrollView>;
@@ -28,6 +30,7 @@ export function Screen({
   header,
   footer,
   footerStyle,
+  footerTone,
   scroll = true,
   scrollRef,
   onContentSizeChange,
@@ -35,6 +38,7 @@ export function Screen({
   children,
 }: Props): ReactElement {
   const styles = useStyles();
+  const { tones } = useTheme();
   const insets = useSafeAreaInsets();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const homeBar = aboveTabBar ? 0 : insets.bottom;
@@ -62,7 +66,13 @@ export function Screen({
         <View style={[styles.fill, { paddingBottom: underContent }, contentStyle]}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.dock, { paddingBottom: homeBar }]}>
+        <View
+          style={[
+            styles.dock,
+            { paddingBottom: homeBar },
+            footerTone && { backgroundColor: tones[footerTone].tint },
+          ]}
+        >
           <View style={[styles.footer, footerStyle]}>{footer}</View>
         </View>
       ) : null}

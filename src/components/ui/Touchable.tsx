@@ -7,6 +7,7 @@ import {
   type View,
   type ViewStyle,
 } from "react-native";
+import { getSpaceKeyProps } from "./space-key";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
   readonly style?: StyleProp<ViewStyle>;
@@ -20,6 +21,7 @@ export function Touchable({ style, disabled, ...rest }: TouchableProps): ReactEl
       role="button"
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...getSpaceKeyProps(rest.role)}
       {...rest}
     />
   );

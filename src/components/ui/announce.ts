@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from "react-native";
 
-/** Has a screen reader say something without moving its focus. */
+/** Has a screen reader say `message` after what it is saying, without moving its focus. */
 export function announce(message: string): void {
-  AccessibilityInfo.announceForAccessibility(message);
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
 }

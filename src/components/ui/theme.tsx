@@ -1,3 +1,4 @@
+import memoizeOne from "memoize-one";
 import { createContext, use, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, useColorScheme, type TextStyle } from "react-native";
 import {
@@ -23,6 +24,7 @@ export interface Theme extends Palette {
 
 const LARGE_FONT_SCALE = 1.3;
 const MAX_FONT_SCALE = 2;
+const MAX_PINNED_FONT_SCALE = 1.3;
 /** Display type stops growing here, or one word would not fit a narrow phone. */
 const MAX_FONT_SIZE = 40;
 
@@ -47,6 +49,19 @@ export function ThemeProvider({ children }: { readonly children: ReactNode }): R
 
 export function useTheme(): Theme {
   return use(ThemeContext);
+}
+
+const capFontScale = memoizeOne((theme: Theme): Theme =>
+  theme.fontScale > MAX_PINNED_FONT_SCALE ? buildTheme(theme, MAX_PINNED_FONT_SCALE) : theme,
+);
+
+/** Limits text growth in a header or footer, which does not scroll and would crowd out the content. */
+export function CappedFontScale({ children }: { readonly children: ReactNode }): ReactElement {
+  return <ThemeContext value={useCappedTheme()}>{children}</ThemeContext>;
+}
+
+export function useCappedTheme(): Theme {
+  return capFontScale(useTheme());
 }
 
 export function inkOf({ colors, tones }: Theme, color: ColorName, tone?: Tone): string {

@@ -66,6 +66,8 @@ async function enterAnswer(page: Page, question: Question, answer: string, useKe
     return page.getByRole("radio").nth(question.choices.indexOf(answer)).click();
   }
   if (!useKeypad) return getAnswerField(page).fill(answer);
+  // A tall question collapses the keypad, and a tap on the field opens it.
+  await getAnswerField(page).click({ force: true });
   const keypad = page.getByRole("group", { name: "Keypad" });
   for (const { label } of pressesFor(answer, question.extraKeys)) {
     await keypad.getByRole("button", { name: label, exact: true }).click();
