@@ -37,6 +37,11 @@ export function bracketed(amount: Amount): string {
   return amount.valueOf() < 0 ? `(${written(amount)})` : written(amount);
 }
 
+/** `coefficient` times a substituted `operand`: "3(x+1)", "-(x+1)", "(1/2)(4)". */
+export function formatProduct(coefficient: Amount, operand: MathPart): string {
+  return math`${coefficient}u`.replace("u", `(${written(operand)})`);
+}
+
 /**
  * Writes math the way a textbook would, whatever amounts are put into it. With 1, −3 and 0,
  * math`${a}x^2 + ${b}x + ${c}` is "x^2-3x". Strings are put in as they are.

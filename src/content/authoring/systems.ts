@@ -32,7 +32,7 @@ export function buildSystemTask(
   system: string,
 ): { stem: Markup; problem: string } {
   return task(
-    "Solve the system. Write a pair $(x, y)$, or press None or All.",
+    "Solve the system. Enter a pair $(x, y)$, **None** for no solution, or **All** for infinitely many.",
     `Solve by ${method}`,
     system,
   );

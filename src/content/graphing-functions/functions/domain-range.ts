@@ -158,7 +158,7 @@ const unboundedDomainRange: Template = {
             `The corner ${corner} is the ${extreme} point, and the arms go ${direction} forever.`,
           ];
     return {
-      stem: `Both arms of this graph go on forever. What is its **${term}**? Write an inequality using $${letter}$, or press All for all real numbers.`,
+      stem: `Both arms of this graph go on forever. What is its **${term}**? Write an inequality using $${letter}$, or enter **All** for all real numbers.`,
       figure: buildPlane([{ kind: "absolute", a, vertex }], [vertex]),
       answer,
       hints: [

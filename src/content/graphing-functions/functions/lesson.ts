@@ -73,15 +73,8 @@ export const lesson: Lesson = {
       name: "piecewise",
       title: "One function, two rules",
       body: `A movie theater has one price for kids and another for adults. A **piecewise function** is like that: the input decides which rule you use. You never use both.
-        Let’s find $f(3)$.`,
-      figure: {
-        kind: "table",
-        head: ["Rule", "Use it if"],
-        rows: [
-          ["$f(x)=x+6$", "$x<3$"],
-          ["$f(x)=2x-1$", "$x>=3$"],
-        ],
-      },
+        Let’s find $f(3)$.
+        $f(x)={x+6 "if" x<3; 2x-1 "if" x>=3}$`,
       steps: [
         "Test the input in each condition. $3<3$ is false and $3>=3$ is true, so use the second rule.",
         step("Put $3$ in place of $x$.", "f(3)=2(3)-1=5"),

@@ -140,34 +140,28 @@ const piecewise: Template = {
     const c = random.intExcept(-9, 9, a * input + b - input ** 2);
     const leftHasBoundary = random.coin();
     const left = {
-      definition: `f(x)=${math`${a}x + ${b}`}`,
+      rule: math`${a}x + ${b}`,
       condition: `x${leftHasBoundary ? "<=" : "<"}${boundary}`,
       output: a * input + b,
     };
     const right = {
-      definition: `f(x)=${math`x^2 + ${c}`}`,
+      rule: math`x^2 + ${c}`,
       condition: `x${leftHasBoundary ? ">" : ">="}${boundary}`,
       output: input ** 2 + c,
     };
     const piece = input < boundary || (input === boundary && leftHasBoundary) ? left : right;
+    const cases = [left, right].map(({ rule, condition }) => `${rule} "if" ${condition}`);
+    const definition = `f(x)=${piece.rule}`;
     return {
-      stem: `This piecewise function has two rules. Find $f(${input})$.`,
-      figure: {
-        kind: "table",
-        head: ["Rule", "Use it if"],
-        rows: [left, right].map(({ definition, condition }) => [
-          `$${definition}$`,
-          `$${condition}$`,
-        ]),
-      },
+      stem: `Find $f(${input})$ for this piecewise function.\n$f(x)={${cases.join("; ")}}$`,
       answer: piece.output,
       hints: [
         `When $x$ is $${input}$, which is true: $${left.condition}$ or $${right.condition}$?`,
         `Use only the rule for $${piece.condition}$. Put $${input}$ in place of $x$.`,
       ],
       steps: [
-        step(`The input $${input}$ fits $${piece.condition}$, so use that rule.`, piece.definition),
-        ...workedSteps(formatValueProblem(piece.definition, `f(${input})`)),
+        step(`The input $${input}$ fits $${piece.condition}$, so use that rule.`, definition),
+        ...workedSteps(formatValueProblem(definition, `f(${input})`)),
       ],
     };
   },

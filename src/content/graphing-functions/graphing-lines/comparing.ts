@@ -79,24 +79,27 @@ const compareTableGraph: Template = {
     const { rise, run } = splitSlope(graphed.slope);
     const names = ["A", "B"];
     return {
-      stem: `Line A is in the graph. Line B goes through ${rows.map((row) => `$${formatPoint(row)}$`).join(", ")}. Which statement is true?`,
-      figure: buildPlane([buildLinePlot(graphed)], [start, end]),
+      stem: "Line A is in the table. Line B is in the graph. Which statement is true?",
+      figure: {
+        ...buildPlane([buildLinePlot(graphed)], [start, end]),
+        table: buildPointTable(rows),
+      },
       choices: names.flatMap((first) => names.map((second) => describeComparison(first, second))),
       answer: describeComparison(
-        graphed.slope.gt(tabled.slope) ? "A" : "B",
-        graphed.intercept > tabled.intercept ? "A" : "B",
+        graphed.slope.gt(tabled.slope) ? "B" : "A",
+        graphed.intercept > tabled.intercept ? "B" : "A",
       ),
       hints: [
-        `Find the slope and the $y$-intercept of each line. Line A goes through $${formatPoint(start)}$ and $${formatPoint(end)}$.`,
-        `Line B has slope $${formatSlopeQuotient(rows[1], rows[2])}$. Its $y$-intercept is in the row where $x$ is $0$.`,
+        `Find the slope and the $y$-intercept of each line. Line B goes through $${formatPoint(start)}$ and $${formatPoint(end)}$.`,
+        `Line A has slope $${formatSlopeQuotient(rows[1], rows[2])}$. Its $y$-intercept is in the row where $x$ is $0$.`,
       ],
       steps: [
         step(
-          `Line A crosses the $y$-axis at $${graphed.intercept}$. It rises $${rise}$ for a run of $${run}$.`,
+          `Line B crosses the $y$-axis at $${graphed.intercept}$. It rises $${rise}$ for a run of $${run}$.`,
           `m=${written(graphed.slope)}`,
         ),
         step(
-          `Line B has $y$-intercept $${tabled.intercept}$, in the row where $x$ is $0$. Two rows give its slope.`,
+          `Line A has $y$-intercept $${tabled.intercept}$, in the row where $x$ is $0$. Two rows give its slope.`,
           `m=${formatSlopeQuotient(rows[1], rows[2])}=${written(tabled.slope)}`,
         ),
       ],

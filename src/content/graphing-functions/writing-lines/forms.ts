@@ -75,7 +75,7 @@ const spotPointSlopeError: Template = {
     const slope = random.signed(2, 5);
     return {
       ...spotTheError(random, {
-        goal: `write the line through $${formatPoint([x, y])}$ with slope $${slope}$`,
+        goal: `write an equation from the point $${formatPoint([x, y])}$ and the slope $${slope}$`,
         slips: {
           sign: `Point-slope form subtracts each coordinate. The $x$-coordinate is $${x}$, so the parentheses should hold ${inline`x - ${x}`}.`,
           distribute: `The $${slope}$ has to multiply both terms in the parentheses.`,

@@ -22,18 +22,6 @@ export const lesson: Lesson = {
       ),
     },
     {
-      name: "two-points",
-      title: "The equation through two points",
-      body: `Given **two points** or a table, find the slope first. Then use either point to **find b**. That works because every point on a line makes its equation true.
-        Let’s write the line through $(2, 1)$ and $(4, 7)$.`,
-      steps: [
-        step("Find the slope.", "m=(7-1)/(4-2)=3"),
-        step("Put the slope and the point $(2, 1)$ into $y=mx+b$.", "1=3(2)+b"),
-        step("Subtract $6$ from both sides.", "b=-5"),
-        step("Write the equation with $m$ and $b$ filled in.", "y=3x-5"),
-      ],
-    },
-    {
       name: "point-slope",
       title: "Point-slope form subtracts",
       trap: true,
@@ -44,6 +32,13 @@ export const lesson: Lesson = {
         step("Put the numbers in, with parentheses around the negative one.", "y-4=2(x-(-3))"),
         step("Subtracting $-3$ is the same as adding $3$.", "y-4=2(x+3)"),
       ],
+    },
+    {
+      name: "two-points",
+      title: "The equation through two points",
+      body: `Given **two points**, or two rows of a table, find the slope first. Then put the slope and either point into point-slope form. Get $y$ alone to **find b**.
+        Let’s write the line through $(2, 1)$ and $(4, 7)$.`,
+      problem: "Write the equation of the line through (2, 1) and (4, 7)",
     },
     {
       name: "parallel-perpendicular",

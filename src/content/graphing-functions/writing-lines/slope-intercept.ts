@@ -14,7 +14,7 @@ import {
   splitSlope,
   type Line,
 } from "../../authoring/lines";
-import { inline, written } from "../../authoring/math";
+import { bracketed, formatProduct, inline, written } from "../../authoring/math";
 import { buildPlane, buildPointTable, formatPoint } from "../../authoring/plane";
 import { step, workedSteps } from "../../authoring/steps";
 import type { Template } from "../../authoring/types";
@@ -34,8 +34,8 @@ function pickLineAndPoint(random: Random, slope: Fraction): [Line, Point] {
   return [line, getPointAt(line, run * random.signed(1, run === 1 ? 4 : 2))];
 }
 
-function buildInterceptHint({ slope }: Line, [x, y]: Point): Markup {
-  return `Put the slope and the point into $y=mx+b$, and solve ${inline`${y} = ${slope}(${x}) + b`} for $b$.`;
+function buildPointSlopeHint({ slope }: Line, [x, y]: Point): Markup {
+  return `Start with point-slope form, $y-${bracketed(y)}=${formatProduct(slope, `x-${bracketed(x)}`)}$. Then get $y$ alone.`;
 }
 
 const slopeAndIntercept: Template = {
@@ -92,7 +92,7 @@ const pointAndSlope: Template = {
       answer: formatLine(line),
       hints: [
         `You know $m$. The point $${formatPoint(point)}$ is not on the $y$-axis, so you still have to find $b$.`,
-        buildInterceptHint(line, point),
+        buildPointSlopeHint(line, point),
       ],
     };
   },
@@ -112,7 +112,7 @@ const twoPoints: Template = {
       answer: formatLine(line),
       hints: [
         `Find the slope first. How much does $y$ change as $x$ goes from $${from[0]}$ to $${to[0]}$?`,
-        `The slope is $${formatSlopeQuotient(from, to)}$. Work it out, then use either point to find $b$.`,
+        `The slope is $${formatSlopeQuotient(from, to)}$. Work it out, then put it into point-slope form with either point.`,
       ],
     };
   },
@@ -137,7 +137,7 @@ const fromTable: Template = {
       answer: formatLine(line),
       hints: [
         `Each row is a point. Use ${rows} to find the slope.`,
-        `The slope is $${formatSlopeQuotient(getRow(0), getRow(1))}$. No row has $x=0$, so put one row into $y=mx+b$ to find $b$.`,
+        `The slope is $${formatSlopeQuotient(getRow(0), getRow(1))}$. Put it into point-slope form with any row, then get $y$ alone.`,
       ],
       steps: [
         `Each row is a point on the line. Take ${rows}.`,
@@ -161,7 +161,7 @@ const parallel: Template = {
       answer: formatLine(line),
       hints: [
         `Parallel lines are equally steep. Which number in $${given}$ does your line share?`,
-        buildInterceptHint(line, point),
+        buildPointSlopeHint(line, point),
       ],
     };
   },
@@ -187,7 +187,7 @@ const perpendicular: Template = {
       answer: formatLine(line),
       hints: [
         `The given slope is $${written(given.slope)}$. Flip it and change its sign to get yours.`,
-        buildInterceptHint(line, point),
+        buildPointSlopeHint(line, point),
       ],
     };
   },

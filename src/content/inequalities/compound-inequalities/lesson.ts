@@ -20,7 +20,7 @@ export const lesson: Lesson = {
       title: "Between two numbers",
       body: `“$x>=-2$ and $x<3$” puts $x$ between two numbers. The short way to write it is:
         $-2<=x<3$
-        **Interval notation** is shorter still: $[-2, 3)$. A **square bracket** includes its endpoint, like a closed circle. A **parenthesis** leaves it out. Infinity, $∞$, always gets a parenthesis.`,
+        **Interval notation** is shorter still: $[-2, 3)$. A **square bracket** includes its endpoint, like a closed circle. A **parenthesis** leaves it out. The symbol for infinity, $∞$, always gets a parenthesis.`,
       figure: {
         kind: "number-line",
         axis: { min: -4, max: 5 },

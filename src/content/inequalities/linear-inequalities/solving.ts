@@ -92,7 +92,7 @@ const bothSides: Template = {
       answer: `x${scaledSymbol(symbol, a - c)}${boundary}`,
       hints: [
         `Gather the $x$ terms of $${left}$ and ${inline`${c}x`} on one side. Watch the sign of what you get.`,
-        `${left === expanded ? "" : `Distribute the $${a}$. `}${undoAdding(math`${c}x`)}.`,
+        `${left === expanded ? "" : `Distribute the $${a}$. `}${undoAdding(math`${Math.min(a, c)}x`)}.`,
       ],
     };
   },

@@ -5,7 +5,7 @@ import type { Markup } from "../../../domain/typeset/markup";
 import { shuffledChoices } from "../../authoring/choices";
 import { isLess, isStrict } from "../../authoring/inequalities";
 import { createLine, formatRule, getPointAt, type Line } from "../../authoring/lines";
-import { inline } from "../../authoring/math";
+import { formatProduct, sumOf } from "../../authoring/math";
 import { buildPlane, formatPoint, pickPoint } from "../../authoring/plane";
 import { step } from "../../authoring/steps";
 import type { Template } from "../../authoring/types";
@@ -36,7 +36,8 @@ function pickHalfPlaneContaining(random: Random, line: Line, point: Point): Half
 function describeTest(halfPlane: HalfPlane, [x, y]: Point): Markup {
   const { line, comparator } = halfPlane;
   const [, boundary] = getPointAt(line, x);
-  return `Test $${formatPoint([x, y])}$ in $${formatHalfPlane(halfPlane)}$. The right side is ${inline`${line.slope}(${x}) + ${line.intercept} = ${boundary}`}, and $${y}${comparator}${boundary}$`;
+  const substituted = sumOf([formatProduct(line.slope, x), line.intercept]);
+  return `Test $${formatPoint([x, y])}$ in $${formatHalfPlane(halfPlane)}$. The right side is $${substituted}=${boundary}$, and $${y}${comparator}${boundary}$`;
 }
 
 const testPoint: Template = {
@@ -159,7 +160,7 @@ const boundaryPoint: Template = {
     };
     const system = random.shuffle<HalfPlane>([failing, passing]);
     const describeOnBoundary = (halfPlane: HalfPlane): Markup =>
-      `The boundary of $${formatHalfPlane(halfPlane)}$ is left out, and the point is on it.`;
+      `It is on the boundary of $${formatHalfPlane(halfPlane)}$, which doesn’t count.`;
     const describeWrongSide = (halfPlane: HalfPlane): Markup =>
       `It is ${isLess(halfPlane.comparator) ? "above" : "below"} the boundary of $${formatHalfPlane(halfPlane)}$.`;
     return {

@@ -1,6 +1,6 @@
 import { shuffledChoices, spotTheError } from "../../authoring/choices";
 import { createStandardLine, formatStandardLine, type StandardLine } from "../../authoring/lines";
-import { fraction, inline, math, written } from "../../authoring/math";
+import { inline, math } from "../../authoring/math";
 import { pickPoint } from "../../authoring/plane";
 import { step } from "../../authoring/steps";
 import { formatSystem, pickSystem, scaleLine } from "../../authoring/systems";
@@ -41,6 +41,24 @@ const chooseMultiplier: Template = {
   },
 };
 
+/** The results of multiplying only some terms of `line` by `factor`. */
+function listPartlyScaledLines(line: StandardLine, factor: number): StandardLine[] {
+  const scaled = scaleLine(line, factor);
+  return [
+    { ...scaled, c: line.c },
+    { ...scaled, b: line.b },
+    { ...line, a: scaled.a },
+  ];
+}
+
+/** Whether each of `lines` crosses the non-vertical line `fixed` at a different x. */
+function haveDistinctIntersections(fixed: StandardLine, lines: readonly StandardLine[]): boolean {
+  const xValues = lines.map(
+    ({ a, b, c }) => (fixed.c * b - c * fixed.b) / (fixed.a * b - a * fixed.b),
+  );
+  return xValues.every(Number.isFinite) && new Set(xValues).size === lines.length;
+}
+
 const equivalentSystem: Template = {
   name: "equivalent-system",
   difficulty: 2,
@@ -49,6 +67,7 @@ const equivalentSystem: Template = {
   mistakes: ["scale-some-terms"],
   make(random) {
     const solution = pickPoint(random, 4);
+    const factor = random.int(2, 4);
     const [first, second] = random.until(
       () =>
         pickSystem(random, solution, () => [
@@ -57,18 +76,18 @@ const equivalentSystem: Template = {
           random.int(1, 3),
           random.signed(1, 3),
         ]),
-      ([, line]) => line.c !== 0,
+      ([fixed, line]) =>
+        haveDistinctIntersections(fixed, [line, ...listPartlyScaledLines(line, factor)]),
     );
-    const factor = random.int(2, 4);
     const scaled = scaleLine(second, factor);
     const formatChoice = (line: StandardLine): string => `$${formatSystem([first, line])}$`;
     return {
       stem: `Which system has the same solution as this one?\n$${formatSystem([first, second])}$`,
-      ...shuffledChoices(random, formatChoice(scaled), [
-        formatChoice({ ...scaled, c: second.c }),
-        formatChoice({ ...scaled, b: second.b }),
-        formatChoice({ ...second, a: scaled.a }),
-      ]),
+      ...shuffledChoices(
+        random,
+        formatChoice(scaled),
+        listPartlyScaledLines(second, factor).map(formatChoice),
+      ),
       hints: [
         `Only $${formatStandardLine(second)}$ has changed. What can you do to an equation without changing its solutions?`,
         `${inline`${second.a}x`} was multiplied by $${factor}$. Do the same to the other two terms.`,
@@ -107,17 +126,20 @@ const spotSubtractionError: Template = {
         goal: `solve $${formatStandardLine(first)}$ and $${formatStandardLine(second)}$ by subtracting`,
         slips: {
           subtract: `Subtracting a negative adds, so $${b1}y-(${math`${-b2}y`})$ is $${b1 + b2}y$.`,
-          divide: `The division is upside down. Divide $${difference}$ by $${b1 + b2}$.`,
-          move: `With $y=${y}$, the first equation is $x+${b1 * y}=${first.c}$. The $${b1 * y}$ has to be subtracted, not added.`,
+          divide: `To undo multiplying by $${b1 + b2}$, divide by it. It was subtracted instead.`,
+          substitute: `With $y=${y}$, the term $${b1}y$ is $${b1 * y}$. The $${b1}$ was dropped.`,
+          move: `The $${b1 * y}$ has to be subtracted from $${first.c}$, not added.`,
         },
         work(slip) {
           const coefficient = slip === "subtract" ? b1 - b2 : b1 + b2;
-          const yValue =
-            slip === "divide"
-              ? fraction(coefficient, difference)
-              : fraction(difference, coefficient);
-          const xValue = yValue.mul(slip === "move" ? b1 : -b1).add(first.c);
-          return [`${coefficient}y=${difference}`, `y=${written(yValue)}`, `x=${written(xValue)}`];
+          const yValue = slip === "divide" ? difference - coefficient : difference / coefficient;
+          const yTerm = slip === "substitute" ? yValue : b1 * yValue;
+          return [
+            `${coefficient}y=${difference}`,
+            `y=${yValue}`,
+            `x+${yTerm}=${first.c}`,
+            `x=${slip === "move" ? first.c + yTerm : first.c - yTerm}`,
+          ];
         },
       }),
       hints: [

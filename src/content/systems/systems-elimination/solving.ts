@@ -103,9 +103,13 @@ const scaleBoth: Template = {
     const solution = pickPoint(random, 4);
     const sign = random.sign();
     // The y terms have the smaller common multiple, so the hints and the engine both eliminate y.
+    // Neither equation can be divided through to give y a coefficient of 1.
     const [[a1, a2], [b1, b2]] = random.until(
       () => [random.pick(COPRIME_PAIRS), random.pick(COPRIME_PAIRS)] as const,
-      ([xPair, yPair]) => yPair[0] * yPair[1] < xPair[0] * xPair[1],
+      ([xPair, yPair]) =>
+        yPair[0] * yPair[1] < xPair[0] * xPair[1] &&
+        xPair[0] % yPair[0] !== 0 &&
+        xPair[1] % yPair[1] !== 0,
     );
     const system = pickSystem(random, solution, () => [a1, sign * b1, a2, -sign * b2]);
     return {

@@ -7,7 +7,7 @@ import {
   formatStandardLine,
   type StandardLine,
 } from "../../authoring/lines";
-import { fraction, inline, math, sumOf } from "../../authoring/math";
+import { formatProduct, fraction, inline, math, sumOf } from "../../authoring/math";
 import {
   buildPlane,
   describeHorizontalMove,
@@ -72,7 +72,7 @@ const testPair: Template = {
       steps: system.map(({ a, b, c }, index) =>
         step(
           `$${formatPoint(solution)}$ makes the ${index === 0 ? "first equation true" : "second equation true too"}.`,
-          math`${a}(${x}) + ${b}(${y}) = ${c}`,
+          `${sumOf([formatProduct(a, x), formatProduct(b, y)])}=${c}`,
         ),
       ),
     };

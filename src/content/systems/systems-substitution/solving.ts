@@ -8,7 +8,7 @@ import {
   type Line,
   type StandardLine,
 } from "../../authoring/lines";
-import { fraction, inline, math, sumOf } from "../../authoring/math";
+import { formatProduct, fraction, inline, math, sumOf } from "../../authoring/math";
 import { formatPoint, pickPoint } from "../../authoring/plane";
 import { step, workedSteps } from "../../authoring/steps";
 import { twoPeople } from "../../authoring/stories";
@@ -25,7 +25,7 @@ const TALLIES = [
 ] as const;
 
 function buildSubstitutionHint(line: Line, { a, b, c }: StandardLine): Markup {
-  const yTerm = b === 1 ? `(${formatRule(line)})` : `${b === -1 ? "-" : b}(${formatRule(line)})`;
+  const yTerm = formatProduct(b, formatRule(line));
   return `Put it into the second equation, and solve $${sumOf([math`${a}x`, yTerm])}=${c}$.`;
 }
 

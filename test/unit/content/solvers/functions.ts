@@ -21,12 +21,13 @@ export const solvers = {
       ? "No. One input has two outputs."
       : "Yes. Each input has exactly one output.";
   },
-  piecewise({ numbers: [x], figure }) {
-    const pieces = figure.rows.map((row) => row.flatMap(formulasIn));
-    const outputs = pieces
-      .filter(([, condition]) => holdsAt(condition, { x }))
-      .map(([definition]) => valueAt(definition.split("=")[1], { x }));
-    return outputs.join(", ");
+  piecewise({ numbers: [x], stem }) {
+    const pieces = /\{(.+)\}/
+      .exec(stem)[1]
+      .split("; ")
+      .map((piece) => piece.split(' "if" '));
+    const matching = pieces.filter(([, condition]) => holdsAt(condition, { x }));
+    return matching.map(([rule]) => valueAt(rule, { x })).join(", ");
   },
   "read-output": ({ numbers: [x], figure }) => evaluatePlot(figure.plots[0], x),
   "read-input": ({ numbers: [y], figure }) =>

@@ -1,4 +1,4 @@
-import { computeSlope, passesThrough, readPoints, samplePlot } from "../support/graphs";
+import { computeSlope, passesThrough, readTablePoints, samplePlot } from "../support/graphs";
 import { formulasIn, valueAt } from "../support/reading";
 
 const evaluateLine = (equation, x) => valueAt(equation.split("=")[1], { x });
@@ -38,9 +38,9 @@ export const solvers = {
       choice.includes("steeper") === isSteeper &&
       choice.includes(shift > 0 ? `up $${shift}$` : `down $${-shift}$`);
   },
-  "compare-table-graph"({ stem, figure }) {
-    const a = fitLine(samplePlot(figure.plots[0], [0, 1]));
-    const b = fitLine(readPoints(stem));
+  "compare-table-graph"({ figure }) {
+    const a = fitLine(readTablePoints(figure.table));
+    const b = fitLine(samplePlot(figure.plots[0], [0, 1]));
     const nameGreater = (property) => (a[property] > b[property] ? "A" : "B");
     return (choice) =>
       ["slope", "intercept"].every((property) =>

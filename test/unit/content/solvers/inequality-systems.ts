@@ -36,7 +36,7 @@ export const solvers = {
     ({ numbers: [x, y] }) =>
     (choice) => {
       const [inequality] = formulasIn(choice);
-      const position = ["below", "on it", "above"][
+      const position = ["below", "on the", "above"][
         Math.sign(y - evaluateBoundary(inequality, x)) + 1
       ];
       return !holdsAt(inequality, { x, y }) && choice.includes(position);

@@ -24,6 +24,10 @@ export const solvers = {
         [0, 0],
         [x, y],
       ]),
+  "sequence-term"({ numbers: [position, ...terms] }) {
+    while (terms.length < position) terms.push(2 * terms.at(-1) - terms.at(-2));
+    return terms.at(-1);
+  },
   "sequence-rule":
     ({ formulas }) =>
     (answer) =>
