@@ -11,10 +11,14 @@ import { useViewport } from "./useViewport";
 
 /** Any figure, as wide as its parent, with a text equivalent for screen readers. */
 export function FigureView({ figure }: { readonly figure: Figure }): ReactElement {
-  return figure.kind === "table" ? (
-    <TableView table={figure} />
-  ) : (
-    <DrawnFigureView figure={figure} />
+  if (figure.kind === "table") return <TableView table={figure} />;
+  if (figure.kind !== "plane" || !figure.table) return <DrawnFigureView figure={figure} />;
+  const { table, ...plane } = figure;
+  return (
+    <View style={styles.figure}>
+      <TableView table={table} />
+      <DrawnFigureView figure={plane} />
+    </View>
   );
 }
 

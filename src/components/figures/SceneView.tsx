@@ -10,7 +10,7 @@ import { useTheme, type Theme } from "../ui/theme";
 
 const DASH_PATTERN = [7, 7];
 /** In font units. */
-const HALO_WIDTH = 230;
+const HALO_WIDTH = 260;
 
 interface Props {
   readonly scene: Scene;
@@ -19,7 +19,7 @@ interface Props {
   readonly halo?: boolean;
 }
 
-export function getSceneColors({ colors, tones, dark }: Theme): Record<SceneColor, string> {
+function getSceneColors({ colors, tones, dark }: Theme): Record<SceneColor, string> {
   return {
     ink: colors.ink,
     muted: colors.muted,
@@ -34,8 +34,9 @@ export function getSceneColors({ colors, tones, dark }: Theme): Record<SceneColo
 }
 
 function getLabelTransform({ bounds, drawing, fontSize }: Label): string {
+  const left = bounds.x + (bounds.width - drawing.width * fontSize) / 2;
   const baseline = bounds.y + drawing.ascent * fontSize;
-  return `translate(${bounds.x.toFixed(2)} ${baseline.toFixed(2)}) scale(${fontSize / UNITS_PER_EM})`;
+  return `translate(${left.toFixed(2)} ${baseline.toFixed(2)}) scale(${fontSize / UNITS_PER_EM})`;
 }
 
 /** A laid-out figure, which a screen reader treats as one image. */

@@ -1,7 +1,12 @@
 import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
-import { LIMITS } from "../../domain/algebra/limits";
 import type { Command } from "../../domain/entry/editor";
+import {
+  INITIAL_KEY_BUFFER,
+  interpretCaretChange,
+  interpretTextChange,
+  type KeyBufferChange,
+} from "../../domain/entry/key-buffer";
 
 export interface HardwareKeysProps {
   readonly ref: Ref<{ focus: () => void }>;
@@ -20,9 +25,6 @@ export interface HardwareKeysProps {
 /** Props for a view whose buttons must leave the focus in the field. On phones they all do. */
 export const KEEPS_FOCUS = {};
 
-const MIDDLE = 2 * LIMITS.characters;
-const FILLER = "~".repeat(2 * MIDDLE);
-
 /** The field as a hardware keyboard and a screen reader meet it. It draws nothing. */
 export function HardwareKeys(props: HardwareKeysProps): ReactElement {
   const { label, speech, disabled } = props;
@@ -40,10 +42,7 @@ export function HardwareKeys(props: HardwareKeysProps): ReactElement {
   );
 }
 
-/**
- * A hidden input that hears a hardware keyboard. Phones report neither arrows nor, on Android, any
- * hardware key, so it holds filler text, and keys are told from how its text and caret change.
- */
+/** Receives hardware keyboard input without opening the soft keyboard. */
 function HiddenInput({
   ref,
   autoFocus,
@@ -53,54 +52,51 @@ function HiddenInput({
   onFocusChange,
 }: HardwareKeysProps): ReactElement {
   const input = useRef<TextInput>(null);
-  // Typing and Backspace leave the count of characters after the caret alone. Only arrows change it.
-  const seen = useRef({ length: FILLER.length, afterCaret: MIDDLE });
+  const buffer = useRef(INITIAL_KEY_BUFFER);
   const caretCheck = useRef(0);
   useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }));
   useEffect(() => () => cancelAnimationFrame(caretCheck.current), []);
 
   const restoreCaret = (): void => {
-    const caret = seen.current.length - seen.current.afterCaret;
+    const { caret } = buffer.current;
     input.current?.setSelection(caret, caret);
   };
 
-  const hearText = (text: string): void => {
-    const { length, afterCaret } = seen.current;
-    seen.current.length = text.length;
-    if (text.length < length) onCommand({ kind: "delete" });
-    else onText(text.slice(length - afterCaret, text.length - afterCaret));
+  const applyChange = (change: KeyBufferChange): void => {
+    buffer.current = change.buffer;
+    if (change.insertedText) onText(change.insertedText);
+    if (change.command) onCommand(change.command);
   };
 
-  const hearCaret = (start: number, end: number): void => {
-    const moved = start - (seen.current.length - seen.current.afterCaret);
-    if (start !== end || Math.abs(moved) > 1) restoreCaret();
-    else if (moved !== 0) {
-      seen.current.afterCaret -= moved;
-      onCommand({ kind: moved > 0 ? "right" : "left" });
-    }
+  const handleSelection = (start: number, end: number): void => {
+    if (start === end) applyChange(interpretCaretChange(buffer.current, start));
+    if (start !== end || start !== buffer.current.caret) restoreCaret();
   };
 
   return (
     <TextInput
       ref={input}
       aria-hidden
-      defaultValue={FILLER}
+      defaultValue={INITIAL_KEY_BUFFER.text}
       autoFocus={autoFocus}
       showSoftInputOnFocus={false}
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
+      spellCheck={false}
       smartInsertDelete={false}
       caretHidden
       // A single-line input would turn a paste's line breaks into spaces.
       multiline
       submitBehavior="submit"
       onSubmitEditing={onSubmit}
-      onChangeText={hearText}
+      onChangeText={(text) => applyChange(interpretTextChange(buffer.current, text))}
       onSelectionChange={({ nativeEvent: { selection } }) => {
         // A typed key's two events come in either order, so the caret is judged after both.
         cancelAnimationFrame(caretCheck.current);
-        caretCheck.current = requestAnimationFrame(() => hearCaret(selection.start, selection.end));
+        caretCheck.current = requestAnimationFrame(() =>
+          handleSelection(selection.start, selection.end),
+        );
       }}
       onFocus={() => {
         restoreCaret();

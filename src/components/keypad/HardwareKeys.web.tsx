@@ -56,13 +56,13 @@ export function HardwareKeys({
     return () => document.removeEventListener("keydown", resume, true);
   }, [autoFocus, disabled]);
 
-  const hearText = (event: SyntheticEvent<HTMLInputElement>, characters: string): void => {
+  const handleText = (event: SyntheticEvent<HTMLInputElement>, characters: string): void => {
     event.preventDefault();
     if (isAllSelected(event.currentTarget)) onCommand(CLEAR);
     onText(characters);
   };
 
-  const hearKey = (event: KeyboardEvent<HTMLInputElement>): void => {
+  const handleKeyDown = (event: KeyboardEvent<HTMLInputElement>): void => {
     const { key, altKey, repeat, currentTarget } = event;
     const command = COMMANDS[key];
     if (altKey || (!command && key !== "Enter")) return;
@@ -86,9 +86,11 @@ export function HardwareKeys({
       autoComplete="off"
       spellCheck={false}
       disabled={disabled}
-      onKeyDown={hearKey}
-      onBeforeInput={(event) => hearText(event, event.data)}
-      onPaste={(event) => hearText(event, event.clipboardData.getData("text"))}
+      onKeyDown={handleKeyDown}
+      onBeforeInput={(event) => handleText(event, event.data)}
+      onPaste={(event) => handleText(event, event.clipboardData.getData("text"))}
+      // Every edit but Cut is intercepted above.
+      onInput={({ currentTarget }) => currentTarget.value === "" && onCommand(CLEAR)}
       onFocus={() => onFocusChange(true)}
       onBlur={() => onFocusChange(false)}
       style={INVISIBLE}

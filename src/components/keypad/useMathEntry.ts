@@ -1,5 +1,11 @@
 import { useState, useSyncExternalStore } from "react";
-import { edit, EMPTY_ENTRY, textOf, type Command, type Entry } from "../../domain/entry/editor";
+import {
+  applyCommand,
+  EMPTY_ENTRY,
+  textOf,
+  type Command,
+  type Entry,
+} from "../../domain/entry/editor";
 
 type Listener = (editedByLearner: boolean) => void;
 
@@ -18,7 +24,7 @@ function createMathEntry(initialText: string): MathEntry {
   let text = "";
   const update = (command: Command, byLearner: boolean): void => {
     const textBefore = text;
-    state = edit(state, command);
+    state = applyCommand(state, command);
     text = textOf(state);
     listeners.forEach((listener) => listener(byLearner && text !== textBefore));
   };

@@ -6,6 +6,9 @@ import { holdsMath, type Chunk } from "../../domain/typeset/paragraph";
 import { AppText } from "../ui/AppText";
 import { MathDrawing, type MathColors } from "./MathDrawing";
 
+/** Native text measurement may drop an ordinary trailing space. */
+const NO_BREAK_SPACE = "\u00a0";
+
 export interface FlowProps extends MathColors {
   readonly chunks: readonly Chunk[];
   /** The whole paragraph in words. */
@@ -38,7 +41,7 @@ export function Flow({
             color={colors.color}
             style={[styles.word, piece.bold && styles.bold]}
           >
-            {piece.text}
+            {piece.text.replace(/ +$/, NO_BREAK_SPACE)}
           </AppText>
         );
       }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { RADIUS, SPACE } from "../../constants/theme";
 import type { Markup } from "../../domain/typeset/markup";
@@ -10,10 +10,13 @@ interface Props {
   readonly steps: readonly Markup[];
   /** How many steps have been revealed; all of them when left out. */
   readonly shown?: number;
+  /** The number of the first step, for a list that continues another. */
+  readonly firstNumber?: number;
+  readonly renderAfterStep?: (index: number) => ReactNode;
 }
 
 /** Worked steps, numbered down a rail. */
-export function StepList({ steps, shown }: Props): ReactElement {
+export function StepList({ steps, shown, firstNumber = 1, renderAfterStep }: Props): ReactElement {
   const styles = useStyles();
   const visible = steps.slice(0, shown);
   return (
@@ -25,13 +28,14 @@ export function StepList({ steps, shown }: Props): ReactElement {
             <View style={styles.margin}>
               <View style={styles.number}>
                 <AppText variant="captionStrong" color="accent" center>
-                  {index + 1}
+                  {firstNumber + index}
                 </AppText>
               </View>
               {continues && <View style={styles.rail} />}
             </View>
             <View style={[styles.body, continues && styles.spaced]}>
               <MathText markup={step} align="left" />
+              {renderAfterStep?.(index)}
             </View>
           </View>
         );

@@ -1,6 +1,7 @@
 import { LIMITS } from "../algebra/limits";
+import { convertLatex } from "../algebra/reading/latex";
 import { readPhrase } from "../algebra/syntax/phrases";
-import { spell, type Row } from "../typeset/notation";
+import { getStructureDepth, spell, type Row } from "../typeset/notation";
 import { readNotation } from "../typeset/read";
 import { rolesOf } from "../typeset/roles";
 import { buildStructures } from "../typeset/structure";
@@ -24,8 +25,8 @@ export interface Entry {
   readonly cursor: Cursor;
   /** The keys typed since the cursor was last moved, and where it stood then. */
   readonly run?: Run;
-  /** The last command was refused, since the parser would refuse so long a text. */
-  readonly overflowed?: boolean;
+  /** The member of `LIMITS` for which the last command was rejected. */
+  readonly exceededLimit?: "characters" | "nesting";
 }
 
 interface Run {
@@ -61,38 +62,48 @@ function belongsOutside(slot: Row, text: string): boolean {
   return role === "relation" || role === "comma" || role === "joiner";
 }
 
-function type(entry: Entry, text: string): Entry {
+/** Whether `entry` is a finished answer in words, such as "no solution". Input replaces it. */
+function isPhrase({ cursor, run }: Entry): boolean {
+  return !run && readPhrase(spell(wholeRow(cursor))) !== undefined;
+}
+
+function typeText(entry: Entry, text: string): Entry {
   const { cursor, run = { from: cursor, keys: [] } } = entry;
   const previous = cursor.before[cursor.before.length - 1];
-  if (!entry.run && readPhrase(spell(wholeRow(cursor)))) return type(EMPTY_ENTRY, text);
+  if (isPhrase(entry)) return typeText(EMPTY_ENTRY, text);
   if (text === "^" && !previous) return entry;
   if (text === "^" && !entry.run && previous?.kind === "exponent")
     return { cursor: moveLeft(cursor) };
   if (run.from.inside && cursor.after.length === 0 && belongsOutside(cursor.before, text)) {
-    return type({ cursor: moveRight(cursor) }, text);
+    return typeText({ cursor: moveRight(cursor) }, text);
   }
   return replay({ ...run, keys: [...run.keys, text] });
 }
 
 /** The term before the cursor becomes the numerator. With none there, the numerator comes first. */
 function startFraction(entry: Entry): Entry {
-  const typed = type(entry, "/");
+  const typed = typeText(entry, "/");
   const lacksNumerator = typed.cursor.inside?.structure.slots[0]?.length === 0;
   return lacksNumerator ? { cursor: moveLeft(typed.cursor) } : typed;
 }
 
-function obey(entry: Entry, command: Command): Entry {
+function pasteText(entry: Entry, text: string): Entry {
+  const { cursor } = isPhrase(entry) ? EMPTY_ENTRY : entry;
+  return { cursor: { ...cursor, before: [...cursor.before, ...readNotation(convertLatex(text))] } };
+}
+
+function executeCommand(entry: Entry, command: Command): Entry {
   const { cursor, run } = entry;
   switch (command.kind) {
     case "type": {
       const maySpellPlusMinus = run?.keys[run.keys.length - 1] === "+";
       const isFraction = command.text === "/" && !maySpellPlusMinus;
-      return isFraction ? startFraction(entry) : type(entry, command.text);
+      return isFraction ? startFraction(entry) : typeText(entry, command.text);
     }
     case "fraction":
       return startFraction(entry);
     case "paste":
-      return { cursor: { ...cursor, before: [...cursor.before, ...readNotation(command.text)] } };
+      return pasteText(entry, command.text);
     case "replace":
       return { cursor: cursorAt("end", readNotation(command.text)) };
     case "left":
@@ -111,10 +122,18 @@ function obey(entry: Entry, command: Command): Entry {
   }
 }
 
-export function edit(entry: Entry, command: Command): Entry {
-  const refused = { ...entry, overflowed: true };
-  if ("text" in command && command.text.length > LIMITS.characters) return refused;
-  const edited = obey(entry, command);
-  const adds = "text" in command || command.kind === "fraction";
-  return adds && textOf(edited).length > LIMITS.characters ? refused : edited;
+function findExceededLimit(entry: Entry): Entry["exceededLimit"] {
+  if (getStructureDepth(wholeRow(entry.cursor)) > LIMITS.nesting) return "nesting";
+  return textOf(entry).length > LIMITS.characters ? "characters" : undefined;
+}
+
+/** The entry after `command`. A command that would exceed a limit changes only `exceededLimit`. */
+export function applyCommand(entry: Entry, command: Command): Entry {
+  if ("text" in command && command.text.length > LIMITS.characters) {
+    return { ...entry, exceededLimit: "characters" };
+  }
+  const edited = executeCommand(entry, command);
+  const isInsertion = "text" in command || command.kind === "fraction";
+  const exceededLimit = isInsertion ? findExceededLimit(edited) : undefined;
+  return { ...(exceededLimit ? entry : edited), exceededLimit };
 }

@@ -1,7 +1,7 @@
 import { readPhrase } from "../algebra/syntax/phrases";
 import { isSingleValue, type Atom } from "../typeset/notation";
 import { readNotation } from "../typeset/read";
-import { edit, EMPTY_ENTRY, textOf } from "./editor";
+import { applyCommand, EMPTY_ENTRY, textOf } from "./editor";
 import { skillKeypad } from "./keypads";
 import type { Key } from "./keys";
 import { writeRow } from "./write";
@@ -28,7 +28,7 @@ function keyIds({ kind, text, slots }: Atom): string[] {
 export function textAfter(presses: readonly Key[]): string {
   return textOf(
     presses.reduce(
-      (entry, { command }) => (command.kind === "page" ? entry : edit(entry, command)),
+      (entry, { command }) => (command.kind === "page" ? entry : applyCommand(entry, command)),
       EMPTY_ENTRY,
     ),
   );

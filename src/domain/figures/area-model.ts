@@ -1,6 +1,6 @@
 import { sum } from "es-toolkit";
 import type { AreaModelFigure } from "../models/figure";
-import { ABOVE, anchorLabel, CENTER, createLabel, LEFT } from "./labels";
+import { ABOVE, anchorLabel, CENTER, createLabel, LEFT, padLabel } from "./labels";
 import { TINT_OPACITY, type Label, type Scene, type Shape, type Viewport } from "./scene";
 import { buildRectPath } from "./shapes";
 
@@ -10,13 +10,17 @@ const CELL_PADDING = 0.45;
 const MIN_CELL_WIDTH = 2;
 const MAX_EXTRA_CELL_WIDTH = 2.4;
 const CELL_HEIGHT = 2.7;
-const HEADING_GAP = 0.45;
+const HEADING_GAP = 0.35;
+/** Terms with and without exponents get one extent, so that a row shares a baseline. */
+const TERM_EXTENT = { width: 0, ascent: 0.9, descent: 0.22 };
+/** In points. */
 const BORDER_WIDTH = 1.5;
 
 type Term = string | null;
 
 function createTermLabel(term: Term, fontSize: number): Label {
-  return term === null ? createLabel("?", fontSize, "series2") : createLabel(term, fontSize);
+  const label = term === null ? createLabel("?", fontSize, "series2") : createLabel(term, fontSize);
+  return padLabel(label, TERM_EXTENT);
 }
 
 function measureTerms(terms: readonly Term[], dimension: "width" | "height"): number {

@@ -1,4 +1,5 @@
 import { compact, sortBy } from "es-toolkit";
+import { listInWords } from "../algebra/steps/reason";
 import type { Graph, PlaneFigure, Plot, Point, ScatterPlotFigure } from "../models/figure";
 import type { Markup } from "../typeset/markup";
 import { isMultiple } from "./format-number";
@@ -12,7 +13,7 @@ import {
 } from "./graphs";
 import type { Axes } from "./plane-frame";
 import { getAllTickValues } from "./ticks";
-import { describeNumber, describePoints, describeRange, joinItems } from "./wording";
+import { describeNumber, describePoints, describeRange } from "./wording";
 
 const LINE_POINT_COUNT = 3;
 const CURVE_POINT_COUNT = 7;
@@ -61,7 +62,7 @@ function describeGraph(graph: Graph, axes: Axes): Markup {
 }
 
 function describeMoves([x, y]: Point): Markup {
-  return joinItems(
+  return listInWords(
     compact([
       x !== 0 && `${describeNumber(Math.abs(x))} ${x < 0 ? "left" : "right"}`,
       y !== 0 && `${describeNumber(Math.abs(y))} ${y < 0 ? "down" : "up"}`,

@@ -1,4 +1,5 @@
 import { compact } from "es-toolkit";
+import { listInWords } from "../algebra/steps/reason";
 import type {
   AreaModelFigure,
   BoxPlotFigure,
@@ -14,7 +15,7 @@ import { formatCount } from "../words";
 import { describePlane, describeScatterPlot } from "./describe-plane";
 import { countFrequencies } from "./distributions";
 import { isMultiple } from "./format-number";
-import { describeNumber, describeRange, joinItems } from "./wording";
+import { describeNumber, describeRange } from "./wording";
 
 function describeNumberLine({
   axis,
@@ -50,7 +51,7 @@ export function describeTableRow({ head }: TableFigure, row: readonly Markup[]):
 
 function describeAreaModel({ top, side, cells }: AreaModelFigure): Markup {
   const describeTerms = (terms: readonly (string | null)[]): Markup =>
-    joinItems(terms.map((term) => (term === null ? "a question mark" : `$${term}$`)));
+    listInWords(terms.map((term) => (term === null ? "a question mark" : `$${term}$`)));
   return [
     "An area model.",
     `Along the top: ${describeTerms(top)}.`,
@@ -64,14 +65,14 @@ function describePan({ boxes, units }: Pan): Markup {
     boxes > 0 && `${boxes} ${boxes === 1 ? "box" : "boxes"} marked $x$`,
     units > 0 && formatCount(units, "unit weight"),
   ]);
-  return joinItems(items) || "nothing";
+  return listInWords(items) || "nothing";
 }
 
 function describeDotPlot({ axis, values }: DotPlotFigure): Markup {
   const columns = countFrequencies(values).map(
     ({ value, count }) => `${formatCount(count, "dot")} at ${describeNumber(value)}`,
   );
-  return `A dot plot on a number line ${describeRange(axis)}. It has ${joinItems(columns)}.`;
+  return `A dot plot on a number line ${describeRange(axis)}. It has ${listInWords(columns)}.`;
 }
 
 function describeBoxPlot({ axis, summary }: BoxPlotFigure): Markup {
@@ -93,7 +94,9 @@ export function describeFigure(figure: Figure): Markup {
     case "number-line":
       return describeNumberLine(figure);
     case "plane":
-      return describePlane(figure);
+      return compact([figure.table && describeFigure(figure.table), describePlane(figure)]).join(
+        " ",
+      );
     case "scatter-plot":
       return describeScatterPlot(figure);
     case "table":

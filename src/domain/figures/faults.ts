@@ -59,7 +59,7 @@ function findDataFaults(figure: Figure): string[] {
       ]);
     }
     case "plane":
-      return findPlaneFaults(figure);
+      return [...findPlaneFaults(figure), ...(figure.table ? findDataFaults(figure.table) : [])];
     case "scatter-plot":
       return findPlaneFaults(convertScatterPlot(figure));
     case "dot-plot":

@@ -1,5 +1,6 @@
 import { clamp } from "es-toolkit";
 import type { Point } from "../models/figure";
+import type { Extent } from "../typeset/box";
 import type { Rect } from "../typeset/paint";
 import { typesetLabel } from "../typeset/typeset";
 import { hasOverlap } from "./geometry";
@@ -79,4 +80,17 @@ export function selectPlacement(
     if (!best || cost < best.cost) best = { label, cost };
   }
   return best?.label;
+}
+
+/** Grows the bounds of `label` to at least `extent`, in ems, keeping its glyphs centred. */
+export function padLabel(label: Label, extent: Extent): Label {
+  const { drawing, fontSize } = label;
+  const ascent = Math.max(drawing.ascent, extent.ascent);
+  const descent = Math.max(drawing.descent, extent.descent);
+  const width = Math.max(drawing.width, extent.width) * fontSize;
+  return {
+    ...label,
+    drawing: { ...drawing, ascent, descent },
+    bounds: { ...label.bounds, width, height: (ascent + descent) * fontSize },
+  };
 }

@@ -1,16 +1,8 @@
-import { clamp } from "es-toolkit";
+import { clamp, isEqual } from "es-toolkit";
 import type { Axis, PlaneFigure, Point } from "../models/figure";
 import type { Rect } from "../typeset/paint";
-import {
-  ABOVE,
-  anchorLabel,
-  BELOW,
-  countOverlaps,
-  createLabel,
-  LEFT,
-  NAME_SCALE,
-  RIGHT,
-} from "./labels";
+import { hasOverlap } from "./geometry";
+import { ABOVE, anchorLabel, BELOW, createLabel, LEFT, NAME_SCALE, RIGHT } from "./labels";
 import type { Label, Layer, Viewport } from "./scene";
 import { buildPolylinePath, buildSegmentPath, createArrowhead } from "./shapes";
 import {
@@ -33,11 +25,14 @@ export interface PlaneFrame extends Axes {
   readonly toData: (point: Point) => Point;
 }
 
-const MAX_GRID_HEIGHT = 270;
+/** Leaves room for a stem and the keypad on a small phone. A grid with many rows may be taller. */
+const PREFERRED_GRID_HEIGHT = 216;
+const MAX_GRID_HEIGHT = 280;
+const MIN_CELL_SIZE = 15;
 const MAX_CELL_SIZE = 34;
 /** Below this width or height, square cells leave too little room for labels. */
 const MIN_SQUARE_GRID_SIZE = 120;
-const CHART_ASPECT_RATIO = 0.8;
+
 /** How far each axis extends past the grid. */
 const OVERHANG = 11;
 const LABEL_GAP = 5;
@@ -46,11 +41,16 @@ const LABEL_GAP = 5;
 function getGridSize({ x, y }: Axes, maxWidth: number): Pick<Rect, "width" | "height"> {
   const { step = 1 } = x;
   const [xSpan, ySpan] = [x.max - x.min, y.max - y.min];
-  const unit = Math.min(maxWidth / xSpan, MAX_GRID_HEIGHT / ySpan, MAX_CELL_SIZE / step);
+  const maxHeight = clamp(
+    (MIN_CELL_SIZE * ySpan) / (y.step ?? 1),
+    PREFERRED_GRID_HEIGHT,
+    MAX_GRID_HEIGHT,
+  );
+  const unit = Math.min(maxWidth / xSpan, maxHeight / ySpan, MAX_CELL_SIZE / step);
   const isSquare =
     step === (y.step ?? 1) && !x.label && unit * Math.min(xSpan, ySpan) >= MIN_SQUARE_GRID_SIZE;
   if (isSquare) return { width: unit * xSpan, height: unit * ySpan };
-  return { width: maxWidth, height: Math.min(MAX_GRID_HEIGHT, maxWidth * CHART_ASPECT_RATIO) };
+  return { width: maxWidth, height: Math.min(maxHeight, maxWidth) };
 }
 
 /** The value at which the other axis crosses `axis`. */
@@ -139,7 +139,7 @@ export function layoutGrid(frame: PlaneFrame, fontSize: number): Layer {
 /** Numbers along both axes. None lies on the other axis or on another number. */
 export function layoutTickLabels({ x, y, area, toScene }: PlaneFrame, fontSize: number): Label[] {
   const [crossingX, crossingY] = [getCrossing(x), getCrossing(y)];
-  const xSpacing = measureTickLabels(x, fontSize).width + 0.25 * fontSize;
+  const xSpacing = measureTickLabels(x, fontSize).width + 0.4 * fontSize;
   const ySpacing = measureTickLabels(y, fontSize).height + 0.75 * fontSize;
   const xLabels = getTickValues(x, area.width, xSpacing)
     .filter((value) => value !== crossingX || crossingY === y.min)
@@ -148,7 +148,7 @@ export function layoutTickLabels({ x, y, area, toScene }: PlaneFrame, fontSize: 
     );
   const xBounds = xLabels.map(({ bounds }) => bounds);
   // Identical axes are numbered identically.
-  const isSymmetric = x.min === y.min && x.max === y.max && x.step === y.step;
+  const isSymmetric = isEqual(x, y);
   const yLabels = getTickValues(
     y,
     area.height,
@@ -158,6 +158,6 @@ export function layoutTickLabels({ x, y, area, toScene }: PlaneFrame, fontSize: 
     .map((value) =>
       anchorLabel(createTickLabel(value, fontSize), toScene([crossingX, value]), LEFT, LABEL_GAP),
     )
-    .filter((label) => countOverlaps(label, xBounds) === 0);
+    .filter((label) => !xBounds.some((bounds) => hasOverlap(label.bounds, bounds)));
   return [...xLabels, ...yLabels];
 }

@@ -9,6 +9,7 @@ import {
   countOverlaps,
   createLabel,
   NAME_SCALE,
+  padLabel,
   selectPlacement,
 } from "./labels";
 import {
@@ -28,10 +29,24 @@ import {
   type PlotLayout,
 } from "./plots";
 import { getSeriesColor, type Label, type Scene, type Shape, type Viewport } from "./scene";
-import { MARKER_RADIUS } from "./shapes";
+import { buildRectPath, createMarker, MARKER_RADIUS } from "./shapes";
 
 const LABEL_GAP = MARKER_RADIUS + 2;
 const OBSTACLE_SPACING = 5;
+/** A square, in ems, centred on a digit. */
+const CIRCLED_EXTENT = { width: 1.3, ascent: 0.98, descent: 0.32 };
+
+function createRing({ bounds: { x, y, width }, color }: Label): Shape {
+  return createMarker([x + width / 2, y + width / 2], color, { open: true, radius: width / 2 });
+}
+
+/** Erases the grid behind `labels`, where a grid line could be misread as a minus sign. */
+function createGridMask(labels: readonly Label[]): Shape {
+  const paths = labels.map(({ bounds: { x, y, width, height } }) =>
+    buildRectPath({ x: x - 2, y: y - 1, width: width + 4, height: height + 2 }),
+  );
+  return { path: paths.join(""), fill: "surface" };
+}
 
 function layoutRegions({ plots }: PlaneFigure, frame: PlaneFrame): Shape[] {
   const regions = getGraphs(plots).flatMap((graph, index) =>
@@ -60,11 +75,13 @@ function layoutPlots({ plots }: PlaneFigure, frame: PlaneFrame): PlotLayout[] {
 }
 
 function listPlacements(
-  { source, color, anchors, directions }: LabelRequest,
+  { source, color, anchors, directions, circled }: LabelRequest,
   fontSize: number,
   area: Rect,
 ): Label[] {
-  const label = createLabel(source, fontSize * NAME_SCALE, color);
+  const label = circled
+    ? padLabel(createLabel(source, fontSize, color), CIRCLED_EXTENT)
+    : createLabel(source, fontSize * NAME_SCALE, color);
   return anchors.flatMap((anchor) =>
     directions.map((direction) =>
       clampLabel(anchorLabel(label, anchor, direction, LABEL_GAP), area),
@@ -95,6 +112,7 @@ export function layoutPlane(figure: PlaneFigure, viewport: Viewport): Scene {
     [({ anchors, directions }) => anchors.length * directions.length],
   );
   const names = [...grid.labels];
+  const rings: Shape[] = [];
   for (const request of requests) {
     const candidates = listPlacements(request, viewport.fontSize, { x: 0, y: 0, width, height });
     const name = selectPlacement(
@@ -103,18 +121,22 @@ export function layoutPlane(figure: PlaneFigure, viewport: Viewport): Scene {
       marks,
     );
     if (name) names.push(name);
+    if (name && request.circled) rings.push(createRing(name));
   }
 
   // A tick label can be inferred from its neighbours, so it yields to a marker or a name.
   const occupied = [...markers, ...names.map(({ bounds }) => bounds)];
+  const visibleTickLabels = tickLabels.filter((label) => countOverlaps(label, occupied) === 0);
   return {
     width,
     height,
     shapes: [
-      ...layoutRegions(figure, frame),
       ...grid.shapes,
+      createGridMask(visibleTickLabels),
+      ...layoutRegions(figure, frame),
       ...layouts.flatMap(({ shapes }) => shapes),
+      ...rings,
     ],
-    labels: [...tickLabels.filter((label) => countOverlaps(label, occupied) === 0), ...names],
+    labels: [...visibleTickLabels, ...names],
   };
 }

@@ -22,6 +22,8 @@ export interface LabelRequest {
   readonly color: SceneColor;
   readonly anchors: readonly Point[];
   readonly directions: readonly Direction[];
+  /** A ring distinguishes the number of a graph from a tick label. */
+  readonly circled?: boolean;
 }
 
 export interface PlotLayout {
@@ -46,9 +48,15 @@ function clipToFrame(points: readonly Point[], { area, toScene }: PlaneFrame): P
   return clipPolyline(points.map(toScene), halfPlanes);
 }
 
-function createEndArrowheads(polyline: readonly Point[], color: SceneColor): Shape[] {
+function createEndArrowheads(
+  polyline: readonly Point[],
+  color: SceneColor,
+  { x, area }: PlaneFrame,
+): Shape[] {
+  // Without negative inputs, a graph starts at the vertical axis instead of continuing past it.
+  const continues = ([tipX]: Point): boolean => x.min < 0 || tipX > area.x + CLIP_TOLERANCE;
   return [polyline.slice(0, 2).reverse(), polyline.slice(-2)].flatMap(([tail, tip]) =>
-    tail && tip ? createArrowhead(tail, tip, color, 7) : [],
+    tail && tip && continues(tip) ? createArrowhead(tail, tip, color, 7) : [],
   );
 }
 
@@ -96,11 +104,19 @@ export function layoutGraph(graph: Graph, index: number, frame: PlaneFrame): Plo
         strokeWidth: STROKE_WIDTH,
         dashed: isDashed(graph),
       },
-      ...outlines.flatMap((outline) => createEndArrowheads(outline, color)),
+      ...outlines.flatMap((outline) => createEndArrowheads(outline, color, frame)),
     ],
     outlines,
     labelRequests: graph.label
-      ? [{ source: graph.label, color, anchors, directions: ALL_DIRECTIONS }]
+      ? [
+          {
+            source: graph.label,
+            color,
+            anchors,
+            directions: ALL_DIRECTIONS,
+            circled: /^\d$/.test(graph.label),
+          },
+        ]
       : [],
   };
 }

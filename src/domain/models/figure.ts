@@ -29,7 +29,7 @@ export interface NumberLineFigure {
   readonly jumps?: readonly { readonly from: number; readonly to: number }[];
 }
 
-/** A line or curve. Where a plane has several, those without a `label` are numbered from 1. */
+/** A line or curve. Where a plane has several, those without a `label` get a circled number. */
 export type Graph = { readonly label?: string } & (
   | /** ax + by = c. With a comparator it is a shaded region, dashed when strict. */
     {
@@ -58,6 +58,8 @@ export interface PlaneFigure {
   readonly x: Axis;
   readonly y: Axis;
   readonly plots: readonly Plot[];
+  /** Shown above the plane, for a question that compares the two. */
+  readonly table?: TableFigure;
 }
 
 export interface TableFigure {

@@ -27,13 +27,15 @@ export function bracketBox(character: string, contents: Height, scale: number): 
   return stretched(character, { ascent: half + axis, descent: half - axis }, scale);
 }
 
-export function fractionBox(top: Box, bottom: Box, scale: number, partScale: number): Box {
+export function layoutFraction(top: Box, bottom: Box, scale: number, partScale: number): Box {
   const clearance = (partScale < scale ? 0.11 : 0.15) * scale;
-  const width = Math.max(top.width, bottom.width) + 0.2 * partScale;
+  // The main bar of a compound fraction is clearly longer than the bars in its parts.
+  const isCompound = Math.max(top.descent, bottom.descent) > 0.35 * partScale;
+  const width = Math.max(top.width, bottom.width) + (isCompound ? 0.5 : 0.2) * partScale;
   const bar = -AXIS * scale;
   // The minimums keep the parts of neighbouring fractions on common baselines.
-  const rise = Math.max(top.descent + 0.7 * clearance, 0.14 * partScale + clearance);
-  const drop = Math.max(bottom.ascent + 0.7 * clearance, 0.76 * partScale + clearance);
+  const rise = Math.max(top.descent + clearance, 0.14 * partScale + clearance);
+  const drop = Math.max(bottom.ascent + clearance, 0.76 * partScale + clearance);
   const fraction = group([
     { box: top, x: (width - top.width) / 2, y: bar - rise },
     { box: rule(width, RULE * scale), x: 0, y: bar },

@@ -1,6 +1,6 @@
 import { beside, type Box } from "./box";
 import { blankBox, characterBox } from "./characters";
-import { bracketBox, exponentBox, fractionBox, rootBox, subscriptBox } from "./constructs";
+import { bracketBox, exponentBox, layoutFraction, rootBox, subscriptBox } from "./constructs";
 import { endsMixedNumber, type Atom, type Row } from "./notation";
 import { endsValue, rolesOf, startsValue, type Role } from "./roles";
 
@@ -47,7 +47,7 @@ function atomBox(atom: Atom, style: Style, previous: Box | undefined): Box {
   switch (atom.kind) {
     case "fraction": {
       const part = level === "display" ? shrunk(style, 1, "text") : shrunk(style, 0.8, level);
-      return fractionBox(slotBox(first, part), slotBox(second, part), scale, part.scale);
+      return layoutFraction(slotBox(first, part), slotBox(second, part), scale, part.scale);
     }
     case "exponent":
       return exponentBox(
@@ -68,10 +68,10 @@ function unmarked(row: Row): Row {
   return row.map((atom) => ({ ...atom, marked: false, slots: atom.slots.map(unmarked) }));
 }
 
-function gapBefore(row: Row, roles: readonly Role[], index: number): number {
+function getGapBefore(row: Row, roles: readonly Role[], index: number): number {
   const [left, right] = [roles[index - 1], roles[index]];
   if (!left || !right || left === "open" || right === "close" || right === "comma") return 0;
-  if (left === "comma") return 0.3;
+  if (left === "comma" || row[index]?.text === "✓") return 0.3;
   const touchesWord = [row[index - 1], row[index]].some((atom) => atom?.kind === "word");
   if (touchesWord && endsValue(left) && startsValue(right)) {
     return row[index]?.kind === "exponent" ? 0 : 0.25;
@@ -100,7 +100,7 @@ export function layoutCells(row: Row, style: Style): Cell[] {
       // Without brackets, the exponent would seem to belong to the numerator.
       box = beside([bracketBox("(", box, scale), box, bracketBox(")", box, scale)]);
     }
-    cells.push({ atom, box, role, depth, gapBefore: spacing * gapBefore(row, roles, index) });
+    cells.push({ atom, box, role, depth, gapBefore: spacing * getGapBefore(row, roles, index) });
     if (role === "open") depth += 1;
     else if (opener) depth = opener.depth;
   });

@@ -40,3 +40,11 @@ export function endsMixedNumber(row: Row, index: number): boolean {
   while (isDigit(row[start - 1])) start -= 1;
   return [row.slice(start, index), ...atom.slots].every((part) => /^\d+$/.test(spell(part)));
 }
+
+/** How many levels of structures `row` holds: 0 for 2x, 1 for x², 2 for x²/3. */
+export function getStructureDepth(row: Row): number {
+  return Math.max(
+    0,
+    ...row.flatMap(({ slots }) => slots.map((slot) => 1 + getStructureDepth(slot))),
+  );
+}

@@ -1,6 +1,10 @@
+import { LIMITS } from "../algebra/limits";
 import { readsAsCall } from "../algebra/syntax/brackets";
-import { isDigit, isLetter, spell, type Atom, type Row } from "./notation";
+import { getStructureDepth, isDigit, isLetter, spell, type Atom, type Row } from "./notation";
 import { rolesOf, startsValue, type RowRoles } from "./roles";
+
+/** Deeper signs and brackets stay flat, which bounds the recursion of layout and speech. */
+const MAX_DEPTH = 2 * LIMITS.nesting + 2;
 
 export interface Structured {
   readonly row: Row;
@@ -27,6 +31,7 @@ function ungrouped(row: Row): Row {
 class StructureBuilder {
   openSlots = 0;
   private at = 0;
+  private depth = 0;
   private readonly atoms: Row;
   private readonly grammar: RowRoles;
 
@@ -40,7 +45,7 @@ class StructureBuilder {
     let productStart = 0;
     while (this.at < end) {
       const separatesNumbers = this.sees(" ") && isDigit(this.atoms[this.at + 1]);
-      if (this.sees("/")) {
+      if (this.sees("/") && this.depth + getStructureDepth(row.slice(productStart)) < MAX_DEPTH) {
         const numerator = ungrouped(row.splice(productStart));
         if (row[row.length - 1]?.text === " ") row.pop();
         productStart = row.length;
@@ -74,9 +79,18 @@ class StructureBuilder {
     return this.atoms.slice(start, this.at);
   }
 
+  /** Calls `read` one level deeper. At `MAX_DEPTH`, takes the atoms before `end` unchanged instead. */
+  private readNested(read: () => Row, end = this.at): Row {
+    if (this.depth >= MAX_DEPTH) return this.takeWhile(() => this.at < end);
+    this.depth += 1;
+    const row = read();
+    this.depth -= 1;
+    return row;
+  }
+
   private readStructure(kind: Atom["kind"], readOperand: () => Row, earlier: Row[] = []): Row {
     const sign = this.take();
-    const operand = [...this.takeWhile(() => this.sees("+-±")), ...readOperand()];
+    const operand = [...this.takeWhile(() => this.sees("+-±")), ...this.readNested(readOperand)];
     const slot = ungrouped(operand);
     if (slot === operand && this.at === this.atoms.length) this.openSlots += 1;
     return sign.map((atom) => ({ ...atom, kind, slots: [...earlier, slot] }));
@@ -112,7 +126,11 @@ class StructureBuilder {
   private readBracketed(): Row {
     const closer = this.grammar.partners.get(this.at);
     const end = closer ?? this.enclosingEnd();
-    return [...this.take(), ...this.readRow(end), ...(closer === undefined ? [] : this.take())];
+    return [
+      ...this.take(),
+      ...this.readNested(() => this.readRow(end), end),
+      ...(closer === undefined ? [] : this.take()),
+    ];
   }
 
   /** A bracket that is not closed runs to the end of whatever holds it. */

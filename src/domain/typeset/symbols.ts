@@ -4,7 +4,7 @@ import { HIGHLIGHT } from "../algebra/syntax/tokenize";
 import { isDigit, isLetter, type Atom } from "./notation";
 
 const PIECE =
-  /"[^"]+"|sqrt|cbrt|abs(?=\()|(?:or|and|pi)(?![a-z])|[<>!=] ?=|=[<>]|\+\/-|\.{3}|,\s+|\s+|[^]/giu;
+  /"[^"]+"|sqrt|cbrt|abs(?=\()|(?:or|and|pi)(?![a-z])|[<>!=] ?=|=[<>]|\+\/-|\*\*|\.{3}|,\s+|\s+|[^]/giu;
 
 const SPELLINGS = new Map([
   ["sqrt", "√"],
@@ -14,6 +14,7 @@ const SPELLINGS = new Map([
   ["=>", ">="],
   ["==", "="],
   ["+/-", "±"],
+  ["**", "^"],
   ["...", "…"],
 ]);
 

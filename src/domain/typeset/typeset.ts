@@ -4,7 +4,7 @@ import { breakLines } from "./line-breaks";
 import type { Row } from "./notation";
 import { paint, type Drawing } from "./paint";
 import { readNotation } from "./read";
-import { splitSystem, systemBox } from "./systems";
+import { layoutPiecewise, layoutSystem } from "./systems";
 
 /* Every width here is in ems. */
 
@@ -13,12 +13,14 @@ const BLEED = 0.05;
 /** A line this little too wide reads better slightly shrunk than broken. */
 const SQUEEZE = 1.18;
 const CONTINUATION_INDENT = 1;
+/** Keeps fractions in consecutive lines of prose apart. */
+const INLINE_LEADING = 0.11;
 
-function finish(box: Box): Drawing {
+function paintWithPadding(box: Box, verticalPadding = BLEED): Drawing {
   return paint({
     ...beside([BLEED, box, BLEED]),
-    ascent: Math.max(box.ascent, 0.8) + BLEED,
-    descent: Math.max(box.descent, 0.22) + BLEED,
+    ascent: Math.max(box.ascent + verticalPadding, 0.85),
+    descent: Math.max(box.descent + verticalPadding, 0.27),
   });
 }
 
@@ -27,28 +29,28 @@ export function typesetInline(source: string, width: number): Drawing[] {
   const cells = layoutCells(readNotation(source), INLINE);
   return breakLines(cells, width - 2 * BLEED).map((line, index) => {
     const gap = index > 0 ? (line[0]?.gapBefore ?? 0) : 0;
-    return finish(beside([gap, joinCells(line, INLINE)]));
+    return paintWithPadding(beside([gap, joinCells(line, INLINE)]), INLINE_LEADING);
   });
 }
 
 /** A formula that stands alone. It can still be wider than `width`, for the view to shrink. */
 export function typesetDisplay(source: string, width: number): Drawing {
   const cells = layoutCells(readNotation(source), DISPLAY);
-  const system = splitSystem(cells);
-  if (system) return finish(systemBox(system, width));
+  const braced = layoutPiecewise(cells) ?? layoutSystem(cells, width);
+  if (braced) return paintWithPadding(braced);
   const whole = joinCells(cells, DISPLAY);
-  if (whole.width <= width * SQUEEZE) return finish(whole);
+  if (whole.width <= width * SQUEEZE) return paintWithPadding(whole);
 
   const lines = breakLines(cells, width - CONTINUATION_INDENT / 2).map((line, index) => ({
     box: joinCells(line, DISPLAY),
     x: index > 0 ? CONTINUATION_INDENT : 0,
   }));
-  return finish(stacked(lines, 0.4));
+  return paintWithPadding(stacked(lines, 0.4));
 }
 
 /** An entry on one line, with its cursor stops. */
 export function typesetEntry(row: Row): Drawing {
-  return finish(layoutRow(row, { ...DISPLAY, editable: true }));
+  return paintWithPadding(layoutRow(row, { ...DISPLAY, editable: true }));
 }
 
 /** A label in a figure: one line, with an extent that fits its glyphs exactly. */

@@ -73,5 +73,5 @@ export function formatBalance({ left, right, tilted }: BalanceState): string {
 export function getBalanceCaption(state: BalanceState): Markup {
   if (state.tilted) return "It tipped! Only one side changed, so the sides aren’t equal.";
   if (isSolved(state)) return `Solved! One box weighs $${state.left.units + state.right.units}$.`;
-  return "It’s level. Get one box alone, and keep it level.";
+  return "The balance is level. Can you get one box alone and keep it that way?";
 }
