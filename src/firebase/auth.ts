@@ -14,23 +14,23 @@ import { BackendError, type AuthBackend, type User } from "../services/backend";
 
 const toUser = ({ uid, email }: FirebaseUser): User => ({ uid, email });
 
-export function authBackend(
+export function createAuthBackend(
   auth: Auth,
-  removeGuest: (guest: FirebaseUser) => Promise<void>,
+  deleteGuest: (guest: FirebaseUser) => Promise<void>,
 ): AuthBackend {
-  const restored = async (): Promise<FirebaseUser | null> => {
+  const getUser = async (): Promise<FirebaseUser | null> => {
     await auth.authStateReady();
     return auth.currentUser;
   };
-  const signedIn = async (): Promise<FirebaseUser> => {
-    const user = await restored();
+  const requireUser = async (): Promise<FirebaseUser> => {
+    const user = await getUser();
     if (!user) throw new BackendError("signed-out");
     return user;
   };
 
   return {
-    async currentUser() {
-      const user = await restored();
+    async getCurrentUser() {
+      const user = await getUser();
       return user && toUser(user);
     },
 
@@ -38,24 +38,30 @@ export function authBackend(
 
     async link({ email, password }) {
       const credential = EmailAuthProvider.credential(email, password);
-      return toUser((await linkWithCredential(await signedIn(), credential)).user);
+      const user = await requireUser();
+      await linkWithCredential(user, credential).catch((error: { code?: string }) => {
+        // An earlier call succeeded, but its response was lost.
+        if (error.code !== "auth/provider-already-linked") throw error;
+      });
+      return toUser(user);
     },
 
     async signIn({ email, password }) {
-      const before = await restored();
+      const previousUser = await getUser();
       const { user } = await signInWithEmailAndPassword(auth, email, password);
-      // Nobody can sign in as that guest again. Failing to tidy up must not fail the sign-in.
-      if (before?.isAnonymous && before.uid !== user.uid)
-        removeGuest(before).catch(() => undefined);
+      if (previousUser?.isAnonymous && previousUser.uid !== user.uid) {
+        // The guest cannot sign in again. A failed cleanup must not fail the sign-in.
+        deleteGuest(previousUser).catch(() => undefined);
+      }
       return toUser(user);
     },
 
     async confirmPassword({ email, password }) {
       const credential = EmailAuthProvider.credential(email, password);
-      await reauthenticateWithCredential(await signedIn(), credential);
+      await reauthenticateWithCredential(await requireUser(), credential);
     },
 
-    // The answer does not tell whether an address has an account.
+    // The result must not reveal whether `email` has an account.
     sendPasswordReset: (email) =>
       sendPasswordResetEmail(auth, email).catch((error: { code?: string }) => {
         if (error.code !== "auth/user-not-found") throw error;
@@ -63,6 +69,6 @@ export function authBackend(
 
     signOut: () => signOut(auth),
 
-    deleteUser: async () => deleteUser(await signedIn()),
+    deleteUser: async () => deleteUser(await requireUser()),
   };
 }

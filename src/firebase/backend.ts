@@ -3,6 +3,7 @@ import {
   deleteUser,
   initializeAuth,
   inMemoryPersistence,
+  reload,
   updateCurrentUser,
   type Auth,
   type Persistence,
@@ -11,9 +12,9 @@ import {
 import { initializeFirestore, setLogLevel, type Firestore } from "firebase/firestore/lite";
 import { getFunctions, httpsCallable, type Functions } from "firebase/functions";
 import type { Backend } from "../services/backend";
-import { authBackend } from "./auth";
-import { remoteRecord } from "./remote-record";
-import { request, requests } from "./request";
+import { createAuthBackend } from "./auth";
+import { createRemoteRecord } from "./remote-record";
+import { runRequest, wrapRequests } from "./request";
 
 export interface Clients {
   readonly auth: Auth;
@@ -36,7 +37,7 @@ export function createBackend(settings: BackendSettings): Backend {
   // Being offline is normal here, and every failure reaches its caller as an error.
   setLogLevel("silent");
 
-  const connect = (app: FirebaseApp, persistence: Persistence): Clients => {
+  const createClients = (app: FirebaseApp, persistence: Persistence): Clients => {
     const clients = {
       auth: initializeAuth(app, { persistence }),
       db: initializeFirestore(app, { ignoreUndefinedProperties: true }),
@@ -46,24 +47,34 @@ export function createBackend(settings: BackendSettings): Backend {
     return clients;
   };
 
-  /** Someone else is signed in by now, so this acts as the guest on a connection of its own. */
-  const removeGuest = async (guest: User): Promise<void> => {
+  /** Uses a second Firebase app, because the first is already signed in as another user. */
+  const deleteGuest = async (guest: User): Promise<void> => {
     const app = initializeApp(options, guest.uid);
     try {
-      const { auth, functions } = connect(app, inMemoryPersistence);
+      const { auth, functions } = createClients(app, inMemoryPersistence);
       await updateCurrentUser(auth, guest);
+      const user = auth.currentUser ?? guest;
+      // After a link whose response was lost, `guest` is an account, which must not be deleted.
+      await reload(user);
+      if (user.email) return;
       await httpsCallable(functions, "deleteLearner")();
-      if (auth.currentUser) await deleteUser(auth.currentUser);
+      await deleteUser(user);
     } finally {
       await deleteApp(app);
     }
   };
 
-  const { auth, db, functions } = connect(initializeApp(options, appName), settings.persistence);
+  const { auth, db, functions } = createClients(
+    initializeApp(options, appName),
+    settings.persistence,
+  );
   return {
-    auth: requests(authBackend(auth, removeGuest), timeoutMs),
-    recordOf: (uid) => remoteRecord(db, uid, timeoutMs),
-    call: (name, data, timeout = timeoutMs) =>
-      request(async () => (await httpsCallable(functions, name, { timeout })(data)).data, timeout),
+    auth: wrapRequests(createAuthBackend(auth, deleteGuest), timeoutMs),
+    getRecord: (uid) => createRemoteRecord(db, uid, timeoutMs),
+    callFunction: (name, data, timeout = timeoutMs) =>
+      runRequest(
+        async () => (await httpsCallable(functions, name, { timeout })(data)).data,
+        timeout,
+      ),
   };
 }

@@ -14,9 +14,10 @@ import { FORMAT_VERSION, learnerSchema } from "../domain/models/learner";
 import { deletionPath, learnerPath } from "../domain/models/paths";
 import type { LearnerDocument } from "../services/backend";
 
+/** Rounds up, so that a query for a greater `syncedAt` excludes the document itself. */
 export const timestampSchema = v.pipe(
   v.instance(Timestamp),
-  v.transform((time) => time.toMillis()),
+  v.transform((timestamp) => Math.ceil(timestamp.toMillis())),
 );
 
 const remoteLearnerSchema = v.object({
@@ -27,7 +28,7 @@ const remoteLearnerSchema = v.object({
   reportDueAt: v.nullish(v.number(), null),
 });
 
-export function learnerDocument(db: Firestore, uid: string): LearnerDocument {
+export function createLearnerDocument(db: Firestore, uid: string): LearnerDocument {
   const learner = doc(db, learnerPath(uid));
   const syncedAt = serverTimestamp();
 
@@ -46,23 +47,23 @@ export function learnerDocument(db: Firestore, uid: string): LearnerDocument {
 
     updateLearner: (changes) => updateDoc(learner, { ...changes, syncedAt }),
 
-    bringReportForward: (dueAt) =>
+    scheduleReport: (dueAt) =>
       runTransaction(db, async (transaction) => {
-        const planned: number = (await transaction.get(learner)).get("reportDueAt") ?? dueAt;
-        const reportDueAt = Math.min(planned, dueAt);
-        // Written even if unchanged, to tell a report being built that it has missed something.
+        const storedDueAt: number = (await transaction.get(learner)).get("reportDueAt") ?? dueAt;
+        const reportDueAt = Math.min(storedDueAt, dueAt);
+        // Written even if unchanged: the write fails the precondition of a report in progress.
         transaction.update(learner, { reportDueAt, syncedAt });
         return reportDueAt;
       }),
 
-    async serverTime() {
+    async readServerTime() {
       await updateDoc(learner, { syncedAt });
       return v.parse(timestampSchema, (await getDoc(learner)).get("syncedAt"));
     },
 
     isDeleted: async () => (await getDoc(doc(db, deletionPath(uid)))).exists(),
 
-    reset: () =>
+    resetProgress: () =>
       updateDoc(learner, {
         resetCount: increment(1),
         resetAt: syncedAt,

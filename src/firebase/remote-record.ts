@@ -1,3 +1,4 @@
+import { chunk } from "es-toolkit/array";
 import {
   collection,
   doc,
@@ -12,6 +13,8 @@ import {
   Timestamp,
   where,
   writeBatch,
+  type DocumentReference,
+  type DocumentSnapshot,
   type Firestore,
   type QueryConstraint,
   type QueryDocumentSnapshot,
@@ -28,108 +31,124 @@ import {
 } from "../domain/models/paths";
 import { weeklyReportSchema } from "../domain/models/report";
 import { tutorThreadSchema } from "../domain/models/tutor";
-import { dailyUsageSchema } from "../domain/models/usage";
+import { dailyUsageSchema, type DailyUsage } from "../domain/models/usage";
 import { BATCH_SIZE, type Changes, type RemoteRecord } from "../services/backend";
-import { learnerDocument, timestampSchema } from "./learner-document";
-import { request, requests } from "./request";
+import { createLearnerDocument, timestampSchema } from "./learner-document";
+import { runRequest, wrapRequests } from "./request";
 
 const PAGE_SIZE = 300;
 
 type Page = QueryDocumentSnapshot[];
 
-const stampedAfter = (time: number): QueryConstraint =>
-  where("syncedAt", ">", Timestamp.fromMillis(time));
+function filterSyncedAfter(since: number): QueryConstraint {
+  return where("syncedAt", ">", Timestamp.fromMillis(since));
+}
 
-/** A document that this release cannot read is passed over, so that it holds up no other. */
-function changesIn<T>(page: Page, schema: v.GenericSchema<unknown, T>): Changes<T> {
+/** Skips the documents that fail `schema`, so that they cannot block a sync. */
+function parsePage<T>(page: Page, schema: v.GenericSchema<unknown, T>): Changes<T> {
   const results = page.map((document) => v.safeParse(schema, document.data()));
-  const stamps = page.map((document) => v.parse(timestampSchema, document.get("syncedAt")));
+  const timestamps = page.map((document) => v.parse(timestampSchema, document.get("syncedAt")));
   return {
     items: results.flatMap((result) => (result.success ? [result.output] : [])),
-    newest: Math.max(0, ...stamps),
+    maxSyncedAt: Math.max(0, ...timestamps),
   };
 }
 
-export function remoteRecord(db: Firestore, learnerId: string, timeoutMs: number): RemoteRecord {
-  const find = (name: Subcollection, ...constraints: QueryConstraint[]): Promise<Page> =>
-    request(async () => {
+function parseUsage(document: DocumentSnapshot): DailyUsage {
+  return v.parse(dailyUsageSchema, { ...document.data(), date: document.id });
+}
+
+export function createRemoteRecord(
+  db: Firestore,
+  learnerId: string,
+  timeoutMs: number,
+): RemoteRecord {
+  const getReference = (name: Subcollection, id?: string): DocumentReference =>
+    doc(db, documentPath(learnerId, name, id));
+
+  const readDocument = (name: Subcollection, id?: string): Promise<DocumentSnapshot> =>
+    runRequest(() => getDoc(getReference(name, id)), timeoutMs);
+
+  const readPage = (name: Subcollection, ...constraints: QueryConstraint[]): Promise<Page> =>
+    runRequest(async () => {
       const documents = collection(db, collectionPath(learnerId, name));
       return (await getDocs(query(documents, ...constraints))).docs;
     }, timeoutMs);
 
-  const newest = (name: Subcollection, time: number, most: number): Promise<Page> =>
-    find(name, stampedAfter(time), orderBy("syncedAt", "desc"), limit(most));
+  const readNewest = (name: Subcollection, since: number, maxCount: number): Promise<Page> =>
+    readPage(name, filterSyncedAfter(since), orderBy("syncedAt", "desc"), limit(maxCount));
 
-  const commit = <T>(
+  const commitBatch = <T>(
     items: readonly T[],
-    add: (batch: WriteBatch, item: T) => void,
+    addWrite: (batch: WriteBatch, item: T) => void,
   ): Promise<void> =>
-    request(() => {
+    runRequest(() => {
       const batch = writeBatch(db);
-      items.forEach((item) => add(batch, item));
+      items.forEach((item) => addWrite(batch, item));
       return batch.commit();
     }, timeoutMs);
 
+  const deleteDocuments = (documents: Page): Promise<void> =>
+    commitBatch(documents, (batch, document) => batch.delete(document.ref));
+
   return {
-    ...requests(learnerDocument(db, learnerId), timeoutMs),
+    ...wrapRequests(createLearnerDocument(db, learnerId), timeoutMs),
 
     uploadAttempts: (attempts) =>
-      commit(attempts, (batch, attempt) => {
-        const target = doc(db, documentPath(learnerId, "attempts", attempt.id));
-        batch.set(target, { ...attempt, learnerId, syncedAt: serverTimestamp() });
+      commitBatch(attempts, (batch, attempt) => {
+        const fields = { ...attempt, learnerId, syncedAt: serverTimestamp() };
+        batch.set(getReference("attempts", attempt.id), fields);
       }),
 
     writeSummaries: (summaries) =>
-      commit(summaries, (batch, { path, fields }) => {
-        const target = doc(db, learnerPath(learnerId), path);
-        if (fields) batch.set(target, { ...fields, learnerId }, { merge: true });
-        else batch.delete(target);
+      commitBatch(summaries, (batch, { path, fields }) => {
+        const reference = doc(db, learnerPath(learnerId), path);
+        if (fields) batch.set(reference, { ...fields, learnerId }, { merge: true });
+        else batch.delete(reference);
       }),
 
     async purgeBefore(resetCount) {
       for (const name of ["skillProgress", "reviewItems", "attempts"] as const) {
         let page: Page;
         do {
-          page = await find(name, where("resetCount", "<", resetCount), limit(BATCH_SIZE));
-          await commit(page, (batch, document) => batch.delete(document.ref));
-        } while (page.length === BATCH_SIZE);
+          page = await readPage(name, where("resetCount", "<", resetCount), limit(PAGE_SIZE));
+          await Promise.all(chunk(page, BATCH_SIZE).map(deleteDocuments));
+        } while (page.length === PAGE_SIZE);
       }
     },
 
-    reconcileUsage: (date, practiceCount) =>
-      request(() => {
-        const target = doc(db, documentPath(learnerId, "dailyUsage", date));
+    readUsage: async (date) => parseUsage(await readDocument("dailyUsage", date)),
+
+    raisePracticeCount: (date, practiceCount) =>
+      runRequest(() => {
+        const reference = getReference("dailyUsage", date);
         return runTransaction(db, async (transaction) => {
-          const usage = v.parse(
-            dailyUsageSchema,
-            (await transaction.get(target)).data() ?? { date },
-          );
+          const usage = parseUsage(await transaction.get(reference));
           if (usage.practiceCount >= practiceCount) return usage;
-          transaction.set(target, { learnerId, date, practiceCount }, { merge: true });
+          transaction.set(reference, { learnerId, date, practiceCount }, { merge: true });
           return { ...usage, practiceCount };
         });
       }, timeoutMs),
 
-    readEntitlement: () =>
-      request(async () => {
-        const data = (await getDoc(doc(db, documentPath(learnerId, "entitlement")))).data();
-        return data ? v.parse(entitlementSchema, data) : null;
-      }, timeoutMs),
+    async readEntitlement() {
+      const data = (await readDocument("entitlement")).data();
+      return data ? v.parse(entitlementSchema, data) : null;
+    },
 
-    async attemptsSince(time, onPage) {
-      const inOrder = [stampedAfter(time), orderBy("syncedAt"), limit(PAGE_SIZE)];
+    async readAttemptsSince(since, onPage) {
+      const constraints = [filterSyncedAfter(since), orderBy("syncedAt"), limit(PAGE_SIZE)];
       let page: Page = [];
       do {
-        const afterLastPage = page.slice(-1).map((last) => startAfter(last));
-        page = await find("attempts", ...inOrder, ...afterLastPage);
-        onPage(changesIn(page, attemptSchema));
+        const pageCursor = page.slice(-1).map((last) => startAfter(last));
+        page = await readPage("attempts", ...constraints, ...pageCursor);
+        onPage(parsePage(page, attemptSchema));
       } while (page.length === PAGE_SIZE);
     },
 
-    threadsSince: async (time, most) =>
-      changesIn(await newest("tutorThreads", time, most), tutorThreadSchema),
+    readThreadsSince: async (since, maxCount) =>
+      parsePage(await readNewest("tutorThreads", since, maxCount), tutorThreadSchema),
 
-    reportsSince: async (time, most) =>
-      changesIn(await newest("weeklyReports", time, most), weeklyReportSchema),
+    readReportsSince: async (since, maxCount) =>
+      parsePage(await readNewest("weeklyReports", since, maxCount), weeklyReportSchema),
   };
 }

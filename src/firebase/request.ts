@@ -1,10 +1,12 @@
 import { mapValues } from "es-toolkit/object";
 import { BackendError, type FailureReason } from "../services/backend";
 
-/** By the SDK's error code. Anything else may pass, and so counts as "unreachable". */
+/** Keyed by the SDK's error code. Any other error may be transient, and maps to "unreachable". */
 const REASONS: Readonly<Record<string, FailureReason>> = {
   "permission-denied": "refused",
   "invalid-argument": "refused",
+  "auth/operation-not-allowed": "refused",
+  "auth/admin-restricted-operation": "refused",
   "auth/email-already-in-use": "email-taken",
   "auth/credential-already-in-use": "email-taken",
   "auth/invalid-email": "invalid-email",
@@ -19,10 +21,11 @@ const REASONS: Readonly<Record<string, FailureReason>> = {
   "auth/user-token-expired": "signed-out",
   "auth/invalid-user-token": "signed-out",
   "auth/requires-recent-login": "signed-out",
+  "functions/unauthenticated": "signed-out",
 };
 
-/** Bounds an SDK call, which can hang on a bad connection, and translates its failure. */
-export function request<T>(call: () => Promise<T>, timeoutMs: number): Promise<T> {
+/** Runs an SDK call with a timeout, and converts its rejection to a `BackendError`. */
+export function runRequest<T>(call: () => Promise<T>, timeoutMs: number): Promise<T> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => reject(new BackendError("unreachable")), timeoutMs);
     const fail = (cause: { code?: string; details?: unknown }): void => {
@@ -39,11 +42,11 @@ export function request<T>(call: () => Promise<T>, timeoutMs: number): Promise<T
 
 type Calls<T> = Record<keyof T, (...args: never[]) => Promise<unknown>>;
 
-/** Makes a `request` of each method. */
-export function requests<T extends Calls<T>>(calls: T, timeoutMs: number): T {
-  const bounded =
+/** Wraps each method of `calls` in `runRequest`. */
+export function wrapRequests<T extends Calls<T>>(calls: T, timeoutMs: number): T {
+  const wrapCall =
     (call: Calls<T>[keyof T]) =>
     (...args: never[]) =>
-      request(() => call(...args), timeoutMs);
-  return mapValues(calls, bounded) as T;
+      runRequest(() => call(...args), timeoutMs);
+  return mapValues(calls, wrapCall) as T;
 }

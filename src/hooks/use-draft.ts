@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import type { Schema } from "../services/record/folder";
+import type { Schema } from "../services/storage/json-store";
 import { useServices } from "./services-context";
 
 interface Draft<T> {
@@ -13,29 +13,29 @@ interface Draft<T> {
 /** State that survives leaving the screen and a reload. Declare `schema` outside the component. */
 export function useDraft<T>(name: string, schema: Schema<T>): Draft<T> {
   const { record } = useServices();
-  const [held, setHeld] = useState<{ name: string; value: T | undefined }>();
+  const [state, setState] = useState<{ name: string; value: T | undefined }>();
 
   useEffect(() => {
-    let wanted = true;
-    const show = (value?: T): void => {
-      // What was saved while the read was under way is newer.
-      if (wanted) setHeld((newer) => (newer?.name === name ? newer : { name, value }));
+    let isActive = true;
+    const handleRead = (value?: T): void => {
+      // A value saved during the read takes precedence.
+      if (isActive) setState((current) => (current?.name === name ? current : { name, value }));
     };
-    record.drafts.read(name, schema).then(show, () => show());
+    record.drafts.read(name, schema).then(handleRead, () => handleRead());
     return () => {
-      wanted = false;
+      isActive = false;
     };
   }, [record, name, schema]);
 
   const save = (value: T): void => {
-    setHeld({ name, value });
+    setState({ name, value });
     void record.drafts.write(name, value);
   };
   const clear = (): void => {
-    setHeld({ name, value: undefined });
-    // A draft that cannot be removed only comes back.
+    setState({ name, value: undefined });
+    // If the removal fails, the only effect is that the draft is restored later.
     record.drafts.remove([name]).catch(() => undefined);
   };
-  const loaded = held?.name === name;
-  return { loaded, value: loaded ? held.value : undefined, save, clear };
+  const loaded = state?.name === name;
+  return { loaded, value: loaded ? state.value : undefined, save, clear };
 }

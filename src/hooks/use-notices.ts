@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { useServices } from "./services-context";
 import { useRecordField } from "./use-record";
 
 interface Notice {
@@ -11,22 +12,38 @@ const STORAGE_FULL: Notice = {
   message: "Free some up. Until then, new answers are kept only once they are saved online.",
 };
 
-const STORAGE_DAMAGED: Notice = {
+const STORAGE_CORRUPT: Notice = {
   title: "Some saved work was damaged",
   message: "Everything that was saved online comes back when you are connected.",
 };
 
+const SIGNED_OUT: Notice = {
+  title: "Sign in again in Settings",
+  message: "Until then, new work is saved only on this device.",
+};
+
 export function useStorageNotice(): Notice | undefined {
-  const full = useRecordField("storageFull");
-  const damaged = useRecordField("storageDamaged");
-  if (full) return STORAGE_FULL;
-  return damaged ? STORAGE_DAMAGED : undefined;
+  const isFull = useRecordField("isStorageFull");
+  const isCorrupt = useRecordField("isStorageCorrupt");
+  if (isFull) return STORAGE_FULL;
+  return isCorrupt ? STORAGE_CORRUPT : undefined;
 }
 
-/** Tells the learner of trouble with the device's storage as it happens, on any screen. */
-export function useRecordNotices(show: (notice: Notice) => void): void {
-  const notice = useStorageNotice();
+/** Calls `showNotice` on each storage failure, and once a launch if the Auth session has expired. */
+export function useRecordNotices(showNotice: (notice: Notice) => void): void {
+  const { activity } = useServices().sync;
+  const storageNotice = useStorageNotice();
+
   useEffect(() => {
-    if (notice) show(notice);
-  }, [notice, show]);
+    if (storageNotice) showNotice(storageNotice);
+  }, [storageNotice, showNotice]);
+
+  useEffect(() => {
+    const unsubscribe = activity.subscribe(() => {
+      if (activity.get() !== "signed-out") return;
+      showNotice(SIGNED_OUT);
+      unsubscribe();
+    });
+    return unsubscribe;
+  }, [activity, showNotice]);
 }

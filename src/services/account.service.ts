@@ -1,81 +1,88 @@
 import { delay } from "es-toolkit/promise";
 import { dayOf } from "../domain/learning/days";
 import type { Credentials } from "../domain/models/credentials";
-import type { RecordService } from "./record.service";
+import type { DeviceRecords } from "./record/device-records";
 import type { SessionService } from "./session.service";
 import type { SyncService } from "./sync.service";
 import { syncLearner } from "./sync/learner";
-import { noteReportNeeded } from "./sync/upload";
+import { markReportRequired } from "./sync/report-request";
 
-/** Removing a long history takes the server a while. */
 const DELETION_TIMEOUT_MS = 120_000;
-const FIRST_PULL_WAIT_MS = 5_000;
+const FIRST_SYNC_TIMEOUT_MS = 5_000;
 
-/** What a learner can do with the account. A call that rejects has lost nothing. */
+/** The account operations. A call that rejects leaves the local record intact. */
 export class AccountService {
   constructor(
-    private readonly record: RecordService,
+    private readonly records: DeviceRecords,
     private readonly sessions: SessionService,
     private readonly sync: SyncService,
   ) {}
 
   /** Turns the guest into an account with the same uid and data. */
   async link(credentials: Credentials): Promise<void> {
-    await this.sessions.open();
-    await this.sessions.changeUser(async ({ auth }) =>
-      this.sessions.handDeviceTo(await auth.link(credentials)),
+    await this.sessions.openSession();
+    await this.sessions.runWithAuthLock(async ({ auth }) =>
+      this.records.setOwner(await auth.link(credentials)),
     );
     void this.sync.run();
   }
 
   async signIn(credentials: Credentials, keepGuestProgress: boolean): Promise<void> {
-    await this.sessions.changeUser(async ({ auth }) =>
-      this.sessions.handDeviceTo(await auth.signIn(credentials), keepGuestProgress),
-    );
-    // An empty Home would look like lost progress, so the first pull is given a moment.
-    await Promise.race([this.sync.run(), delay(FIRST_PULL_WAIT_MS)]);
+    await this.sessions.runWithAuthLock(async ({ auth }) => {
+      await this.records.current.patchProfile({ keepProgressOnSignIn: keepGuestProgress });
+      await this.records.setOwner(await auth.signIn(credentials));
+    });
+    // Before the first sync Home is empty, which looks like lost progress.
+    await Promise.race([this.sync.run(), delay(FIRST_SYNC_TIMEOUT_MS)]);
   }
 
-  /** Works offline. A guest has no way back in, so only an account can sign out. */
+  /** Works offline. Does nothing for a guest, who could not sign in again. */
   async signOut(): Promise<void> {
-    if (!this.record.snapshot.get().user?.email) return;
-    await this.sessions.changeUser(async ({ auth }) => {
+    if (!this.records.current.profile.get().user?.email) return;
+    await this.sessions.runWithAuthLock(async ({ auth }) => {
       await auth.signOut();
-      await this.sessions.handDeviceTo(null);
+      await this.records.setOwner(null);
     });
     void this.sync.run();
   }
 
   sendPasswordReset(email: string): Promise<void> {
-    return this.sessions.changeUser(({ auth }) => auth.sendPasswordReset(email));
+    return this.sessions.runWithAuthLock(({ auth }) => auth.sendPasswordReset(email));
   }
 
-  /** Needs a connection once the server knows the learner. */
+  /** Requires a connection once the record has a uid. */
   async resetProgress(): Promise<void> {
-    const { current } = this.record.records;
-    if (!current.profile.get().user) return current.clearProgress();
-    await this.sync.between(async () => {
-      const session = await this.sessions.open();
+    const { user, resetCount } = this.records.current.profile.get();
+    if (!user) return this.records.current.clearProgress(resetCount);
+    await this.sync.runExclusive(async () => {
+      const session = await this.sessions.openSession();
+      const { local, remote, clock } = session;
       await syncLearner(session);
-      await noteReportNeeded(session, [dayOf(session.clock.now())]);
-      await session.remote.reset();
-      await session.local.clearProgress();
+      const nextResetCount = local.profile.get().resetCount + 1;
+      await markReportRequired(session, [dayOf(clock.now())]);
+      await remote.resetProgress();
+      await local.clearProgress(nextResetCount);
     });
-    await this.sync.run();
+    // Not awaited: purging a long history takes many requests.
+    void this.sync.run();
   }
 
-  /** An account needs its password; a guest has none. */
+  /** Requires a connection once the record has a uid. `password` is ignored for a guest. */
   async deleteAccount(password = ""): Promise<void> {
-    const session = await this.sessions.open();
-    const { backend, user } = session;
-    if (user.email) await backend.auth.confirmPassword({ email: user.email, password });
-    await backend.call("deleteLearner", undefined, DELETION_TIMEOUT_MS);
-    await this.sessions.finishDeletion(session);
+    await this.sync.runExclusive(async () => {
+      const authUser = await this.sessions.runWithAuthLock(({ auth }) => auth.getCurrentUser());
+      if (!authUser && !this.records.current.profile.get().user) return this.records.setOwner(null);
+      const { backend, local, user } = await this.sessions.openSession();
+      if (user.email) await backend.auth.confirmPassword({ email: user.email, password });
+      await local.patchProfile({ isDeletionRequested: true });
+      await backend.callFunction("deleteLearner", undefined, DELETION_TIMEOUT_MS);
+      await this.sessions.finishDeletion(user.uid);
+    });
   }
 
   /** Calls a Cloud Function as the learner. */
   async callFunction(name: string, data?: unknown, timeoutMs?: number): Promise<unknown> {
-    const { backend } = await this.sessions.open();
-    return backend.call(name, data, timeoutMs);
+    const { backend } = await this.sessions.openSession();
+    return backend.callFunction(name, data, timeoutMs);
   }
 }

@@ -34,7 +34,7 @@ export class BackendError extends Error {
   }
 }
 
-export function reasonOf(error: unknown): FailureReason | undefined {
+export function getFailureReason(error: unknown): FailureReason | undefined {
   return error instanceof BackendError ? error.reason : undefined;
 }
 
@@ -45,8 +45,8 @@ export interface User {
 }
 
 export interface AuthBackend {
-  /** Null only when nobody is signed in: never because Auth is out of reach. */
-  currentUser(): Promise<User | null>;
+  /** Null only when nobody is signed in, never because Auth is unreachable. */
+  getCurrentUser(): Promise<User | null>;
   signInAsGuest(): Promise<User>;
   link(credentials: Credentials): Promise<User>;
   /** On success, the guest who was signed in is removed from the server. */
@@ -68,10 +68,10 @@ export interface RemoteLearner extends LearnerFields {
   readonly reportDueAt: number | null;
 }
 
-/** Documents that changed, and the latest time at which the server stamped one of them. */
+/** Changed documents, and the greatest `syncedAt` among them. */
 export interface Changes<T> {
   readonly items: readonly T[];
-  readonly newest: number;
+  readonly maxSyncedAt: number;
 }
 
 /** A document derived from the fold. Without `fields`, it is to be deleted. */
@@ -86,10 +86,10 @@ export interface LearnerDocument {
   createLearner(fields: LearnerFields): Promise<void>;
   updateLearner(changes: Partial<LearnerFields>): Promise<void>;
   /** Sets `reportDueAt` unless it is earlier already, and returns it. */
-  bringReportForward(dueAt: number): Promise<number>;
-  serverTime(): Promise<number>;
+  scheduleReport(dueAt: number): Promise<number>;
+  readServerTime(): Promise<number>;
   isDeleted(): Promise<boolean>;
-  reset(): Promise<void>;
+  resetProgress(): Promise<void>;
 }
 
 /** One learner's documents on the server. */
@@ -99,17 +99,18 @@ export interface RemoteRecord extends LearnerDocument {
   /** At most `BATCH_SIZE`, all or none. An attempt from before the last reset is refused. */
   uploadAttempts(attempts: readonly Attempt[]): Promise<void>;
   writeSummaries(summaries: readonly Summary[]): Promise<void>;
-  /** Raises the day's practice count if it is lower, and returns the day's usage. */
-  reconcileUsage(date: DayKey, practiceCount: number): Promise<DailyUsage>;
+  readUsage(date: DayKey): Promise<DailyUsage>;
+  /** Stores the maximum of `practiceCount` and the server's count, and returns the day's usage. */
+  raisePracticeCount(date: DayKey, practiceCount: number): Promise<DailyUsage>;
   readEntitlement(): Promise<Entitlement | null>;
-  /** Oldest first, so that the pages before a failure are worth keeping. */
-  attemptsSince(time: number, onPage: (page: Changes<Attempt>) => void): Promise<void>;
-  threadsSince(time: number, most: number): Promise<Changes<TutorThread>>;
-  reportsSince(time: number, most: number): Promise<Changes<WeeklyReport>>;
+  /** In ascending `syncedAt`, so that a pull can resume after the last page received. */
+  readAttemptsSince(since: number, onPage: (page: Changes<Attempt>) => void): Promise<void>;
+  readThreadsSince(since: number, maxCount: number): Promise<Changes<TutorThread>>;
+  readReportsSince(since: number, maxCount: number): Promise<Changes<WeeklyReport>>;
 }
 
 export interface Backend {
   readonly auth: AuthBackend;
-  recordOf(uid: string): RemoteRecord;
-  call(name: string, data?: unknown, timeoutMs?: number): Promise<unknown>;
+  getRecord(uid: string): RemoteRecord;
+  callFunction(name: string, data?: unknown, timeoutMs?: number): Promise<unknown>;
 }

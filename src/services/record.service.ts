@@ -1,7 +1,7 @@
 import { union } from "es-toolkit/array";
+import { pick } from "es-toolkit/object";
 import { dayOf } from "../domain/learning/days";
 import type { FoldState } from "../domain/learning/fold";
-import { isGraded } from "../domain/learning/mastery";
 import { MAX_ANSWER_LENGTH, type Attempt } from "../domain/models/attempt";
 import type { Learner } from "../domain/models/learner";
 import type { WeeklyReport } from "../domain/models/report";
@@ -11,63 +11,73 @@ import type { Clock } from "./clock";
 import type { Device } from "./device";
 import { observable, type Observable, type Writable } from "./observable";
 import { DeviceRecords } from "./record/device-records";
-import type { Folder } from "./record/folder";
-import { raiseUsage, usageOn, type Profile } from "./record/profile";
-import type { ServerCache } from "./record/server-cache";
+import { raiseUsage, type Profile } from "./record/profile";
+import type { JsonStore } from "./storage/json-store";
 
-/** An answer as a screen knows it. The record adds the rest. */
+const PROFILE_FIELDS = ["user", "learner", "settings", "entitlement", "usage", "tutorDay"] as const;
+
+/** The fields of an attempt that a screen supplies. */
 export type AttemptDraft = Omit<Attempt, "id" | "at" | "day" | "order" | "resetCount">;
 
 export type RecordStatus = "loading" | "ready" | "unreadable";
 
-export interface RecordSnapshot extends Pick<
-  Profile,
-  "user" | "learner" | "settings" | "entitlement" | "usage" | "tutorDay"
-> {
+export interface RecordSnapshot extends Pick<Profile, (typeof PROFILE_FIELDS)[number]> {
   readonly status: RecordStatus;
   readonly fold: FoldState;
   /** The server's reports, newest first. */
   readonly reports: readonly WeeklyReport[];
-  /** How many attempts are queued, and how many the server would not take. */
-  readonly waiting: number;
-  readonly refused: number;
-  readonly storageFull: boolean;
-  readonly storageDamaged: boolean;
+  /** The length of the upload queue. */
+  readonly pendingCount: number;
+  /** The number of attempts that the rules denied. */
+  readonly rejectedCount: number;
+  readonly isStorageFull: boolean;
+  readonly isStorageCorrupt: boolean;
 }
 
-/** The learner's record on the device. Nothing here waits for the network. */
+interface ThreadStore {
+  /** Newest first. */
+  load(): Promise<readonly TutorThread[]>;
+  /** Ignores another learner's thread: a reply can arrive after a sign-out or a deletion. */
+  save(thread: TutorThread): Promise<void>;
+}
+
+/** The learner's record on the device. No method waits for the network. */
 export class RecordService {
   /** For the sync and account services. Screens read `snapshot`. */
   readonly records: DeviceRecords;
 
-  private readonly latest: Writable<RecordSnapshot>;
+  readonly threads: ThreadStore = {
+    load: async () => (await this.records.current.threads.contents.load()).items,
+    save: async (thread) => {
+      const { profile, threads } = this.records.current;
+      if (thread.learnerId === profile.get().user?.uid) await threads.mergeItems([thread]);
+    },
+  };
+
+  private readonly latestSnapshot: Writable<RecordSnapshot>;
   private status: RecordStatus = "loading";
 
   constructor(
     private readonly device: Device,
     private readonly clock: Clock,
   ) {
-    const publish = (): void => this.publish();
-    this.records = new DeviceRecords(device, publish);
-    this.records.disk.full.subscribe(publish);
-    this.records.disk.damaged.subscribe(publish);
-    this.latest = observable(this.takeSnapshot());
+    const publishSnapshot = (): void => this.publishSnapshot();
+    this.records = new DeviceRecords(device, publishSnapshot);
+    this.records.storage.isFull.subscribe(publishSnapshot);
+    this.records.storage.isCorrupt.subscribe(publishSnapshot);
+    this.latestSnapshot = observable(this.createSnapshot());
   }
 
   get snapshot(): Observable<RecordSnapshot> {
-    return this.latest;
+    return this.latestSnapshot;
   }
 
-  get threads(): Pick<ServerCache<TutorThread>, "load" | "save"> {
-    return this.records.current.threads;
-  }
-
-  /** Unfinished input that survives a reload, and is never uploaded. */
-  get drafts(): Pick<Folder, "read" | "write" | "remove"> {
+  /** Unfinished input that survives a reload and is never uploaded. */
+  get drafts(): Pick<JsonStore, "read" | "write" | "remove"> {
     return this.records.current.drafts;
   }
 
-  /** Reads the record, or reads it again. A failed read never looks like a new learner. */
+  /** Loads or reloads the record. A failed first load gives "unreadable", never a new learner. */
   async open(): Promise<void> {
     try {
       await this.records.load();
@@ -75,35 +85,27 @@ export class RecordService {
     } catch {
       if (this.status === "loading") this.status = "unreadable";
     }
-    this.publish();
+    this.publishSnapshot();
   }
 
-  /** Resolves once the answer and its count are stored, so show the feedback after it. */
-  async recordAttempt(draft: AttemptDraft): Promise<Attempt> {
-    const { log, profile } = this.records.current;
+  /** Resolves once the attempt is stored. Show the feedback after that. */
+  recordAttempt(draft: AttemptDraft): Promise<Attempt> {
     const at = Math.round(this.clock.now());
-    const day = dayOf(at);
-    const attempt = await log.append({
+    return this.records.appendAttempt({
       ...draft,
       id: this.device.newId(),
       answer: draft.answer.slice(0, MAX_ANSWER_LENGTH),
       ms: Math.max(0, Math.round(draft.ms)),
       at,
-      day,
+      day: dayOf(at),
     });
-    if (isGraded(attempt.mode)) {
-      await profile.update((known) =>
-        raiseUsage(known, day, { practiceCount: usageOn(known, day).practiceCount + 1 }),
-      );
-    }
-    return attempt;
   }
 
   updateLearner(changes: Partial<Learner>): Promise<void> {
     return this.records.current.profile.update((profile) => ({
       ...profile,
       learner: { ...profile.learner, ...changes },
-      edited: union(profile.edited, Object.keys(changes) as (keyof Learner)[]),
+      dirtyFields: union(profile.dirtyFields, Object.keys(changes) as (keyof Learner)[]),
     }));
   }
 
@@ -121,21 +123,21 @@ export class RecordService {
     }));
   }
 
-  private publish(): void {
-    if (this.status !== "loading") this.latest.set(this.takeSnapshot());
+  private publishSnapshot(): void {
+    if (this.status !== "loading") this.latestSnapshot.set(this.createSnapshot());
   }
 
-  private takeSnapshot(): RecordSnapshot {
-    const { current, disk } = this.records;
+  private createSnapshot(): RecordSnapshot {
+    const { current, storage } = this.records;
     return {
-      ...current.profile.get(),
+      ...pick(current.profile.get(), PROFILE_FIELDS),
       status: this.status,
       fold: current.log.fold.get(),
-      reports: current.reports.stored.get().items,
-      waiting: current.log.waiting.get(),
-      refused: current.refused.get().length,
-      storageFull: disk.full.get(),
-      storageDamaged: disk.damaged.get(),
+      reports: current.reports.contents.get().items,
+      pendingCount: current.log.pendingCount.get(),
+      rejectedCount: current.rejectedAttempts.get().length,
+      isStorageFull: storage.isFull.get(),
+      isStorageCorrupt: storage.isCorrupt.get(),
     };
   }
 }

@@ -37,9 +37,9 @@ export function createServices({ device, clock, loadBackend, billing }: Platform
   const { newId, timezone, online } = device;
   const record = new RecordService(device, clock);
   const today = createToday(record.snapshot, clock);
-  const sessions = new SessionService(record, device, clock, loadBackend);
+  const sessions = new SessionService(record.records, device, clock, loadBackend);
   const sync = new SyncService(record, sessions, online, clock);
-  const account = new AccountService(record, sessions, sync);
+  const account = new AccountService(record.records, sessions, sync);
 
   const start = (): (() => void) => {
     const reopen = debounce(() => void record.open(), BURST_MS);

@@ -1,13 +1,18 @@
-import { NEW_LEARNER } from "../domain/models/learner";
-import { BackendError, type Backend, type RemoteRecord, type User } from "./backend";
+import { isEqual } from "es-toolkit/predicate";
+import {
+  BackendError,
+  type AuthBackend,
+  type Backend,
+  type RemoteRecord,
+  type User,
+} from "./backend";
 import type { Clock } from "./clock";
 import type { Device } from "./device";
-import { oneAtATime } from "./one-at-a-time";
-import type { RecordService } from "./record.service";
+import { createMutex } from "./mutex";
+import type { DeviceRecords } from "./record/device-records";
 import type { LearnerRecord } from "./record/learner-record";
-import { NEW_PROFILE, type Profile } from "./record/profile";
 
-/** A record on the device, paired with the same learner's record on the server. */
+/** One learner's local record and remote record. */
 export interface Session {
   readonly user: User;
   readonly local: LearnerRecord;
@@ -17,36 +22,26 @@ export interface Session {
   readonly timezone: string;
 }
 
-/** What a guest brings to an account, beside attempts. */
-function guestChoices({ learner, usage }: Profile): Partial<Profile> {
-  const fields = ["gradeLevel", "startChapter", "exam"] as const;
-  return {
-    learner,
-    edited: fields.filter((field) => learner[field] !== NEW_LEARNER[field]),
-    usage: usage.map((day) => ({ ...day, tutorAsks: 0, syncedCount: 0 })),
-  };
-}
-
-/** Keeps the record on the device and the signed-in user in step. */
+/** Keeps the owner of the local record equal to the signed-in Auth user. */
 export class SessionService {
-  private readonly inTurn = oneAtATime();
+  private readonly runExclusive = createMutex();
   private backend: Backend | undefined;
 
   constructor(
-    private readonly record: RecordService,
+    private readonly records: DeviceRecords,
     private readonly device: Device,
     private readonly clock: Clock,
     private readonly loadBackend: () => Promise<Backend>,
   ) {}
 
-  /** Signs in as a guest if need be. Rejects as "signed-out" when a password is needed. */
-  open(): Promise<Session> {
-    return this.changeUser(async (backend) => {
-      const user = await this.identify(backend);
+  /** Signs in as a guest if necessary. Rejects with "signed-out" if a password is required. */
+  openSession(): Promise<Session> {
+    return this.runWithAuthLock(async (backend) => {
+      const user = await this.resolveUser(backend.auth);
       return {
         user,
-        local: this.record.records.current,
-        remote: backend.recordOf(user.uid),
+        local: this.records.current,
+        remote: backend.getRecord(user.uid),
         backend,
         clock: this.clock,
         timezone: this.device.timezone(),
@@ -54,9 +49,9 @@ export class SessionService {
     });
   }
 
-  /** Runs a task that may change who is signed in. No session opens in the middle of it. */
-  changeUser<T>(task: (backend: Backend) => Promise<T>): Promise<T> {
-    return this.inTurn(async () => {
+  /** No session opens while `task` runs, so it may change the signed-in user. */
+  runWithAuthLock<T>(task: (backend: Backend) => Promise<T>): Promise<T> {
+    return this.runExclusive(async () => {
       this.backend ??= await this.loadBackend().catch((cause: unknown) => {
         throw new BackendError("unreachable", { cause });
       });
@@ -64,60 +59,36 @@ export class SessionService {
     });
   }
 
-  /**
-   * Gives the device to another user, or to nobody. An account's unsent attempts are shelved until
-   * it returns; a guest's attempts go to the new user, or are dropped.
-   */
-  async handDeviceTo(next: User | null, keepGuestProgress = false): Promise<void> {
-    const { records } = this.record;
-    const { profile, log, refused } = records.current;
-    const { user, settings } = profile.get();
-    if (next && next.uid === user?.uid) return records.current.patchProfile({ user: next });
-
-    const bringsGuest = next && keepGuestProgress && !user?.email;
-    if (bringsGuest) await records.shelve(next.uid, "guest", await log.all());
-    if (user?.email) {
-      await records.shelve(user.uid, "unsent", [...(await log.allUnsent()), ...refused.get()]);
-    }
-    await records.replace({
-      ...NEW_PROFILE,
-      ...(bringsGuest ? guestChoices(profile.get()) : {}),
-      user: next,
-      settings: { ...settings, hasStarted: Boolean(next && (next.email || settings.hasStarted)) },
+  /** Removes the local record and the Auth user of a `uid` whose server records are deleted. */
+  finishDeletion(uid: string): Promise<void> {
+    return this.runWithAuthLock(async ({ auth }) => {
+      await this.records.eraseUser(uid);
+      await this.removeDeletedUser(auth);
     });
   }
 
-  /** Once the server's records are gone, removes the Auth user and the device's record. */
-  async finishDeletion({ local }: Session): Promise<void> {
-    await local.patchProfile({ deleted: true });
-    await this.changeUser((backend) => this.eraseIfDeleted(backend));
-  }
-
-  private async eraseIfDeleted({ auth }: Backend): Promise<void> {
-    const { records } = this.record;
-    const { deleted, user } = records.current.profile.get();
-    if (!deleted || !user) return;
-    // If Auth will not delete the user now, the server's schedule does.
+  private async removeDeletedUser(auth: AuthBackend): Promise<void> {
+    const { deletedUid } = this.records.current.profile.get();
+    if ((await auth.getCurrentUser())?.uid !== deletedUid) return;
+    // If this fails, the scheduled function deletes the Auth user.
     await auth.deleteUser().catch(() => auth.signOut());
-    await records.clearShelves(user.uid);
-    await records.replace(NEW_PROFILE);
   }
 
-  private async identify(backend: Backend): Promise<User> {
-    const { records } = this.record;
-    await this.eraseIfDeleted(backend);
-    const signedIn = await backend.auth.currentUser();
-    const owner = records.current.profile.get().user;
-    if (owner?.email && !signedIn?.email) throw new BackendError("signed-out");
-
-    const user = signedIn ?? (await backend.auth.signInAsGuest());
-    if (!owner || owner.uid === user.uid) {
-      if (owner?.email !== user.email) await records.current.patchProfile({ user });
-      return user;
+  private async resolveUser(auth: AuthBackend): Promise<User> {
+    await this.removeDeletedUser(auth);
+    const authUser = await auth.getCurrentUser();
+    const { user: owner, isDeletionRequested } = this.records.current.profile.get();
+    if (owner && isDeletionRequested && !authUser) {
+      // The scheduled function finished a deletion whose response this device never received.
+      await this.records.eraseUser(owner.uid);
+      return this.resolveUser(auth);
     }
-    // A sign-in was cut short, or Auth has lost a guest: either way the work goes along.
-    await this.handDeviceTo(user, true);
-    if (!user.email) await records.unshelve(user.uid, records.current);
+    if (owner?.email && !authUser?.email) throw new BackendError("signed-out");
+
+    const user = authUser ?? (await auth.signInAsGuest());
+    if (!owner) await this.records.current.patchProfile({ user });
+    // They differ after an interrupted link or sign-in, or when Auth no longer has the guest.
+    else if (!isEqual(owner, user)) await this.records.setOwner(user);
     return user;
   }
 }

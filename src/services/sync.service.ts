@@ -1,26 +1,28 @@
-import { reasonOf } from "./backend";
+import { getFailureReason } from "./backend";
 import type { Clock } from "./clock";
+import { createMutex } from "./mutex";
 import { observable, type Observable } from "./observable";
-import { oneAtATime } from "./one-at-a-time";
 import type { RecordService } from "./record.service";
 import type { LearnerRecord } from "./record/learner-record";
 import type { Session, SessionService } from "./session.service";
 import { purgeAfterReset, syncLearner } from "./sync/learner";
-import { pullAttempts, pullEntitlement, pullInto, reconcileUsage } from "./sync/pull";
+import { pullAttempts, pullEntitlement, reconcileUsage, refreshCache } from "./sync/pull";
 import { publishSummaries } from "./sync/summaries";
-import { retryRefused, uploadQueue } from "./sync/upload";
+import { retryRejectedAttempts, uploadQueue } from "./sync/upload";
 
-const FRESH_FOR_MS = 60_000;
+const MIN_FOCUS_SYNC_INTERVAL_MS = 60_000;
 
-/** "signed-out": the account's sign-in has lapsed, and only its password can renew it. */
+/** "signed-out": the account's Auth session has expired, and renewing it requires the password. */
 export type SyncActivity = "idle" | "running" | "failed" | "signed-out";
 
-/** Exchanges the record with the server. Calls never reject: they resolve to whether they got through. */
+/** Syncs the record with the server. `run` and `upload` never reject: false means not synced. */
 export class SyncService {
+  /** Runs a task while no sync is in progress. */
+  readonly runExclusive = createMutex();
+
   private readonly state = observable<SyncActivity>("idle");
-  private readonly inTurn = oneAtATime();
   private queuedRun: Promise<boolean> | undefined;
-  private lastRun: { readonly local: LearnerRecord; readonly at: number } | undefined;
+  private lastFullSync: { readonly local: LearnerRecord; readonly at: number } | undefined;
 
   constructor(
     private readonly record: RecordService,
@@ -33,71 +35,68 @@ export class SyncService {
     return this.state;
   }
 
-  /** A whole exchange that starts after this call. Callers who wait for the same one share it. */
+  /** Runs a full sync that starts after this call. Calls made before it starts share it. */
   run(): Promise<boolean> {
-    this.queuedRun ??= this.inTurn(() => {
+    this.queuedRun ??= this.runExclusive(() => {
       this.queuedRun = undefined;
-      return this.attempt((session) => this.exchange(session));
+      return this.runInSession((session) => this.syncAll(session));
     });
     return this.queuedRun;
   }
 
-  /** For a screen that has come into view: runs at most once a minute. */
+  /** For a screen that gains focus: runs at most once a minute, and never during a back-off. */
   async runIfStale(): Promise<void> {
-    const fresh =
-      this.lastRun?.local === this.record.records.current &&
-      Math.abs(this.clock.now() - this.lastRun.at) < FRESH_FOR_MS;
-    if (!fresh && this.state.get() === "idle") await this.run();
+    const isFresh =
+      this.lastFullSync?.local === this.record.records.current &&
+      Math.abs(this.clock.now() - this.lastFullSync.at) < MIN_FOCUS_SYNC_INTERVAL_MS;
+    if (!isFresh && this.state.get() === "idle") await this.run();
   }
 
-  /** Sends only what was done on this device, which costs no pull. */
+  /** Uploads local changes without pulling, unless the record has had no full sync since launch. */
   upload(): Promise<boolean> {
-    return this.inTurn(() =>
-      this.attempt(async (session) => {
-        if (this.lastRun?.local !== session.local) return this.exchange(session);
-        if (session.local.profile.get().edited.length > 0) await syncLearner(session);
+    return this.runExclusive(() =>
+      this.runInSession(async (session) => {
+        if (this.lastFullSync?.local !== session.local) return this.syncAll(session);
+        if (session.local.profile.get().dirtyFields.length > 0) await syncLearner(session);
         await uploadQueue(session);
       }),
     );
   }
 
-  /** Runs a task while no sync does. */
-  between(task: () => Promise<void>): Promise<void> {
-    return this.inTurn(task);
-  }
-
-  private async exchange(session: Session): Promise<void> {
-    const { user, local, remote } = session;
-    // The Learner comes first: it tells of a reset, which decides what the rest may write.
+  private async syncAll(session: Session): Promise<void> {
+    const { local, remote } = session;
+    // The Learner is first, because its `resetCount` decides what the other steps may write.
     await syncLearner(session);
-    await this.record.records.unshelve(user.uid, local);
+    await this.record.records.importAttempts(local);
     await pullEntitlement(session);
-    if (this.lastRun?.local !== local) await retryRefused(session);
+    if (this.lastFullSync?.local !== local) await retryRejectedAttempts(session);
     await uploadQueue(session);
     await pullAttempts(session);
     await Promise.all([
       reconcileUsage(session),
-      pullInto(session, local.threads, remote.threadsSince),
-      pullInto(session, local.reports, remote.reportsSince),
+      refreshCache(session, local.threads, remote.readThreadsSince),
+      refreshCache(session, local.reports, remote.readReportsSince),
     ]);
     await publishSummaries(session);
     await purgeAfterReset(session);
-    this.lastRun = { local, at: this.clock.now() };
+    this.lastFullSync = { local, at: this.clock.now() };
   }
 
-  private async attempt(steps: (session: Session) => Promise<void>): Promise<boolean> {
+  private async runInSession(task: (session: Session) => Promise<void>): Promise<boolean> {
     if (!this.online.get() || this.record.snapshot.get().status !== "ready") return false;
     this.state.set("running");
     try {
-      const session = await this.sessions.open();
-      await steps(session).catch(async (error: unknown) => {
-        if (reasonOf(error) !== "refused" || !(await session.remote.isDeleted())) throw error;
-        await this.sessions.finishDeletion(session);
+      const session = await this.sessions.openSession();
+      await task(session).catch(async (error: unknown) => {
+        const isDeleted =
+          getFailureReason(error) === "refused" && (await session.remote.isDeleted());
+        if (!isDeleted) throw error;
+        await this.sessions.finishDeletion(session.user.uid);
       });
       this.state.set("idle");
       return true;
     } catch (error) {
-      this.state.set(reasonOf(error) === "signed-out" ? "signed-out" : "failed");
+      this.state.set(getFailureReason(error) === "signed-out" ? "signed-out" : "failed");
       return false;
     }
   }

@@ -8,7 +8,7 @@ import type { DailyUsage } from "../domain/models/usage";
 import type { Clock } from "./clock";
 import { observable, type Observable } from "./observable";
 import type { RecordSnapshot } from "./record.service";
-import { usageOn } from "./record/profile";
+import { getUsage } from "./record/profile";
 
 /** The date can be changed with the app in view, which no event reports. */
 const LONGEST_WAIT_MS = 60_000;
@@ -30,8 +30,8 @@ function usageAt(snapshot: RecordSnapshot, now: number): DailyUsage {
   const date = dayOf(now);
   const { tutorDay } = snapshot;
   const asksDay = tutorDay && now < tutorDay.resetsAt ? tutorDay.day : date;
-  const { practiceCount } = usageOn(snapshot, date);
-  return { date, practiceCount, tutorAsks: usageOn(snapshot, asksDay).tutorAsks };
+  const { practiceCount } = getUsage(snapshot, date);
+  return { date, practiceCount, tutorAsks: getUsage(snapshot, asksDay).tutorAsks };
 }
 
 function untilNextChange({ entitlement, tutorDay }: RecordSnapshot, now: number): number {

@@ -16,7 +16,7 @@ interface Props {
 }
 
 function SignOutButton({ onSignedOut }: Props): ReactElement {
-  const unsaved = useRecordField("waiting") + useRecordField("refused");
+  const unsaved = useRecordField("pendingCount") + useRecordField("rejectedCount");
   const [asking, setAsking] = useState(false);
   const { run, busy, error } = useAccountAction();
   const signOut = async (): Promise<void> => {

@@ -23,7 +23,7 @@ export default function LinkAccount({ navigation }: ScreenProps<"LinkAccount">):
   const { run, busy, error } = useAccountAction();
   const form = useForm({
     resolver: valibotResolver(linkFormSchema),
-    defaultValues: { email: "", password: "", oldEnough: false },
+    defaultValues: { email: "", password: "", isAgeConfirmed: false },
   });
   const submit = form.handleSubmit((credentials) => run((account) => account.link(credentials)));
   const header = <DetailHeader label="Account" title="Create an account" />;

@@ -23,14 +23,14 @@ function describePlan(entitlement: Entitlement | null, allowances: Allowances): 
 export function StatusCard(): ReactElement {
   const navigation = useNavigation();
   const { sync } = useServices();
-  const { headline, detail, allWell, canRetry } = useSyncStatus();
+  const { headline, detail, isSynced, canRetry } = useSyncStatus();
   const entitlement = useEntitlement();
   const allowances = useAllowances();
   return (
     <Card flush>
       <ListRow
-        icon={allWell ? "check-circle" : "upload-cloud"}
-        tone={allWell ? "accent" : "warning"}
+        icon={isSynced ? "check-circle" : "upload-cloud"}
+        tone={isSynced ? "accent" : "warning"}
         title={headline}
         subtitle={detail}
         right={

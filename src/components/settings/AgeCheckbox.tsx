@@ -7,9 +7,11 @@ import { Icon } from "../ui/Icon";
 import { LiveMessage } from "../ui/LiveMessage";
 import { Touchable } from "../ui/Touchable";
 
-/** The `oldEnough` field of the form around it. */
+/** The `isAgeConfirmed` field of the form around it. */
 export function AgeCheckbox(): ReactElement {
-  const { field, fieldState } = useController<{ oldEnough: boolean }>({ name: "oldEnough" });
+  const { field, fieldState } = useController<{ isAgeConfirmed: boolean }>({
+    name: "isAgeConfirmed",
+  });
   const { value: checked, onChange } = field;
   const error = fieldState.error?.message;
   return (

@@ -14,16 +14,16 @@ export const PASSWORD_RULES = [
 const MAX_EMAIL_LENGTH = 254;
 const MAX_PASSWORD_LENGTH = 128;
 
-/** Undoes what keyboards and pasting add: spaces, capitals, full-width signs, "Name <…>". */
-function tidyEmail(typed: string): string {
-  const bare = typed.normalize("NFKC").replace(/[\s\u200b-\u200f]/g, "");
-  const address = /<([^<>]+)>$/.exec(bare)?.[1] ?? bare;
+/** Removes whitespace, invisible characters, quotes and a display name, and folds width and case. */
+function normalizeEmail(input: string): string {
+  const compact = input.normalize("NFKC").replace(/[\s"“”\u200b-\u200f\u202a-\u202e]/g, "");
+  const address = /<([^<>]+)>[,;]?$/.exec(compact)?.[1] ?? compact;
   return address.toLowerCase().replace(/^mailto:|[.,;]$/g, "");
 }
 
 const email = v.pipe(
   v.string(),
-  v.transform(tidyEmail),
+  v.transform(normalizeEmail),
   v.nonEmpty("Enter your email address."),
   v.maxLength(MAX_EMAIL_LENGTH, "That is too long to be an email address."),
   v.regex(/^[^@,]+@[^@.,]+(\.[^@.,]+)+$/, "An email address looks like name@example.com."),
@@ -47,5 +47,5 @@ export const linkFormSchema = v.object({
       "Your password needs everything in the list below.",
     ),
   ),
-  oldEnough: v.pipe(v.boolean(), v.value(true, "Confirm this to create an account.")),
+  isAgeConfirmed: v.pipe(v.boolean(), v.value(true, "Confirm this to create an account.")),
 });

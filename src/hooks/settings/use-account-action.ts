@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 import type { AccountService } from "../../services/account.service";
-import { reasonOf, type FailureReason } from "../../services/backend";
+import { getFailureReason, type FailureReason } from "../../services/backend";
 import { useServices } from "../services-context";
 
 const MESSAGES: Readonly<Record<FailureReason, string>> = {
@@ -37,7 +37,7 @@ export function useAccountAction(): AccountAction {
     setError(undefined);
     const failure = await action(account).then(
       () => undefined,
-      (cause: unknown) => MESSAGES[reasonOf(cause) ?? "refused"],
+      (cause: unknown) => MESSAGES[getFailureReason(cause) ?? "refused"],
     );
     running.current = false;
     setBusy(false);

@@ -7,8 +7,9 @@ import { useRecordField } from "../use-record";
 export function useSyncStatus(): SyncStatus {
   return describeSync({
     activity: useObservable(useServices().sync.activity),
-    online: useOnline(),
-    waiting: useRecordField("waiting"),
-    refused: useRecordField("refused"),
+    isOnline: useOnline(),
+    pendingCount: useRecordField("pendingCount"),
+    rejectedCount: useRecordField("rejectedCount"),
+    isStorageFull: useRecordField("isStorageFull"),
   });
 }

@@ -1,4 +1,5 @@
-import { chunk, difference, intersection, uniqBy } from "es-toolkit/array";
+import { chunk, difference, differenceBy, intersection, uniqBy } from "es-toolkit/array";
+import { sumBy } from "es-toolkit/math";
 import * as v from "valibot";
 import {
   applyAttempt,
@@ -10,123 +11,142 @@ import {
   type FoldState,
 } from "../../domain/learning/fold";
 import type { Attempt } from "../../domain/models/attempt";
-import { CHUNK_SIZE, chunkSchema, pack } from "./chunk";
-import type { Folder } from "./folder";
+import type { CorruptionHandler, JsonStore } from "../storage/json-store";
+import { CHUNK_SIZE, chunkSchema, encodeChunk, formatChunkName, parseChunkName } from "./chunk";
 
 const CHECKPOINT = "checkpoint";
 
 const checkpointSchema = v.object({
   version: v.literal(FOLD_VERSION),
   resetCount: v.number(),
-  /** The names of the chunks that `state` is the fold of. */
-  chunks: v.array(v.string()),
+  /** The chunks whose attempts are folded into `state`. */
+  chunkNames: v.array(v.string()),
   state: v.custom<FoldState>((state) =>
     Object.keys(emptyFold()).every((key) => key in Object(state)),
   ),
 });
 
-/** Queued attempts, and the way to take them off the queue. */
-export interface Parcel {
+/** A part of the upload queue. */
+export interface PendingUpload {
   readonly attempts: readonly Attempt[];
-  markSent(): Promise<void>;
+  /** Removes `attempts` from the queue. */
+  markUploaded(): Promise<void>;
+}
+
+export function getAttemptId({ id }: Attempt): string {
+  return id;
 }
 
 /**
- * The older attempts, in chunks that are written once under a name of their own, so two tabs cannot
- * overwrite each other. A checkpoint of their fold spares a launch from reading them.
+ * The older attempts, in immutable chunks with unique names, so two tabs cannot overwrite each
+ * other. A launch reads the checkpoint of their fold instead of the chunks.
  */
 export class Archive {
-  private readonly chunks: Folder;
-  /** An entry for each chunk that has yet to be uploaded, under the same name. */
-  private readonly unsent: Folder;
+  private readonly chunks: JsonStore;
+  /** One marker for each chunk that is not uploaded yet, under the chunk's name. */
+  private readonly pendingMarkers: JsonStore;
 
   constructor(
-    private readonly folder: Folder,
+    private readonly store: JsonStore,
     private readonly newId: () => string,
-    private readonly recover: () => Promise<void>,
+    private readonly onCorrupt: CorruptionHandler,
   ) {
-    this.chunks = folder.folder("chunks");
-    this.unsent = folder.folder("unsent");
+    this.chunks = store.getChild("chunks");
+    this.pendingMarkers = store.getChild("pending");
   }
 
-  async add(attempts: readonly Attempt[], sent: boolean): Promise<void> {
-    for (const part of chunk(attempts, CHUNK_SIZE)) {
-      // With its size in its name, the queue can be counted without being read.
-      const name = `${part.length}-${this.newId()}`;
-      if (!sent) await this.unsent.write(name, true);
-      await this.chunks.write(name, pack(part));
+  /** Returns those of `attempts` that no chunk contains, reading only the chunks that could. */
+  async findMissing(attempts: readonly Attempt[]): Promise<Attempt[]> {
+    if (attempts.length === 0) return [];
+    const minOrder = attempts.reduce((min, { order }) => Math.min(min, order), Infinity);
+    const names = await this.chunks.listNames();
+    const candidates = names.filter((name) => parseChunkName(name).maxOrder >= minOrder);
+    return differenceBy(attempts, await this.readChunks(candidates), getAttemptId);
+  }
+
+  async addAttempts(attempts: readonly Attempt[], isUploaded: boolean): Promise<void> {
+    for (const chunkAttempts of chunk(attempts, CHUNK_SIZE)) {
+      const name = formatChunkName(chunkAttempts, this.newId());
+      if (!isUploaded) await this.pendingMarkers.write(name, true);
+      await this.chunks.write(name, encodeChunk(chunkAttempts));
     }
   }
 
-  async all(): Promise<Attempt[]> {
-    return this.read(await this.chunks.names());
+  async readAll(): Promise<Attempt[]> {
+    return this.readChunks(await this.chunks.listNames());
   }
 
-  async allUnsent(): Promise<Attempt[]> {
-    return this.read(await this.unsentNames());
+  async readPending(): Promise<Attempt[]> {
+    return this.readChunks(await this.listPendingNames());
   }
 
-  async countUnsent(): Promise<number> {
-    return (await this.unsentNames()).reduce((count, name) => count + parseInt(name, 10), 0);
+  async countPending(): Promise<number> {
+    return sumBy(await this.listPendingNames(), (name) => parseChunkName(name).attemptCount);
   }
 
-  async nextUnsent(): Promise<Parcel | undefined> {
-    const [name] = await this.unsentNames();
+  async getNextUpload(): Promise<PendingUpload | undefined> {
+    const [name] = await this.listPendingNames();
     if (name === undefined) return undefined;
-    return { attempts: await this.read([name]), markSent: () => this.unsent.remove([name]) };
+    return {
+      attempts: await this.readChunks([name]),
+      markUploaded: () => this.pendingMarkers.remove([name]),
+    };
   }
 
-  /** Reads only the chunks that the checkpoint lacks, unless one of them holds a late attempt. */
-  async fold(resetCount: number): Promise<FoldState> {
-    const names = await this.chunks.names();
+  /** Reads only the chunks that the checkpoint lacks, unless one has an out-of-order attempt. */
+  async loadFold(resetCount: number): Promise<FoldState> {
+    const names = await this.chunks.listNames();
     if (names.length === 0) return emptyFold();
-    const checkpoint = await this.folder.read(CHECKPOINT, checkpointSchema);
-    if (checkpoint?.resetCount !== resetCount || difference(checkpoint.chunks, names).length > 0) {
-      return this.refold(names, resetCount);
-    }
+    const checkpoint = await this.store.read(CHECKPOINT, checkpointSchema);
+    const isUsable =
+      checkpoint?.resetCount === resetCount &&
+      difference(checkpoint.chunkNames, names).length === 0;
+    if (!isUsable) return this.rebuildCheckpoint(names, resetCount);
 
-    const newNames = difference(names, checkpoint.chunks);
+    const newNames = difference(names, checkpoint.chunkNames);
     if (newNames.length === 0) return checkpoint.state;
-    const added = inFoldOrder(await this.read(newNames), resetCount);
-    if (added[0] && !canApply(checkpoint.state, added[0])) return this.refold(names, resetCount);
-    return this.saveCheckpoint(names, resetCount, added.reduce(applyAttempt, checkpoint.state));
+    const newAttempts = inFoldOrder(await this.readChunks(newNames), resetCount);
+    if (newAttempts[0] && !canApply(checkpoint.state, newAttempts[0])) {
+      return this.rebuildCheckpoint(names, resetCount);
+    }
+    const state = newAttempts.reduce(applyAttempt, checkpoint.state);
+    return this.saveCheckpoint(names, resetCount, state);
   }
 
-  /** Having to read every chunk, this also drops those that a reset has left with nothing to add. */
-  private async refold(names: readonly string[], resetCount: number): Promise<FoldState> {
-    const unsent = await this.unsent.names();
-    const kept = new Map<string, Attempt[]>();
+  /** Also deletes the uploaded chunks whose attempts all predate the last reset. */
+  private async rebuildCheckpoint(
+    names: readonly string[],
+    resetCount: number,
+  ): Promise<FoldState> {
+    const pendingNames = await this.pendingMarkers.listNames();
+    const retained = new Map<string, Attempt[]>();
     for (const name of names) {
-      const attempts = await this.read([name]);
-      const counts = attempts.some((attempt) => attempt.resetCount >= resetCount);
-      if (counts || unsent.includes(name)) kept.set(name, attempts);
+      const attempts = await this.readChunks([name]);
+      const isCurrent = attempts.some((attempt) => attempt.resetCount >= resetCount);
+      if (isCurrent || pendingNames.includes(name)) retained.set(name, attempts);
       else await this.chunks.remove([name]);
     }
-    const state = foldAttempts(distinct([...kept.values()].flat()), resetCount);
-    return this.saveCheckpoint([...kept.keys()], resetCount, state);
+    const state = foldAttempts(uniqBy([...retained.values()].flat(), getAttemptId), resetCount);
+    return this.saveCheckpoint([...retained.keys()], resetCount, state);
   }
 
   private async saveCheckpoint(
-    chunks: readonly string[],
+    chunkNames: readonly string[],
     resetCount: number,
     state: FoldState,
   ): Promise<FoldState> {
-    await this.folder.write(CHECKPOINT, { version: FOLD_VERSION, resetCount, chunks, state });
+    await this.store.write(CHECKPOINT, { version: FOLD_VERSION, resetCount, chunkNames, state });
     return state;
   }
 
-  private async unsentNames(): Promise<string[]> {
-    const names = await this.unsent.names();
-    return names.length === 0 ? [] : intersection(names, await this.chunks.names());
+  private async listPendingNames(): Promise<string[]> {
+    const names = await this.pendingMarkers.listNames();
+    return names.length === 0 ? [] : intersection(names, await this.chunks.listNames());
   }
 
-  private async read(names: readonly string[]): Promise<Attempt[]> {
-    const reads = names.map((name) => this.chunks.read(name, chunkSchema, this.recover));
-    return distinct((await Promise.all(reads)).flatMap((attempts) => attempts ?? []));
+  /** Deduplicates, because two tabs can archive the same attempts. */
+  private async readChunks(names: readonly string[]): Promise<Attempt[]> {
+    const chunks = await this.chunks.readMany(names, chunkSchema, this.onCorrupt);
+    return uniqBy(chunks.flat(), getAttemptId);
   }
-}
-
-/** A kill in the middle of a move leaves an attempt in two places. */
-export function distinct(attempts: readonly Attempt[]): Attempt[] {
-  return uniqBy(attempts, (attempt) => attempt.id);
 }

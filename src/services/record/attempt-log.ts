@@ -1,4 +1,4 @@
-import { differenceBy, partition } from "es-toolkit/array";
+import { partition, uniqBy } from "es-toolkit/array";
 import * as v from "valibot";
 import {
   applyAttempt,
@@ -10,210 +10,189 @@ import {
   type FoldState,
 } from "../../domain/learning/fold";
 import { attemptSchema, type Attempt } from "../../domain/models/attempt";
+import { createMutex } from "../mutex";
 import { observable } from "../observable";
-import { oneAtATime } from "../one-at-a-time";
-import { Archive, distinct, type Parcel } from "./archive";
+import type { JsonStore } from "../storage/json-store";
+import { Archive, getAttemptId, type PendingUpload } from "./archive";
 import { CHUNK_SIZE } from "./chunk";
-import { cursorSchema, FROM_THE_START, type Cursor } from "./cursor";
-import type { Folder } from "./folder";
+import { cursorSchema, INITIAL_CURSOR, type Cursor } from "./cursor";
+import { getAttempts, Journal, type JournalEntry } from "./journal";
 
-/** So many stay out of the archive, where another device's attempts can fall among them cheaply. */
-const RECENT_KEPT = 40;
+/** Another device's attempts can interleave with this many without invalidating the checkpoint. */
+const MIN_JOURNAL_SIZE = 40;
 const CURSOR = "cursor";
 
-const entrySchema = v.object({ attempt: attemptSchema, sent: v.boolean() });
+export type NewAttempt = Omit<Attempt, "order" | "resetCount">;
 
-type Entry = v.InferOutput<typeof entrySchema>;
-
-const attemptsOf = (entries: readonly Entry[]): Attempt[] => entries.map(({ attempt }) => attempt);
-const idOf = (attempt: Attempt): string => attempt.id;
+type FetchAttempts = (cursor: Cursor) => Promise<{ attempts: readonly Attempt[]; cursor: Cursor }>;
 
 /**
- * Every attempt of one learner, their fold, and the queue of those not yet uploaded. A new attempt
- * is one write under its own key; only the recent ones are held in memory.
+ * One learner's attempts, their fold and their upload queue. A new attempt is one write to the
+ * journal, whose oldest entries move to the archive a chunk at a time.
  */
 export class AttemptLog {
   readonly fold = observable(emptyFold());
-  readonly waiting = observable(0);
+  /** The length of the upload queue. */
+  readonly pendingCount = observable(0);
 
-  private readonly inTurn = oneAtATime();
+  private readonly runExclusive = createMutex();
   private readonly archive: Archive;
-  private readonly entries: Folder;
-  private recent: Entry[] = [];
-  private archivedUnsent = 0;
-  private lossesFound = 0;
+  private readonly journal: Journal;
+  private archivedPendingCount = 0;
+  private corruptionCount = 0;
 
   constructor(
-    private readonly folder: Folder,
+    private readonly store: JsonStore,
     newId: () => string,
-    private readonly resetCount: () => number,
+    private readonly getResetCount: () => number,
   ) {
-    this.archive = new Archive(folder, newId, () => this.pullAgain());
-    this.entries = folder.folder("recent");
+    this.archive = new Archive(store, newId, () => this.handleCorruption());
+    this.journal = new Journal(store.getChild("journal"), () => this.handleCorruption());
   }
 
   load(): Promise<void> {
-    return this.inTurn(() => this.refresh());
+    return this.runExclusive(() => this.reloadState());
   }
 
-  /** Adds a new answer after all that is known, however the clock has moved. */
-  append(answer: Omit<Attempt, "order" | "resetCount">): Promise<Attempt> {
-    return this.inTurn(async () => {
+  /** Orders `newAttempt` after every known attempt, and stores `practiceCount` in the same write. */
+  appendAttempt(newAttempt: NewAttempt, practiceCount?: number): Promise<Attempt> {
+    return this.runExclusive(async () => {
       const state = this.fold.get();
-      const order = Math.max(answer.at, (state.last?.order ?? 0) + 1);
-      const attempt = v.parse(attemptSchema, { ...answer, order, resetCount: this.resetCount() });
-      const entry = { attempt, sent: false };
-      await this.entries.write(attempt.id, entry);
-      this.recent.push(entry);
+      const order = Math.max(newAttempt.at, (state.last?.order ?? 0) + 1);
+      const resetCount = this.getResetCount();
+      const attempt = v.parse(attemptSchema, { ...newAttempt, order, resetCount });
+      await this.journal.writeEntry({ attempt, isUploaded: false, practiceCount });
       this.fold.set(applyAttempt(state, attempt));
-      this.countWaiting();
-      // Archiving does not hold up the feedback, and the next answer tries again if it fails.
-      if (this.overflow() > 0) this.load().catch(() => undefined);
+      this.updatePendingCount();
+      // Archiving is not awaited. If it fails, the next append retries it.
+      if (this.getOverflowCount() > 0) this.load().catch(() => undefined);
       return attempt;
     });
   }
 
-  /** Queues attempts that were made earlier. */
-  enqueue(attempts: readonly Attempt[]): Promise<void> {
-    return this.inTurn(() => this.merge(attempts, false));
+  /** Adds existing attempts to the upload queue, skipping those whose id is known. */
+  enqueueAttempts(attempts: readonly Attempt[]): Promise<void> {
+    return this.runExclusive(() => this.mergeAttempts(attempts, false));
   }
 
-  /** Merges what `fetch` brings from the server, and remembers how far it got. */
-  async pull(
-    fetch: (cursor: Cursor) => Promise<{ attempts: readonly Attempt[]; cursor: Cursor }>,
-  ): Promise<void> {
-    const lossesBefore = this.lossesFound;
-    const pulled = await fetch((await this.folder.read(CURSOR, cursorSchema)) ?? FROM_THE_START);
-    await this.inTurn(async () => {
-      await this.merge(pulled.attempts, true);
-      const holdsAll = this.lossesFound === lossesBefore && !this.folder.disk.full.get();
-      if (holdsAll) await this.folder.write(CURSOR, pulled.cursor);
+  /** Merges the result of `fetchAttempts`, and stores its cursor once the attempts are persisted. */
+  async pullAttempts(fetchAttempts: FetchAttempts): Promise<void> {
+    const initialCorruptionCount = this.corruptionCount;
+    const isIntact = (): boolean => this.corruptionCount === initialCorruptionCount;
+    const storedCursor = await this.store.read(CURSOR, cursorSchema);
+    const { attempts, cursor } = await fetchAttempts(storedCursor ?? INITIAL_CURSOR);
+    await this.runExclusive(async () => {
+      await this.mergeAttempts(attempts, true);
+      if (isIntact() && this.store.isPersisted()) await this.store.write(CURSOR, cursor);
     });
-    if (this.lossesFound !== lossesBefore) await this.pull(fetch);
+    if (!isIntact()) await this.pullAttempts(fetchAttempts);
   }
 
-  nextUnsent(): Promise<Parcel | undefined> {
-    return this.inTurn(async () => {
-      const parcel = (await this.archive.nextUnsent()) ?? this.recentUnsent();
-      const markSent = (): Promise<void> =>
-        this.inTurn(async () => {
-          await parcel?.markSent();
-          this.archivedUnsent = await this.archive.countUnsent();
-          this.countWaiting();
-        });
-      return parcel && { attempts: parcel.attempts, markSent };
+  getNextUpload(): Promise<PendingUpload | undefined> {
+    return this.runExclusive(async () => {
+      const upload = (await this.archive.getNextUpload()) ?? this.journal.getNextUpload();
+      return upload && { ...upload, markUploaded: () => this.completeUpload(upload) };
     });
   }
 
-  all(): Promise<Attempt[]> {
-    return this.inTurn(() => this.readAll());
+  findLastCountedEntry(): JournalEntry | undefined {
+    return this.journal
+      .listEntries()
+      .filter(({ practiceCount }) => practiceCount !== undefined)
+      .pop();
   }
 
-  allUnsent(): Promise<Attempt[]> {
-    return this.inTurn(async () => [
-      ...(await this.archive.allUnsent()),
-      ...(this.recentUnsent()?.attempts ?? []),
+  readAll(): Promise<Attempt[]> {
+    return this.runExclusive(() => this.collectAttempts());
+  }
+
+  readPending(): Promise<Attempt[]> {
+    return this.runExclusive(async () => [
+      ...(await this.archive.readPending()),
+      ...this.journal.listPending(),
     ]);
   }
 
   clear(): Promise<void> {
-    return this.inTurn(async () => {
-      await this.folder.clear();
-      await this.refresh();
+    return this.runExclusive(async () => {
+      await this.store.clear();
+      await this.reloadState();
     });
   }
 
-  private recentUnsent(): Parcel | undefined {
-    const attempts = attemptsOf(this.recent.filter(({ sent }) => !sent));
-    const ids = new Set(attempts.map(idOf));
-    const markSent = async (): Promise<void> => {
-      for (const entry of this.recent.filter(({ attempt }) => ids.has(attempt.id))) {
-        entry.sent = true;
-        await this.entries.write(entry.attempt.id, entry);
-      }
-    };
-    return attempts.length > 0 ? { attempts, markSent } : undefined;
+  private completeUpload(upload: PendingUpload): Promise<void> {
+    return this.runExclusive(async () => {
+      await upload.markUploaded();
+      this.archivedPendingCount = await this.archive.countPending();
+      this.updatePendingCount();
+    });
   }
 
-  private async merge(attempts: readonly Attempt[], sent: boolean): Promise<void> {
-    let unknown = differenceBy(distinct(attempts), attemptsOf(this.recent), idOf);
-    if (unknown.length === 0) return;
-    const archived = await this.archive.fold(this.resetCount());
-    if (unknown.some((attempt) => !canApply(archived, attempt))) {
-      unknown = differenceBy(unknown, await this.archive.all(), idOf);
-    }
-
-    unknown.sort(compareAttempts);
-    const bulk =
-      unknown.length >= CHUNK_SIZE ? unknown.splice(0, unknown.length - RECENT_KEPT) : [];
-    await this.archive.add(bulk, sent);
-    for (const attempt of unknown) await this.entries.write(attempt.id, { attempt, sent });
-    await this.refresh();
-  }
-
-  private async refresh(): Promise<void> {
-    const resetCount = this.resetCount();
-    await this.readRecent(resetCount);
-    let archived = await this.archive.fold(resetCount);
-    const late = this.recent.filter(({ attempt }) => !canApply(archived, attempt)).length;
-    const toArchive = Math.max(late, this.overflow());
-    if (toArchive > 0 && !this.folder.disk.full.get()) {
-      await this.archiveOldest(toArchive);
-      archived = await this.archive.fold(resetCount);
-    }
-    this.archivedUnsent = await this.archive.countUnsent();
-    this.fold.set(await this.foldOnto(archived, resetCount));
-    this.countWaiting();
-  }
-
-  private async foldOnto(archived: FoldState, resetCount: number): Promise<FoldState> {
-    const recent = inFoldOrder(attemptsOf(this.recent), resetCount);
-    // A late attempt is still here only if there was no room to archive it.
-    if (recent[0] && !canApply(archived, recent[0])) {
-      return foldAttempts(await this.readAll(), resetCount);
-    }
-    return recent.reduce(applyAttempt, archived);
-  }
-
-  private async readRecent(resetCount: number): Promise<void> {
-    const reads = (await this.entries.names()).map((name) =>
-      this.entries.read(name, entrySchema, () => this.pullAgain()),
+  private async mergeAttempts(attempts: readonly Attempt[], isUploaded: boolean): Promise<void> {
+    const missing = await this.archive.findMissing(
+      uniqBy(attempts, getAttemptId).filter((attempt) => !this.journal.hasAttempt(attempt)),
     );
-    const entries = (await Promise.all(reads)).filter((entry) => entry !== undefined);
-    const [wiped, kept] = partition(
-      entries,
-      ({ attempt, sent }) => sent && attempt.resetCount < resetCount,
-    );
-    await this.entries.remove(attemptsOf(wiped).map(idOf));
-    this.recent = kept.sort((a, b) => compareAttempts(a.attempt, b.attempt));
+    if (missing.length === 0) return;
+
+    missing.sort(compareAttempts);
+    const archiveCount = missing.length >= CHUNK_SIZE ? missing.length - MIN_JOURNAL_SIZE : 0;
+    await this.archive.addAttempts(missing.slice(0, archiveCount), isUploaded);
+    for (const attempt of missing.slice(archiveCount)) {
+      await this.journal.writeEntry({ attempt, isUploaded });
+    }
+    await this.reloadState();
   }
 
-  private async archiveOldest(count: number): Promise<void> {
-    const oldest = this.recent.slice(0, count);
-    const [sent, unsent] = partition(oldest, (entry) => entry.sent);
-    await this.archive.add(attemptsOf(sent), true);
-    await this.archive.add(attemptsOf(unsent), false);
-    if (this.folder.disk.full.get()) return;
-    await this.entries.remove(attemptsOf(oldest).map(idOf));
-    this.recent = this.recent.slice(count);
+  private async reloadState(): Promise<void> {
+    const resetCount = this.getResetCount();
+    await this.journal.load(resetCount);
+    let archivedFold = await this.archive.loadFold(resetCount);
+    const entries = this.journal.listEntries();
+    const lateCount = entries.filter(({ attempt }) => !canApply(archivedFold, attempt)).length;
+    const archiveCount = Math.max(lateCount, this.getOverflowCount());
+    if (archiveCount > 0 && this.store.isPersisted()) {
+      await this.archiveEntries(entries.slice(0, archiveCount));
+      archivedFold = await this.archive.loadFold(resetCount);
+    }
+    this.archivedPendingCount = await this.archive.countPending();
+    this.fold.set(await this.applyJournal(archivedFold, resetCount));
+    this.updatePendingCount();
   }
 
-  private async readAll(): Promise<Attempt[]> {
-    return distinct([...(await this.archive.all()), ...attemptsOf(this.recent)]);
+  private async applyJournal(archivedFold: FoldState, resetCount: number): Promise<FoldState> {
+    const attempts = inFoldOrder(getAttempts(this.journal.listEntries()), resetCount);
+    // An out-of-order attempt remains in the journal only while the storage is full.
+    if (attempts[0] && !canApply(archivedFold, attempts[0])) {
+      return foldAttempts(await this.collectAttempts(), resetCount);
+    }
+    return attempts.reduce(applyAttempt, archivedFold);
   }
 
-  /** Something stored was lost, so the next pull starts from the beginning. */
-  private pullAgain(): Promise<void> {
-    this.lossesFound++;
-    return this.folder.remove([CURSOR]);
+  /** Idempotent: after a kill between the copy and the removal, only the removal is repeated. */
+  private async archiveEntries(entries: readonly JournalEntry[]): Promise<void> {
+    const [uploaded, pending] = partition(entries, ({ isUploaded }) => isUploaded);
+    await this.archive.addAttempts(await this.archive.findMissing(getAttempts(uploaded)), true);
+    await this.archive.addAttempts(await this.archive.findMissing(getAttempts(pending)), false);
+    if (this.store.isPersisted()) await this.journal.removeAttempts(getAttempts(entries));
   }
 
-  private overflow(): number {
-    const spare = this.recent.length - RECENT_KEPT;
-    return spare >= CHUNK_SIZE && !this.folder.disk.full.get() ? spare : 0;
+  private async collectAttempts(): Promise<Attempt[]> {
+    const archived = await this.archive.readAll();
+    return uniqBy([...archived, ...getAttempts(this.journal.listEntries())], getAttemptId);
   }
 
-  private countWaiting(): void {
-    this.waiting.set(this.archivedUnsent + this.recent.filter(({ sent }) => !sent).length);
+  /** Removes the cursor, so that the next pull fetches every attempt again. */
+  private handleCorruption(): Promise<void> {
+    this.corruptionCount++;
+    return this.store.remove([CURSOR]);
+  }
+
+  private getOverflowCount(): number {
+    const excessCount = this.journal.size - MIN_JOURNAL_SIZE;
+    return excessCount >= CHUNK_SIZE && this.store.isPersisted() ? excessCount : 0;
+  }
+
+  private updatePendingCount(): void {
+    this.pendingCount.set(this.archivedPendingCount + this.journal.listPending().length);
   }
 }

@@ -2,50 +2,50 @@ import * as v from "valibot";
 import { attemptSchema, type Attempt } from "../../domain/models/attempt";
 
 /*
- * The stored form of many attempts: a row of values for each, with whatever tends to repeat kept
- * once in `shared` and named by its index. It takes about a third of the room of plain JSON.
+ * A chunk stores one row of values for each attempt. Values that tend to repeat are stored once in
+ * `dictionary` and referenced by index.
  */
 
 export const CHUNK_SIZE = 100;
 
-const packedSchema = v.object({
-  shared: v.array(v.unknown()),
+const encodedChunkSchema = v.object({
+  dictionary: v.array(v.unknown()),
   rows: v.array(v.array(v.union([v.number(), v.string()]))),
 });
 
-type Packed = v.InferOutput<typeof packedSchema>;
+type EncodedChunk = v.InferOutput<typeof encodedChunkSchema>;
 
-export function pack(attempts: readonly Attempt[]): Packed {
-  const shared: unknown[] = [];
+export function encodeChunk(attempts: readonly Attempt[]): EncodedChunk {
+  const dictionary: unknown[] = [];
   const indexes = new Map<string, number>();
-  const share = (value: unknown): number => {
-    const text = JSON.stringify(value);
-    const index = indexes.get(text) ?? shared.push(value) - 1;
-    indexes.set(text, index);
+  const getIndex = (value: unknown): number => {
+    const json = JSON.stringify(value);
+    const index = indexes.get(json) ?? dictionary.push(value) - 1;
+    indexes.set(json, index);
     return index;
   };
 
   const rows = attempts.map(({ id, questionId, skillId, mode, day, resetCount, ...result }) => {
     const { answer, correct, hintsUsed, usedSteps, ms, at, order, ...optional } = result;
     const seedStart = questionId.lastIndexOf(":") + 1;
-    const question = [share(questionId.slice(0, seedStart)), questionId.slice(seedStart)];
-    const setting = [share(skillId), share(mode), share(day), resetCount, share(optional)];
+    const question = [getIndex(questionId.slice(0, seedStart)), questionId.slice(seedStart)];
+    const context = [skillId, mode, day, optional].map(getIndex);
     const outcome = [answer, Number(correct), hintsUsed, Number(usedSteps), ms, at, order - at];
-    return [id, ...question, ...setting, ...outcome];
+    return [id, ...question, ...context, resetCount, ...outcome];
   });
-  return { shared, rows };
+  return { dictionary, rows };
 }
 
-function unpack({ shared, rows }: Packed): unknown {
-  const lookUp = (index: unknown): unknown => shared[Number(index)];
-  return rows.map(([id, template, seed, skillId, mode, day, resetCount, optional, ...outcome]) => {
-    const [answer, correct, hintsUsed, usedSteps, ms, at, orderAfterAt] = outcome;
+function decodeChunk({ dictionary, rows }: EncodedChunk): unknown {
+  const getValue = (index: unknown): unknown => dictionary[Number(index)];
+  return rows.map(([id, template, seed, skillId, mode, day, optional, resetCount, ...outcome]) => {
+    const [answer, correct, hintsUsed, usedSteps, ms, at, orderOffset] = outcome;
     return {
       id,
-      questionId: `${lookUp(template)}${seed}`,
-      skillId: lookUp(skillId),
-      mode: lookUp(mode),
-      day: lookUp(day),
+      questionId: `${getValue(template)}${seed}`,
+      skillId: getValue(skillId),
+      mode: getValue(mode),
+      day: getValue(day),
       resetCount,
       answer,
       correct: correct === 1,
@@ -53,10 +53,24 @@ function unpack({ shared, rows }: Packed): unknown {
       usedSteps: usedSteps === 1,
       ms,
       at,
-      order: Number(at) + Number(orderAfterAt),
-      ...(lookUp(optional) as object),
+      order: Number(at) + Number(orderOffset),
+      ...(getValue(optional) as object),
     };
   });
 }
 
-export const chunkSchema = v.pipe(packedSchema, v.transform(unpack), v.array(attemptSchema));
+export const chunkSchema = v.pipe(
+  encodedChunkSchema,
+  v.transform(decodeChunk),
+  v.array(attemptSchema),
+);
+
+/** The name holds the metadata needed to count the queue and to skip a chunk without reading it. */
+export function formatChunkName(attempts: readonly Attempt[], uniqueId: string): string {
+  return [Math.max(...attempts.map(({ order }) => order)), attempts.length, uniqueId].join("-");
+}
+
+export function parseChunkName(name: string): { maxOrder: number; attemptCount: number } {
+  const [maxOrder, attemptCount] = name.split("-");
+  return { maxOrder: Number(maxOrder), attemptCount: Number(attemptCount) };
+}

@@ -1,32 +1,43 @@
 import * as v from "valibot";
+import { FORMAT_VERSION } from "../../domain/models/learner";
 
-/** A server timestamp does not promise commit order, so a pull looks back this far. */
+/** A server timestamp does not guarantee commit order, so consecutive pulls overlap by this much. */
 const OVERLAP_MS = 20_000;
 
 export const cursorSchema = v.object({
-  /** The next pull asks for what the server stamped after this. */
+  /** A pull skips documents that it cannot parse, so a new format must pull from the start. */
+  formatVersion: v.literal(FORMAT_VERSION),
+  /** The next pull requests documents whose `syncedAt` is greater than this. */
   since: v.number(),
-  /** The latest stamp seen, and the device's time when it was first seen. */
-  newest: v.number(),
-  seenAt: v.number(),
+  maxSyncedAt: v.number(),
+  /** The device time at which `maxSyncedAt` was first received. */
+  receivedAt: v.number(),
 });
 
-/** How far the pulls of one collection have got. */
+/** The position of the pulls in one collection. */
 export type Cursor = Readonly<v.InferOutput<typeof cursorSchema>>;
 
-export const FROM_THE_START: Cursor = { since: 0, newest: 0, seenAt: 0 };
+export const INITIAL_CURSOR: Cursor = {
+  formatVersion: FORMAT_VERSION,
+  since: 0,
+  maxSyncedAt: 0,
+  receivedAt: 0,
+};
 
-interface Pull {
-  readonly newest: number;
+interface PullResult {
+  readonly maxSyncedAt: number;
   readonly startedAt: number;
   readonly endedAt: number;
-  readonly complete: boolean;
+  readonly isComplete: boolean;
 }
 
-/** Once a pull has run a whole overlap after a stamp was seen, nothing can still land behind it. */
-export function advance(cursor: Cursor, pull: Pull): Cursor {
-  const settled = pull.complete && pull.startedAt - cursor.seenAt >= OVERLAP_MS;
-  const since = Math.max(settled ? cursor.newest : cursor.since, pull.newest - OVERLAP_MS);
-  if (pull.newest <= cursor.newest) return { ...cursor, since };
-  return { since, newest: pull.newest, seenAt: pull.endedAt };
+/** The overlap is dropped once a complete pull has started `OVERLAP_MS` after `receivedAt`. */
+export function advanceCursor(cursor: Cursor, pull: PullResult): Cursor {
+  const hasOverlapElapsed = pull.isComplete && pull.startedAt - cursor.receivedAt >= OVERLAP_MS;
+  const since = Math.max(
+    hasOverlapElapsed ? cursor.maxSyncedAt : cursor.since,
+    pull.maxSyncedAt - OVERLAP_MS,
+  );
+  if (pull.maxSyncedAt <= cursor.maxSyncedAt) return { ...cursor, since };
+  return { ...cursor, since, maxSyncedAt: pull.maxSyncedAt, receivedAt: pull.endedAt };
 }

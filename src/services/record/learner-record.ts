@@ -1,88 +1,96 @@
 import * as v from "valibot";
+import { isGraded } from "../../domain/learning/mastery";
 import { attemptSchema, type Attempt } from "../../domain/models/attempt";
 import type { WeeklyReport } from "../../domain/models/report";
 import { DEFAULT_SETTINGS } from "../../domain/models/settings";
 import type { TutorThread } from "../../domain/models/tutor";
-import { AttemptLog } from "./attempt-log";
-import type { Folder } from "./folder";
-import { NEW_PROFILE, profileSchema, type Profile } from "./profile";
-import { REPORTS, ServerCache, THREADS } from "./server-cache";
-import { StoredValue } from "./stored-value";
+import type { JsonStore } from "../storage/json-store";
+import { StoredValue } from "../storage/stored-value";
+import { AttemptLog, type NewAttempt } from "./attempt-log";
+import { getUsage, NEW_PROFILE, profileSchema, raiseUsage, type Profile } from "./profile";
+import { REPORT_CACHE, ServerCache, THREAD_CACHE } from "./server-cache";
 
 /** Everything on the device that belongs to one learner. */
 export class LearnerRecord {
   readonly profile: StoredValue<Profile>;
   readonly log: AttemptLog;
-  /** Attempts that the server would not take. They still count on this device. */
-  readonly refused: StoredValue<readonly Attempt[]>;
-  /** For each summary document, a digest of what was last written to it. */
-  readonly published: StoredValue<Readonly<Record<string, string>>>;
+  /** Attempts that the rules denied. They remain in this device's fold. */
+  readonly rejectedAttempts: StoredValue<readonly Attempt[]>;
+  /** Maps each summary document's path to a digest of what this device last wrote to it. */
+  readonly summaryDigests: StoredValue<Readonly<Record<string, string>>>;
   readonly threads: ServerCache<TutorThread>;
   readonly reports: ServerCache<WeeklyReport>;
-  readonly drafts: Folder;
+  readonly drafts: JsonStore;
 
-  constructor(folder: Folder, newId: () => string) {
-    this.profile = new StoredValue(folder, {
+  constructor(store: JsonStore, newId: () => string) {
+    this.profile = new StoredValue(store, {
       name: "profile",
       schema: profileSchema,
-      initial: NEW_PROFILE,
-      whenDamaged: { ...NEW_PROFILE, settings: { ...DEFAULT_SETTINGS, hasStarted: true } },
+      initialValue: NEW_PROFILE,
+      fallbackValue: { ...NEW_PROFILE, settings: { ...DEFAULT_SETTINGS, hasStarted: true } },
     });
-    this.log = new AttemptLog(folder.folder("log"), newId, () => this.profile.get().resetCount);
-    this.refused = new StoredValue<readonly Attempt[]>(folder, {
-      name: "refused",
+    this.log = new AttemptLog(store.getChild("log"), newId, () => this.profile.get().resetCount);
+    this.rejectedAttempts = new StoredValue<readonly Attempt[]>(store, {
+      name: "rejected-attempts",
       schema: v.array(attemptSchema),
-      initial: [],
+      initialValue: [],
     });
-    this.published = new StoredValue(folder, {
-      name: "published",
+    this.summaryDigests = new StoredValue(store, {
+      name: "summary-digests",
       schema: v.record(v.string(), v.string()),
-      initial: {},
+      initialValue: {},
     });
-    this.threads = new ServerCache(folder, THREADS);
-    this.reports = new ServerCache(folder, REPORTS);
-    this.drafts = folder.folder("drafts");
+    this.threads = new ServerCache(store, THREAD_CACHE);
+    this.reports = new ServerCache(store, REPORT_CACHE);
+    this.drafts = store.getChild("drafts");
   }
 
-  /** Reads what the first screen needs, which does not grow with the learner's history. */
+  /** Reads what the first screen needs. The amount is bounded, whatever the history's length. */
   async load(): Promise<void> {
-    await Promise.all([this.profile.load(), this.refused.load(), this.reports.load()]);
+    const { profile, rejectedAttempts, reports } = this;
+    await Promise.all([profile.load(), rejectedAttempts.load(), reports.contents.load()]);
     await this.log.load();
+    await this.copyPracticeCount();
   }
 
-  onChange(listener: () => void): void {
-    const { profile, log, refused, reports } = this;
-    [profile, log.fold, log.waiting, refused, reports.stored].forEach((part) =>
-      part.subscribe(listener),
-    );
+  subscribe(listener: () => void): void {
+    const { profile, log, rejectedAttempts, reports } = this;
+    const sources = [profile, log.fold, log.pendingCount, rejectedAttempts, reports.contents];
+    sources.forEach((source) => source.subscribe(listener));
+  }
+
+  /** Resolves after one write, which holds both the attempt and the day's practice count. */
+  async appendAttempt(newAttempt: NewAttempt): Promise<Attempt> {
+    if (!isGraded(newAttempt.mode)) return this.log.appendAttempt(newAttempt);
+    const { practiceCount } = getUsage(this.profile.get(), newAttempt.day);
+    const attempt = await this.log.appendAttempt(newAttempt, practiceCount + 1);
+    void this.copyPracticeCount();
+    return attempt;
   }
 
   patchProfile(changes: Partial<Profile>): Promise<void> {
     return this.profile.update((profile) => ({ ...profile, ...changes }));
   }
 
-  async clearProgress(): Promise<void> {
-    await this.log.clear();
-    await this.refused.update(() => []);
-    await this.drafts.clear();
+  /** Applies a reset made on this device. `resetCount` is the count after it. */
+  async clearProgress(resetCount: number): Promise<void> {
     await this.profile.update((profile) => ({
       ...profile,
+      resetCount,
       learner: { ...profile.learner, startChapter: 1 },
     }));
+    await this.log.clear();
+    await this.rejectedAttempts.update(() => []);
+    await this.summaryDigests.update(() => ({}));
+    await this.drafts.clear();
   }
 
-  /**
-   * Queues attempts as work done since the last reset. The server may hold the originals, and an
-   * attempt never changes, so each gets a new id: the same one however often this is repeated.
-   */
-  carryOver(attempts: readonly Attempt[]): Promise<void> {
-    const { resetCount } = this.profile.get();
-    return this.log.enqueue(
-      attempts.map((attempt) => ({
-        ...attempt,
-        id: attempt.id.replace(/(~\d+)?$/, `~${resetCount}`),
-        resetCount,
-      })),
-    );
+  /** Copies the journal's latest count to the profile. `load` repeats it in case of a kill. */
+  private async copyPracticeCount(): Promise<void> {
+    const entry = this.log.findLastCountedEntry();
+    if (!entry) return;
+    const { attempt, practiceCount = 0 } = entry;
+    if (practiceCount <= getUsage(this.profile.get(), attempt.day).practiceCount) return;
+    await this.profile.update((profile) => raiseUsage(profile, attempt.day, { practiceCount }));
   }
 }

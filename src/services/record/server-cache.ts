@@ -2,76 +2,73 @@ import { uniqBy } from "es-toolkit/array";
 import * as v from "valibot";
 import { weeklyReportSchema, type WeeklyReport } from "../../domain/models/report";
 import { tutorThreadSchema, type TutorThread } from "../../domain/models/tutor";
-import { cursorSchema, FROM_THE_START, type Cursor } from "./cursor";
-import type { Folder, Schema } from "./folder";
-import { StoredValue } from "./stored-value";
+import type { JsonStore, Schema } from "../storage/json-store";
+import { StoredValue } from "../storage/stored-value";
+import { cursorSchema, INITIAL_CURSOR, type Cursor } from "./cursor";
 
-interface Kind<T> {
+interface CacheOptions<T> {
   readonly name: string;
   readonly schema: Schema<T>;
-  readonly most: number;
-  readonly mostCharacters: number;
-  readonly idOf: (item: T) => string;
-  /** The newest are kept, and of two copies of one item, the newer. */
-  readonly timeOf: (item: T) => number;
+  readonly maxItemCount: number;
+  readonly maxCharacterCount: number;
+  readonly getId: (item: T) => string;
+  /** Decides which items are evicted, and which of two versions of an item is kept. */
+  readonly getTimestamp: (item: T) => number;
 }
 
-export const THREADS: Kind<TutorThread> = {
+interface CacheContents<T> {
+  readonly cursor: Cursor;
+  /** Newest first. */
+  readonly items: readonly T[];
+}
+
+export const THREAD_CACHE: CacheOptions<TutorThread> = {
   name: "threads",
   schema: tutorThreadSchema,
-  most: 30,
-  mostCharacters: 150_000,
-  idOf: (thread) => thread.id,
-  timeOf: (thread) => Math.max(0, ...thread.messages.map((message) => message.at)),
+  maxItemCount: 30,
+  maxCharacterCount: 150_000,
+  getId: (thread) => thread.id,
+  getTimestamp: (thread) => Math.max(0, ...thread.messages.map((message) => message.at)),
 };
 
-export const REPORTS: Kind<WeeklyReport> = {
+export const REPORT_CACHE: CacheOptions<WeeklyReport> = {
   name: "reports",
   schema: weeklyReportSchema,
-  most: 26,
-  mostCharacters: 30_000,
-  idOf: (report) => report.weekStart,
-  timeOf: (report) => Date.parse(report.weekStart),
+  maxItemCount: 26,
+  maxCharacterCount: 30_000,
+  getId: (report) => report.weekStart,
+  getTimestamp: (report) => Date.parse(report.weekStart),
 };
 
-/** The newest documents of a collection that only the server writes, kept for reading offline. */
+/** An offline copy of the newest documents in a collection that only the server writes. */
 export class ServerCache<T> {
-  readonly stored: StoredValue<{ readonly cursor: Cursor; readonly items: readonly T[] }>;
+  readonly contents: StoredValue<CacheContents<T>>;
 
   constructor(
-    folder: Folder,
-    readonly kind: Kind<T>,
+    store: JsonStore,
+    readonly options: CacheOptions<T>,
   ) {
-    this.stored = new StoredValue<{ cursor: Cursor; items: readonly T[] }>(folder, {
-      name: kind.name,
-      schema: v.object({ cursor: cursorSchema, items: v.array(kind.schema) }),
-      initial: { cursor: FROM_THE_START, items: [] },
+    this.contents = new StoredValue<CacheContents<T>>(store, {
+      name: options.name,
+      schema: v.object({ cursor: cursorSchema, items: v.array(options.schema) }),
+      initialValue: { cursor: INITIAL_CURSOR, items: [] },
     });
   }
 
-  /** Newest first. */
-  async load(): Promise<readonly T[]> {
-    return (await this.stored.load()).items;
-  }
-
-  save(item: T): Promise<void> {
-    return this.merge([item]);
-  }
-
-  merge(added: readonly T[], cursor?: Cursor): Promise<void> {
-    return this.stored.update((known) => ({
-      cursor: cursor ?? known.cursor,
-      items: added.length > 0 ? this.newest([...added, ...known.items]) : known.items,
+  mergeItems(items: readonly T[], cursor?: Cursor): Promise<void> {
+    return this.contents.update((cached) => ({
+      cursor: cursor ?? cached.cursor,
+      items: items.length > 0 ? this.selectNewest([...items, ...cached.items]) : cached.items,
     }));
   }
 
-  private newest(items: T[]): T[] {
-    const { most, mostCharacters, idOf, timeOf } = this.kind;
-    items.sort((a, b) => timeOf(b) - timeOf(a));
-    let characters = 0;
-    return uniqBy(items, idOf).filter((item, index) => {
-      characters += JSON.stringify(item).length;
-      return index === 0 || (index < most && characters <= mostCharacters);
+  private selectNewest(items: T[]): T[] {
+    const { maxItemCount, maxCharacterCount, getId, getTimestamp } = this.options;
+    items.sort((a, b) => getTimestamp(b) - getTimestamp(a));
+    let characterCount = 0;
+    return uniqBy(items, getId).filter((item, index) => {
+      characterCount += JSON.stringify(item).length;
+      return index === 0 || (index < maxItemCount && characterCount <= maxCharacterCount);
     });
   }
 }

@@ -1,60 +1,63 @@
+import { pick } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
 import type { Learner } from "../../domain/models/learner";
 import type { RemoteLearner } from "../backend";
 import type { Profile } from "../record/profile";
 import type { Session } from "../session.service";
 
-function editsOf({ learner, edited }: Pick<Profile, "learner" | "edited">): Partial<Learner> {
-  return Object.fromEntries(edited.map((field) => [field, learner[field]]));
-}
-
-/** The server's Learner, under the edits that it has yet to hear of. */
-function withRemote(profile: Profile, remote: RemoteLearner): Profile {
+/** Takes every Learner field from `remote`, except those with local changes. */
+function mergeRemoteLearner(profile: Profile, remote: RemoteLearner): Profile {
   const { gradeLevel, startChapter, exam, resetCount, resetAt, reportDueAt } = remote;
-  // A reset sends the learner back to the first chapter, whatever a stale device chose.
-  const missedReset = resetCount > profile.resetCount;
-  const edited = profile.edited.filter(
-    (field) =>
-      !isEqual(profile.learner[field], remote[field]) && !(missedReset && field === "startChapter"),
-  );
-  const learner = { gradeLevel, startChapter, exam, ...editsOf({ ...profile, edited }) };
+  // A reset on another device overrides a local change of `startChapter`.
+  const hasMissedReset = resetCount > profile.resetCount;
+  const dirtyFields = profile.dirtyFields
+    .filter((field) => !isEqual(profile.learner[field], remote[field]))
+    .filter((field) => !(hasMissedReset && field === "startChapter"));
+  const localChanges: Partial<Learner> = pick(profile.learner, dirtyFields);
+  const learner = { gradeLevel, startChapter, exam, ...localChanges };
   return {
     ...profile,
     learner: isEqual(learner, profile.learner) ? profile.learner : learner,
-    edited,
+    dirtyFields,
     resetCount,
     resetAt,
     reportDueAt,
+    // The Learner exists, so a requested deletion did not reach the server.
+    isDeletionRequested: false,
   };
 }
 
-async function readOrCreate({ local, remote, timezone }: Session): Promise<RemoteLearner> {
-  const found = await remote.readLearner();
-  if (found) return found;
+async function readOrCreateLearner({ local, remote, timezone }: Session): Promise<RemoteLearner> {
+  const existing = await remote.readLearner();
+  if (existing) return existing;
   const fields = { ...local.profile.get().learner, timezone };
   await remote.createLearner(fields);
   return { ...fields, resetCount: 0, resetAt: 0, reportDueAt: null };
 }
 
-/** Exchanges the Learner document, field by field, and takes up a reset made elsewhere. */
+/** Merges the Learner document field by field, and applies a reset made on another device. */
 export async function syncLearner(session: Session): Promise<void> {
   const { local, remote, timezone } = session;
-  const knownResets = local.profile.get().resetCount;
-  const theirs = await readOrCreate(session);
-  await local.profile.update((profile) => withRemote(profile, theirs));
-  if (theirs.resetCount !== knownResets) await local.log.load();
+  const previousResetCount = local.profile.get().resetCount;
+  const remoteLearner = await readOrCreateLearner(session);
+  await local.profile.update((profile) => mergeRemoteLearner(profile, remoteLearner));
+  if (remoteLearner.resetCount !== previousResetCount) {
+    await local.log.load();
+    await local.summaryDigests.update(() => ({}));
+  }
 
-  const profile = local.profile.get();
-  if (profile.edited.length === 0 && theirs.timezone === timezone) return;
-  const changes = { ...editsOf(profile), timezone };
+  const { learner, dirtyFields } = local.profile.get();
+  if (dirtyFields.length === 0 && remoteLearner.timezone === timezone) return;
+  const changes = { ...pick(learner, dirtyFields), timezone };
   await remote.updateLearner(changes);
-  await local.profile.update((latest) => withRemote(latest, { ...theirs, ...changes }));
+  const updatedLearner = { ...remoteLearner, ...changes };
+  await local.profile.update((profile) => mergeRemoteLearner(profile, updatedLearner));
 }
 
-/** Deletes what a reset has left on the server. Any device finishes what another began. */
+/** Deletes the server's documents from before the last reset. Any device can resume it. */
 export async function purgeAfterReset({ local, remote }: Session): Promise<void> {
-  const { resetCount, purgedCount } = local.profile.get();
-  if (purgedCount >= resetCount) return;
+  const { resetCount, purgedResetCount } = local.profile.get();
+  if (purgedResetCount >= resetCount) return;
   await remote.purgeBefore(resetCount);
-  await local.patchProfile({ purgedCount: resetCount });
+  await local.patchProfile({ purgedResetCount: resetCount });
 }

@@ -3,27 +3,29 @@ import { isEqual } from "es-toolkit/predicate";
 import { dayOf } from "../../domain/learning/days";
 import type { Attempt } from "../../domain/models/attempt";
 import type { Changes } from "../backend";
-import { advance } from "../record/cursor";
-import { raiseUsage, usageOn } from "../record/profile";
+import { advanceCursor } from "../record/cursor";
+import { getUsage, raiseUsage } from "../record/profile";
 import type { ServerCache } from "../record/server-cache";
 import type { Session } from "../session.service";
 
-/** Merges all the pages at once, to fold once. If the connection drops, what arrived is kept. */
+/** Merges all pages together, to fold once. The pages received before a failure are kept. */
 export async function pullAttempts({ local, remote, clock }: Session): Promise<void> {
   let failure: unknown;
-  await local.log.pull(async (cursor) => {
+  await local.log.pullAttempts(async (cursor) => {
     const startedAt = clock.now();
     const { resetCount } = local.profile.get();
     const attempts: Attempt[] = [];
-    let newest = 0;
-    await remote
-      .attemptsSince(cursor.since, (page) => {
+    let maxSyncedAt = 0;
+    try {
+      await remote.readAttemptsSince(cursor.since, (page) => {
         attempts.push(...page.items.filter((attempt) => attempt.resetCount >= resetCount));
-        newest = Math.max(newest, page.newest);
-      })
-      .catch((error: unknown) => (failure = error));
-    const pull = { newest, startedAt, endedAt: clock.now(), complete: !failure };
-    return { attempts, cursor: advance(cursor, pull) };
+        maxSyncedAt = Math.max(maxSyncedAt, page.maxSyncedAt);
+      });
+    } catch (error) {
+      failure = error;
+    }
+    const pull = { maxSyncedAt, startedAt, endedAt: clock.now(), isComplete: !failure };
+    return { attempts, cursor: advanceCursor(cursor, pull) };
   });
   if (failure) throw failure;
 }
@@ -35,25 +37,28 @@ export async function pullEntitlement({ local, remote }: Session): Promise<void>
   }
 }
 
-export async function pullInto<T>(
+export async function refreshCache<T>(
   { clock }: Session,
   cache: ServerCache<T>,
-  fetchSince: (time: number, most: number) => Promise<Changes<T>>,
+  readSince: (since: number, maxCount: number) => Promise<Changes<T>>,
 ): Promise<void> {
-  const { cursor } = await cache.stored.load();
+  const { cursor } = await cache.contents.load();
   const startedAt = clock.now();
-  const { items, newest } = await fetchSince(cursor.since, cache.kind.most);
-  const pull = { newest, startedAt, endedAt: clock.now(), complete: true };
-  await cache.merge(items, advance(cursor, pull));
+  const { items, maxSyncedAt } = await readSince(cursor.since, cache.options.maxItemCount);
+  const pull = { maxSyncedAt, startedAt, endedAt: clock.now(), isComplete: true };
+  await cache.mergeItems(items, advanceCursor(cursor, pull));
 }
 
-/** Today's counts, and those of any day that was spent offline. */
+/** Reconciles today, and every other day whose local count exceeds the server's. */
 export async function reconcileUsage({ local, remote, clock }: Session): Promise<void> {
   const profile = local.profile.get();
-  const unsynced = profile.usage.filter((day) => day.practiceCount > day.syncedCount);
-  const dates = unsynced.map((day) => day.date);
-  for (const date of union(dates, [dayOf(clock.now())])) {
-    const usage = await remote.reconcileUsage(date, usageOn(profile, date).practiceCount);
+  const dirtyDates = profile.usage
+    .filter(({ practiceCount, syncedCount }) => practiceCount > syncedCount)
+    .map(({ date }) => date);
+  for (const date of union(dirtyDates, [dayOf(clock.now())])) {
+    const usage = dirtyDates.includes(date)
+      ? await remote.raisePracticeCount(date, getUsage(profile, date).practiceCount)
+      : await remote.readUsage(date);
     await local.profile.update((latest) =>
       raiseUsage(latest, date, { ...usage, syncedCount: usage.practiceCount }),
     );

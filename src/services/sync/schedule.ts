@@ -3,62 +3,68 @@ import type { Observable } from "../observable";
 import type { RecordSnapshot } from "../record.service";
 import type { SyncService } from "../sync.service";
 
-/** Lets the first screen paint before the Firebase SDK is fetched. */
-export const SETTLE_MS = 500;
+/** Lets a screen paint before a sync, and the first one's import of the Firebase SDK, begins. */
+export const SYNC_START_DELAY_MS = 500;
 const UPLOAD_DELAY_MS = 2_000;
-const BACK_OFF_MS = { first: 4_000, longest: 300_000 };
+const INITIAL_BACKOFF_MS = 4_000;
+const MAX_BACKOFF_MS = 300_000;
 
-/** Doubles with each failure. The random part spreads out a classroom that reconnects at once. */
-function backOff(failures: number): number {
-  const longest = Math.min(BACK_OFF_MS.first * 2 ** (failures - 1), BACK_OFF_MS.longest);
-  return longest * (1 - Math.random() / 4);
+/** Exponential, with jitter so that devices that failed together do not retry together. */
+function getBackoffMs(failureCount: number): number {
+  const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS);
+  return backoffMs * (1 - Math.random() / 4);
 }
 
-/** Decides when to sync, until the function that it returns is called. */
+/** Starts syncing automatically. Returns the function that stops it. */
 export function scheduleSync(
   sync: SyncService,
   record: Observable<RecordSnapshot>,
   { online, inForeground }: Device,
 ): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let failures = 0;
-  let seen = record.get();
+  let failureCount = 0;
+  let snapshot = record.get();
 
-  const cancel = (): void => {
+  const setTimer = (method: "run" | "upload", delayMs: number): void => {
     clearTimeout(timer);
-    timer = undefined;
-  };
-  // What is planned already stands, so new answers do not cut a back-off short.
-  const plan = (kind: "run" | "upload", delay: number): void => {
-    timer ??= setTimeout(() => {
+    timer = setTimeout(() => {
       timer = undefined;
-      void sync[kind]();
-    }, delay);
+      void sync[method]();
+    }, delayMs);
   };
 
-  const onRecordChange = (): void => {
-    const before = seen;
-    seen = record.get();
-    if (seen.status !== before.status || seen.storageDamaged !== before.storageDamaged) {
-      plan("run", SETTLE_MS);
-    } else if (seen.waiting > before.waiting || seen.learner !== before.learner) {
-      plan("upload", UPLOAD_DELAY_MS);
+  const handleRecordChange = (): void => {
+    const previous = snapshot;
+    snapshot = record.get();
+    const needsPull =
+      snapshot.status !== previous.status ||
+      snapshot.isStorageCorrupt !== previous.isStorageCorrupt;
+    const hasLocalChanges =
+      snapshot.pendingCount > previous.pendingCount || snapshot.learner !== previous.learner;
+    if (needsPull) setTimer("run", SYNC_START_DELAY_MS);
+    // An existing timer is kept, so that new answers do not shorten a back-off.
+    else if (hasLocalChanges && timer === undefined) setTimer("upload", UPLOAD_DELAY_MS);
+  };
+
+  const handleActivityChange = (): void => {
+    const activity = sync.activity.get();
+    if (activity === "failed") setTimer("run", getBackoffMs(++failureCount));
+    if (activity === "idle" && failureCount > 0) {
+      failureCount = 0;
+      // Replaces the back-off timer, which would otherwise delay the next answers.
+      setTimer("upload", UPLOAD_DELAY_MS);
     }
   };
-  const onActivityChange = (): void => {
-    const activity = sync.activity.get();
-    if (activity === "idle") failures = 0;
-    if (activity !== "failed") return;
-    cancel();
-    plan("run", backOff(++failures));
-  };
 
-  const subscriptions = [
-    record.subscribe(onRecordChange),
-    sync.activity.subscribe(onActivityChange),
+  const unsubscribers = [
+    record.subscribe(handleRecordChange),
+    sync.activity.subscribe(handleActivityChange),
     online.subscribe(() => void sync.run()),
     inForeground.subscribe(() => void (inForeground.get() ? sync.run() : sync.upload())),
   ];
-  if (seen.status === "ready") plan("run", SETTLE_MS);
-  return () => [cancel, ...subscriptions].forEach((stop) => stop());
+  if (snapshot.status === "ready") setTimer("run", SYNC_START_DELAY_MS);
+  return () => {
+    clearTimeout(timer);
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+  };
 }

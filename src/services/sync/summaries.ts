@@ -1,43 +1,45 @@
 import { chunk } from "es-toolkit/array";
+import { pick } from "es-toolkit/object";
 import { dayOf, midnightOf } from "../../domain/learning/days";
 import { progressOn, type Progress } from "../../domain/learning/progress";
 import { CURRENT } from "../../domain/models/paths";
 import { BATCH_SIZE, type Summary } from "../backend";
 import type { Session } from "../session.service";
 
-/** The fold as documents. They are never read back: every device folds the attempts itself. */
-function summariesOf({ skills, reviews, streak }: Progress, resetCount: number): Summary[] {
-  const touched = Object.values(skills).filter(
+const REVIEW_PATH_PREFIX = "reviewItems/";
+
+const SKILL_FIELDS = [
+  "skillId",
+  "mastery",
+  "state",
+  "lessonDone",
+  "attempts",
+  "correct",
+  "lastPracticedAt",
+] as const;
+
+/** The fold as documents. No device reads them: each folds the attempts itself. */
+function buildSummaries({ skills, reviews, streak }: Progress, resetCount: number): Summary[] {
+  const startedSkills = Object.values(skills).filter(
     (skill) => skill.attempts > 0 || skill.lessonDone || skill.everPassed,
   );
   const { current, best, lastActiveDate } = streak;
   return [
     { path: `streak/${CURRENT}`, fields: { current, best, lastActiveDate, resetCount } },
-    ...touched.map(
-      ({ skillId, mastery, state, lessonDone, attempts, correct, lastPracticedAt }) => ({
-        path: `skillProgress/${skillId}`,
-        fields: {
-          skillId,
-          mastery,
-          state,
-          lessonDone,
-          attempts,
-          correct,
-          lastPracticedAt,
-          resetCount,
-        },
-      }),
-    ),
+    ...startedSkills.map((skill) => ({
+      path: `skillProgress/${skill.skillId}`,
+      fields: { ...pick(skill, SKILL_FIELDS), resetCount },
+    })),
     ...reviews.map(({ questionId, dueDay, intervalDays, ease, lapses }) => {
       const dueAt = midnightOf(dueDay).getTime();
       const fields = { questionId, dueAt, intervalDays, ease, lapses, resetCount };
-      return { path: `reviewItems/${questionId}`, fields };
+      return { path: REVIEW_PATH_PREFIX + questionId, fields };
     }),
   ];
 }
 
-/** Leaves out the value that names the document, since the path holds it already. */
-function digestOf({ path, fields = {} }: Summary): string {
+/** Omits the field that repeats the document's id. */
+function computeDigest({ path, fields = {} }: Summary): string {
   return Object.values(fields)
     .filter((value) => !path.endsWith(`/${value}`))
     .join();
@@ -47,23 +49,25 @@ function digestOf({ path, fields = {} }: Summary): string {
 export async function publishSummaries({ local, remote, clock }: Session): Promise<void> {
   const { entitlement, resetCount } = local.profile.get();
   const progress = progressOn(local.log.fold.get(), dayOf(clock.now()), entitlement);
-  const summaries = summariesOf(progress, resetCount);
+  const summaries = buildSummaries(progress, resetCount);
   const paths = new Set(summaries.map(({ path }) => path));
 
-  const published = await local.published.load();
-  const changed = summaries.filter((summary) => published[summary.path] !== digestOf(summary));
-  const gone = Object.keys(published).filter((path) => !paths.has(path));
-  const writes: Summary[] = [...changed, ...gone.map((path) => ({ path }))];
+  const digests = await local.summaryDigests.load();
+  const updates = summaries.filter((summary) => digests[summary.path] !== computeDigest(summary));
+  // Between resets, the rules allow deleting only review items.
+  const deletions: Summary[] = Object.keys(digests)
+    .filter((path) => path.startsWith(REVIEW_PATH_PREFIX) && !paths.has(path))
+    .map((path) => ({ path }));
 
-  for (const batch of chunk(writes, BATCH_SIZE)) {
+  for (const batch of chunk([...updates, ...deletions], BATCH_SIZE)) {
     await remote.writeSummaries(batch);
-    await local.published.update((known) => {
-      const digests = { ...known };
+    await local.summaryDigests.update((previous) => {
+      const next = { ...previous };
       for (const summary of batch) {
-        if (summary.fields) digests[summary.path] = digestOf(summary);
-        else delete digests[summary.path];
+        if (summary.fields) next[summary.path] = computeDigest(summary);
+        else delete next[summary.path];
       }
-      return digests;
+      return next;
     });
   }
 }
