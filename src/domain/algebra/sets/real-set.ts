@@ -69,6 +69,10 @@ export function sameSet(
   );
 }
 
+export function isSubset(subset: RealSet, superset: RealSet): boolean {
+  return sameSet(intersection([subset, superset]), subset);
+}
+
 /** The members of a set that holds no stretch of the number line. */
 export function finiteMembers({ cuts, cells }: RealSet): readonly Surd[] | undefined {
   return cells.some((cell, at) => cell && at % 2 === 0) ? undefined : cuts;

@@ -12,22 +12,33 @@ import {
 } from "../exact/polynomial";
 import { isSurd, reciprocal, signOf, squareRoot, type Surd } from "../exact/surds";
 import { polynomialOf, valueOf } from "../exact/value";
+import { factorize } from "../factoring/factorize";
 import { negation, variable } from "../syntax/build";
 import type { Expr } from "../syntax/nodes";
 import { expressionsIn, replaceExpr, variablesOf } from "../syntax/traverse";
 
-const MOST_ABSOLUTE_VALUES = 4;
+const MAX_ABSOLUTE_VALUES = 4;
+const MAX_FACTORED_DEGREE = 5;
 const RADICAL = "√";
 
-function beyondReach(): MathError {
+function createUnsupportedError(): MathError {
   return new MathError("unsupported", "That goes beyond what can be checked here.");
 }
 
-function polynomialZeros(polynomial: Polynomial, letter: string): Surd[] {
-  if (symbolsOf(polynomial).some((name) => name !== letter)) throw beyondReach();
+function findZerosByFactoring(polynomial: Polynomial, name: string): Surd[] {
+  if (polynomial.size > 1 && degree(polynomial) > MAX_FACTORED_DEGREE)
+    throw createUnsupportedError();
+  return factorize(polynomial).factors.flatMap(({ polynomial: factor }) => {
+    if (degree(factor) > 2) throw createUnsupportedError();
+    return findPolynomialZeros(factor, name);
+  });
+}
+
+function findPolynomialZeros(polynomial: Polynomial, letter: string): Surd[] {
+  if (symbolsOf(polynomial).some((name) => name !== letter)) throw createUnsupportedError();
   const highest = degree(polynomial);
   if (highest === 0) return [];
-  if (highest > 2) throw beyondReach(); // FACTOR
+  if (highest > 2) return findZerosByFactoring(polynomial, letter);
   const b = coefficientOf(polynomial, letter, 1);
   const c = coefficientOf(polynomial, letter, 0);
   if (highest === 1) return [multiply(scale(c, -1), reciprocal(b))];
@@ -35,21 +46,24 @@ function polynomialZeros(polynomial: Polynomial, letter: string): Surd[] {
   const discriminant = subtract(multiply(b, b), scale(multiply(a, c), 4));
   if (signOf(discriminant) < 0) return [];
   const radicand = asRational(discriminant);
-  if (!radicand) throw beyondReach();
+  if (!radicand) throw createUnsupportedError();
   const [spread, divisor] = [squareRoot(radicand), reciprocal(scale(a, -2))];
   return [add(b, spread), subtract(b, spread)].map((top) => multiply(top, divisor));
 }
 
 /** A + B√f can be zero only where A² − B²f is. */
-function radicalZeros(top: Polynomial, radicand: Expr, letter: string): Surd[] {
+function findRadicalZeros(top: Polynomial, radicand: Expr, letter: string): Surd[] {
   const under = polynomialOf(radicand);
-  if (!under || degree(top, RADICAL) > 2) throw beyondReach();
+  if (!under || degree(top, RADICAL) > 2) throw createUnsupportedError();
   const a = add(coefficientOf(top, RADICAL, 0), multiply(coefficientOf(top, RADICAL, 2), under));
   const b = coefficientOf(top, RADICAL, 1);
-  const zeros = polynomialZeros(subtract(multiply(a, a), multiply(multiply(b, b), under)), letter);
+  const zeros = findPolynomialZeros(
+    subtract(multiply(a, a), multiply(multiply(b, b), under)),
+    letter,
+  );
   const nestsRoots = !isSurd(a) && zeros.some((zero) => !asRational(zero));
-  if (nestsRoots) throw beyondReach();
-  return [...zeros, ...polynomialZeros(under, letter)];
+  if (nestsRoots) throw createUnsupportedError();
+  return [...zeros, ...findPolynomialZeros(under, letter)];
 }
 
 /** Every number at which `expr` is zero or has a corner, and perhaps a few more. */
@@ -57,7 +71,7 @@ export function possibleZeros(expr: Expr, letter: string): Surd[] {
   const special = expressionsIn(expr).filter(
     (part) => (part.kind === "absolute" || part.kind === "root") && variablesOf(part).length > 0,
   );
-  if (special.length > MOST_ABSOLUTE_VALUES) throw beyondReach();
+  if (special.length > MAX_ABSOLUTE_VALUES) throw createUnsupportedError();
   const [first] = special;
   if (first?.kind === "absolute") {
     const { operand } = first;
@@ -69,7 +83,7 @@ export function possibleZeros(expr: Expr, letter: string): Surd[] {
   }
   if (first?.kind === "root" && first.index === 2) {
     const { top } = valueOf(replaceExpr(expr, first, variable(RADICAL)));
-    return radicalZeros(top, first.radicand, letter);
+    return findRadicalZeros(top, first.radicand, letter);
   }
-  return polynomialZeros(valueOf(expr).top, letter);
+  return findPolynomialZeros(valueOf(expr).top, letter);
 }

@@ -1,22 +1,65 @@
 import { escapeMarkup } from "../../typeset/markup";
-import { tryMath } from "../errors";
-import { sameValue } from "../exact/value";
-import { equivalent } from "../sets/equivalence";
+import { MathError, tryMath } from "../errors";
+import { MISTAKES } from "../mistakes/catalog";
+import { isConstant } from "../mistakes/rules/terms";
+import { readProblem } from "../reading/read-problem";
+import { describeProblem } from "../solvers/describe";
+import type { Problem } from "../solvers/problem";
+import { getProblemSkill } from "../solvers/skill";
+import { solve } from "../solvers/solve";
 import { isExpr } from "../syntax/nodes";
-import { parse } from "../syntax/parse";
+import { isFullySimplified } from "./judges/statements";
 import type { CheckedLine, WorkReport } from "./report";
+import { echoText, WorkChecker } from "./work-checker";
 
+export const MAX_LINE_COUNT = 60;
+
+/** A bare polynomial that is already simplified, such as x² − 49, is a factoring problem. */
+function inferTask(problem: Problem, text: string): Problem {
+  if (problem.task !== "simplify" || /[a-z]{5}/i.test(text)) return problem;
+  const { expr } = problem;
+  if (expr.kind !== "sum" || isConstant(expr) || !isFullySimplified(expr)) return problem;
+  const factoring: Problem = { task: "factor", expr };
+  const solution = solve(factoring);
+  return solution.ok && isExpr(solution.value.answer) ? factoring : problem;
+}
+
+function buildReport(problemText: string, workTexts: readonly string[]): WorkReport {
+  if (workTexts.length > MAX_LINE_COUNT) {
+    throw new MathError("too-long", `That is too long. Use at most ${MAX_LINE_COUNT} lines.`);
+  }
+  const reading = readProblem(problemText);
+  if (!reading.ok) throw new MathError(reading.fault, reading.message);
+  const problem = inferTask(reading.value, problemText);
+  const checker = new WorkChecker(problem);
+  for (const text of workTexts) checker.addLine(text);
+
+  const lines: CheckedLine[] = [
+    { status: "problem", display: describeProblem(problem) },
+    ...checker.getLines(),
+  ];
+  const wrongIndex = lines.findIndex(({ status }) => status === "wrong" || status === "incomplete");
+  const mistakeId = lines[wrongIndex]?.mistakeId;
+  return {
+    lines,
+    firstWrongIndex: wrongIndex < 0 ? undefined : wrongIndex,
+    isFinished: checker.isFinished(),
+    skillId: mistakeId ? MISTAKES[mistakeId].skillId : getProblemSkill(problem),
+  };
+}
+
+/** Checks a student's work. `texts[0]` is the problem and the rest are lines of work, in order. */
 export function checkWork(texts: readonly string[]): WorkReport {
-  const lines = texts.map((text, index): CheckedLine => {
-    const display = escapeMarkup(text);
-    if (index === 0) return { status: "problem", display };
-    const outcome = tryMath(() => {
-      const [problem, line] = [parse(texts[0] ?? ""), parse(text)];
-      return isExpr(problem) && isExpr(line) ? sameValue(problem, line) : equivalent(problem, line);
-    });
-    if (!outcome.ok) return { status: "unreadable", display, message: outcome.message };
-    return { status: outcome.value ? "correct" : "wrong", display };
-  });
-  const index = lines.findIndex(({ status }) => status === "wrong");
-  return { lines, firstWrongIndex: index < 0 ? undefined : index, isFinished: false };
+  const [problemText = "", ...workTexts] = texts;
+  const outcome = tryMath(() => buildReport(problemText, workTexts));
+  if (outcome.ok) return outcome.value;
+  const lines: CheckedLine[] = [
+    {
+      status: "unreadable",
+      display: echoText(problemText),
+      message: escapeMarkup(outcome.message),
+    },
+    ...workTexts.map((text): CheckedLine => ({ status: "unchecked", display: echoText(text) })),
+  ];
+  return { lines, isFinished: false };
 }

@@ -1,0 +1,99 @@
+import { tryMath } from "../errors";
+import { approximate } from "../exact/surds";
+import { sameValue } from "../exact/value";
+import { allLinks, equivalent, sameFormula } from "../sets/equivalence";
+import type { Link } from "../sets/links";
+import { solutionSet } from "../sets/solution-set";
+import { isExpr, type Expr, type MathNode } from "../syntax/nodes";
+import { childrenOf, signChoices, variablesOf } from "../syntax/traverse";
+import { estimateValue, isClose, type SamplePoint } from "./estimate";
+
+/** "sides": equal side by side. "solutions": equal only after further correct moves. */
+export type Match = "sides" | "solutions" | undefined;
+
+function hasSameValue(first: Expr, second: Expr): boolean {
+  if (!isClose(estimateValue(first), estimateValue(second))) return false;
+  const [firstChoices, secondChoices] = [signChoices(first), signChoices(second)];
+  return (
+    firstChoices.length === secondChoices.length &&
+    firstChoices.every((choice, index) => sameValue(choice, secondChoices[index] ?? choice))
+  );
+}
+
+function getSignature(node: MathNode): string {
+  if (node.kind === "relation") return node.comparators.join();
+  if (node.kind === "list") return node.joiner;
+  return node.kind === "phrase" ? node.phrase : node.kind;
+}
+
+function hasSameSides(first: MathNode, second: MathNode): boolean {
+  if (isExpr(first) && isExpr(second)) return hasSameValue(first, second);
+  const [firstParts, secondParts] = [childrenOf(first), childrenOf(second)];
+  return (
+    getSignature(first) === getSignature(second) &&
+    firstParts.length === secondParts.length &&
+    firstParts.every((part, index) => hasSameSides(part, secondParts[index] ?? part))
+  );
+}
+
+function isBoundary({ left, right }: Link, point: SamplePoint): boolean {
+  return isClose(estimateValue(left, point), estimateValue(right, point));
+}
+
+/** A point where both sides of `link` are equal, if `link` is linear in the variable `name`. */
+function findLinearBoundary(link: Link, name: string): SamplePoint[] {
+  const estimateDifference = (value: number): number =>
+    estimateValue(link.left, { name, value }) - estimateValue(link.right, { name, value });
+  const [first, second] = [estimateDifference(1), estimateDifference(2)];
+  const point = { name, value: 1 - first / (second - first) };
+  return isBoundary(link, point) ? [point] : [];
+}
+
+/** Points at which any statement equivalent to `statement` has two equal sides. */
+function findBoundaries(statement: MathNode): SamplePoint[] {
+  const [name, ...otherNames] = variablesOf(statement);
+  const [link, otherLink] = allLinks(statement);
+  if (!name || !link) return [];
+  if (otherNames.length > 0) {
+    return otherLink ? [] : [name, ...otherNames].flatMap((own) => findLinearBoundary(link, own));
+  }
+  const solutions = tryMath(() => solutionSet(statement, name));
+  return solutions.ok ? solutions.value.cuts.map((cut) => ({ name, value: approximate(cut) })) : [];
+}
+
+function isStatement(node: MathNode): boolean {
+  return !isExpr(node) && node.kind !== "tuple";
+}
+
+function hasSameSolutions(first: MathNode, second: MathNode): boolean {
+  const names = variablesOf(second);
+  const [firstLink, secondLink, otherLink] = [first, second].flatMap(allLinks);
+  if (names.length > 1 && firstLink && secondLink && !otherLink) {
+    return names.some((name) => sameFormula(firstLink, secondLink, name));
+  }
+  return equivalent(first, second);
+}
+
+/** Returns a function that tests, exactly, whether a candidate result reproduces `written`. */
+export function createMatcher(written: MathNode): (result: MathNode) => Match {
+  const boundaries = findBoundaries(written).map((point) => [point, { ...point, sign: -1 }]);
+  const sharesBoundaries = (result: MathNode): boolean => {
+    const links = allLinks(result);
+    return boundaries.every((signCases) =>
+      signCases.some((point) => links.some((link) => isBoundary(link, point))),
+    );
+  };
+  const compare = (result: MathNode): Match => {
+    if (hasSameSides(result, written)) return "sides";
+    if (!isStatement(result) || !isStatement(written) || !sharesBoundaries(result))
+      return undefined;
+    if (hasSameSolutions(result, written)) return "solutions";
+    // The student may be working through one case at a time.
+    const cases = result.kind === "list" && written.kind === "relation" ? result.items : [];
+    return cases.map(compare).find(Boolean);
+  };
+  return (result) => {
+    const outcome = tryMath(() => compare(result));
+    return outcome.ok ? outcome.value : undefined;
+  };
+}

@@ -1,0 +1,172 @@
+import { samePhrase } from "../../checking/grade";
+import { MathError, tryMath } from "../../errors";
+import { sameValue, valueOf } from "../../exact/value";
+import { diagnoseLine } from "../../mistakes/diagnose";
+import { isConstant } from "../../mistakes/rules/terms";
+import { allLinks } from "../../sets/equivalence";
+import type { Link } from "../../sets/links";
+import { signCases } from "../../sets/solution-set";
+import { holds } from "../../sets/truth";
+import type { Step } from "../../steps/step";
+import { equation, relation, variable } from "../../syntax/build";
+import { isExpr, type Expr, type MathNode } from "../../syntax/nodes";
+import { itemsOf, mapExpressions, someNode, variablesOf } from "../../syntax/traverse";
+import type { Facts, Goal } from "../facts/facts";
+import { findFaultyParts } from "../faulty-parts";
+import type { LineContext } from "../read-line";
+import { generateSources, listStepLines } from "../sources";
+import { isFragmentOf } from "./equation-lines";
+import { MESSAGES, type Acceptance, type Fault, type Judge } from "./judge";
+import {
+  createUnknownVariableError,
+  expandCalls,
+  getEqualSides,
+  isBareComparison,
+  isTruthRemark,
+  splitChain,
+  substituteLine,
+} from "./statements";
+
+/** How many of the latest items a wrong line is assumed to continue. */
+const SOURCE_COUNT = 3;
+
+function isIdentity({ left, comparator, right }: Link): boolean {
+  return holds(relation(left, comparator, right));
+}
+
+function isUndefined(expr: Expr): boolean {
+  const outcome = tryMath(() => valueOf(expr));
+  return !outcome.ok && outcome.fault === "undefined";
+}
+
+function isGoalMet(goal: Goal, item: MathNode): boolean {
+  const outcome = tryMath(() => goal(item));
+  return outcome.ok && outcome.value;
+}
+
+/** Judges each item of a line separately against the `Facts` of the problem. */
+export class FactJudge implements Judge {
+  readonly context: LineContext;
+  private readonly facts: Facts;
+  private readonly steps: readonly Step[];
+  /** The accepted items and the givens, latest first. */
+  private readonly accepted: MathNode[];
+  private openGoals: readonly Goal[];
+  private isAfterCalculation = false;
+
+  constructor(facts: Facts, steps: readonly Step[]) {
+    this.facts = facts;
+    this.steps = steps;
+    this.accepted = [...facts.givens];
+    this.openGoals = facts.goals;
+    const scoped = [..."abcdhkmr"].filter((name) => facts.scopes?.some((scope) => scope(name)));
+    this.context = {
+      variables: [...facts.variables, ...scoped, ...(scoped.includes("c") ? ["D"] : [])],
+    };
+  }
+
+  acceptLine(line: MathNode): Acceptance | undefined {
+    const items = itemsOf(line);
+    const results = items.map((item) => this.judgeItem(item));
+    if (results.includes(undefined)) return undefined;
+    for (const item of items.filter((_, index) => results[index] === "correct")) {
+      this.accepted.unshift(...splitChain(item).slice(-1));
+      this.openGoals = this.openGoals.filter((goal) => !isGoalMet(goal, item));
+    }
+    this.isAfterCalculation = isConstant(line);
+    return results.includes("correct") ? "correct" : "note";
+  }
+
+  explainLine(line: MathNode): Fault {
+    const claims = itemsOf(line).flatMap(splitChain);
+    const index = claims.findIndex((claim) => !this.judgeItem(claim));
+    const wrongClaim = claims[index] ?? line;
+    const accepted = [...claims.slice(0, Math.max(0, index)).reverse(), ...this.accepted];
+    const problemCandidates = this.facts.listCandidates?.(accepted);
+    const stepItems = listStepLines(this.steps).flatMap(itemsOf);
+    const findRelated = (items: readonly MathNode[], written: MathNode): MathNode[] => {
+      const names = variablesOf(written).sort().join();
+      return items
+        .filter((item) => variablesOf(item).sort().join() === names)
+        .slice(0, SOURCE_COUNT);
+    };
+
+    const parts = findFaultyParts(wrongClaim, findRelated(accepted, wrongClaim)[0]);
+    for (const written of this.listInterpretations(wrongClaim)) {
+      const own = findRelated(accepted, written);
+      const related = own.length > 0 ? own : findRelated(stepItems, written).slice(0, 1);
+      const lines = related.length > 0 ? related : accepted.slice(0, 1);
+      const sources = generateSources(lines, written, this.facts.unknown);
+      const mistakeId = diagnoseLine({ written, sources, problemCandidates });
+      if (mistakeId) return { mistakeId, parts, message: MESSAGES.doesNotFollow };
+    }
+    return { parts, message: MESSAGES.doesNotFollow };
+  }
+
+  isFinished(): boolean {
+    return this.openGoals.length === 0;
+  }
+
+  /** `claim`, followed for a point by an equation for each wrong coordinate. */
+  private listInterpretations(claim: MathNode): MathNode[] {
+    if (claim.kind !== "tuple") return [claim];
+    const coordinates = this.facts.variables.flatMap((name, index) =>
+      claim.items.slice(index, index + 1).map((value) => equation(variable(name), value)),
+    );
+    return [claim, ...coordinates.filter((coordinate) => !this.judgeItem(coordinate))];
+  }
+
+  private judgeItem(item: MathNode): Acceptance | undefined {
+    const { phrases = [] } = this.facts;
+    if (item.kind === "phrase") {
+      if (phrases.some((phrase) => samePhrase(phrase, item.phrase))) return "correct";
+      return isTruthRemark(item) ? "note" : undefined;
+    }
+    return this.listReadings(item)
+      .map((reading) => this.judgeReading(item, reading))
+      .find(Boolean);
+  }
+
+  /** `item` in terms of the free variables, once for each scope. */
+  private listReadings(item: MathNode): MathNode[] {
+    const { scopes = [], variables, expandCall } = this.facts;
+    const names = variablesOf(item);
+    const scopedNames = names.filter((name) => scopes.some((scope) => scope(name)));
+    const unknownName = names.find((name) => ![...variables, ...scopedNames].includes(name));
+    if (unknownName) throw createUnknownVariableError(unknownName);
+    const hasCall = someNode(item, ({ kind }) => kind === "call");
+    const expanded =
+      expandCall && hasCall ? mapExpressions(item, (expr) => expandCalls(expr, expandCall)) : item;
+    if (scopedNames.length === 0) return [expanded];
+    return scopes.map((scope) =>
+      substituteLine(expanded, new Map(names.map((name) => [name, scope(name) ?? variable(name)]))),
+    );
+  }
+
+  private judgeReading(item: MathNode, reading: MathNode): Acceptance | undefined {
+    const { values = [], phrases = [] } = this.facts;
+    const sides = getEqualSides(reading);
+    if (sides.some(isUndefined)) {
+      return phrases.includes("undefined") && sides.every(isUndefined) ? "correct" : undefined;
+    }
+    const isValue = (expr: Expr): boolean => values.some((value) => sameValue(value, expr));
+    if (reading.kind === "tuple") {
+      const [x, y, extra] = reading.items;
+      return x && y && !extra && this.facts.isValidPoint?.([x, y]) ? "correct" : undefined;
+    }
+    if (isExpr(reading)) {
+      if (isValue(reading)) return "correct";
+      if (isConstant(reading)) return undefined;
+      if (this.accepted.some((accepted) => isFragmentOf(reading, accepted))) return "note";
+      if (values.every(isConstant)) throw new MathError("syntax", MESSAGES.missingSide);
+      return undefined;
+    }
+    const links = signCases(reading).flatMap(allLinks);
+    const otherLinks = links.filter((link) => !this.facts.isConsequence(link));
+    if (!otherLinks.every(isIdentity)) return undefined;
+    if (otherLinks.length < links.length || reading !== item) return "correct";
+    if (!isBareComparison(reading))
+      return links.every(({ left }) => isValue(left)) ? "correct" : "note";
+    return this.isAfterCalculation || this.isFinished() ? "note" : undefined;
+  }
+}

@@ -1,0 +1,41 @@
+import { tryMath } from "../errors";
+import { readProblem } from "../reading/read-problem";
+import { equivalent } from "../sets/equivalence";
+import type { Problem } from "../solvers/problem";
+
+/** A heading and the two equations of a system. */
+const MAX_PROBLEM_LINE_COUNT = 3;
+
+export function splitLines(text: string): string[] {
+  return text
+    .split(/[\r\n\u2028\u2029]+/)
+    .map((line) => line.trim())
+    .filter(Boolean);
+}
+
+/** Two equivalent equations are a problem and its first line of work, not a system. */
+function isIndependentSystem(problem: Problem): boolean {
+  if (problem.task !== "system") return false;
+  const outcome = tryMath(() => equivalent(...problem.equations));
+  return outcome.ok && !outcome.value;
+}
+
+/** Splits pasted text into the problem, which may span several lines, and the lines of work. */
+export function splitWork(text: string): string[] {
+  const lines = splitLines(text);
+  const joinLines = (count: number): string =>
+    lines
+      .slice(0, count)
+      .reduce(
+        (joined, line) =>
+          joined + (/=.*[^,:]$/.test(joined) ? ", " : joined.endsWith(":") ? " " : ": ") + line,
+      );
+  const readings = lines
+    .slice(0, MAX_PROBLEM_LINE_COUNT)
+    .map((_, index) => readProblem(joinLines(index + 1)));
+  const systemIndex = readings.findIndex(
+    (reading) => reading.ok && isIndependentSystem(reading.value),
+  );
+  const lastIndex = systemIndex >= 0 ? systemIndex : readings.findIndex(({ ok }) => ok);
+  return lastIndex > 0 ? [joinLines(lastIndex + 1), ...lines.slice(lastIndex + 1)] : lines;
+}
