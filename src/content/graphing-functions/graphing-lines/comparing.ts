@@ -8,7 +8,12 @@ import {
   splitSlope,
 } from "../../authoring/lines";
 import { fraction, inline, written } from "../../authoring/math";
-import { buildPlane, describeVerticalMove, formatPoint } from "../../authoring/plane";
+import {
+  buildPlane,
+  buildPointTable,
+  describeVerticalMove,
+  formatPoint,
+} from "../../authoring/plane";
 import { step } from "../../authoring/steps";
 import type { Template } from "../../authoring/types";
 
