@@ -16,7 +16,7 @@ export interface Term {
 export type Polynomial = ReadonlyMap<string, Term>;
 
 const LARGEST_NUMBER = BigInt(`1${"0".repeat(LIMITS.digits)}`);
-const UNIT = new Fraction(1);
+export const UNIT = new Fraction(1);
 
 export const ZERO: Polynomial = new Map();
 export const ONE: Polynomial = constant(UNIT);
@@ -65,8 +65,16 @@ export function scale(polynomial: Polynomial, factor: Fraction | number): Polyno
   return scaled;
 }
 
+export function negatePolynomial(polynomial: Polynomial): Polynomial {
+  const negated = new Map<string, Term>();
+  polynomial.forEach((term, key) =>
+    negated.set(key, { ...term, coefficient: term.coefficient.neg() }),
+  );
+  return negated;
+}
+
 export function subtract(left: Polynomial, right: Polynomial): Polynomial {
-  return add(left, scale(right, -1));
+  return add(left, negatePolynomial(right));
 }
 
 function multiplyPowers(left: Powers, right: Powers): Powers {
@@ -82,12 +90,15 @@ function multiplyPowers(left: Powers, right: Powers): Powers {
 }
 
 export function multiplyTerms(left: Term, right: Term): Term {
-  const coefficient = left.coefficient.mul(right.coefficient);
+  const coefficient =
+    right.coefficient === UNIT ? left.coefficient : left.coefficient.mul(right.coefficient);
+  const powers = multiplyPowers(left.powers, right.powers);
+  if (right.radicand === 1n) return { coefficient, radicand: left.radicand, powers };
   const shared = gcd(left.radicand, right.radicand);
   return {
-    coefficient: shared === 1n ? coefficient : coefficient.mul(shared),
+    coefficient: coefficient.mul(shared),
     radicand: (left.radicand / shared) * (right.radicand / shared),
-    powers: multiplyPowers(left.powers, right.powers),
+    powers,
   };
 }
 
@@ -108,6 +119,7 @@ export function raise(base: Polynomial, exponent: number): Polynomial {
 }
 
 export function equals(left: Polynomial, right: Polynomial): boolean {
+  if (left === right) return true;
   if (left.size !== right.size) return false;
   for (const [key, { coefficient }] of left) {
     if (!right.get(key)?.coefficient.equals(coefficient)) return false;
@@ -122,8 +134,9 @@ export function asRational(polynomial: Polynomial): Fraction | undefined {
 }
 
 export function symbolsOf(polynomial: Polynomial): string[] {
-  const names = [...polynomial.values()].flatMap(({ powers }) => powers.map(([name]) => name));
-  return [...new Set(names)].sort();
+  const names = new Set<string>();
+  for (const { powers } of polynomial.values()) for (const [name] of powers) names.add(name);
+  return [...names].sort();
 }
 
 /** The degree of a term in one symbol, or in all of them together. */

@@ -5,9 +5,9 @@ import {
   asRational,
   equals,
   multiply,
+  negatePolynomial,
   ONE,
   raise,
-  scale,
   type Polynomial,
 } from "./polynomial";
 import { isSurd, reciprocal } from "./surds";
@@ -31,7 +31,7 @@ export function addRatios(left: Ratio, right: Ratio): Ratio {
 }
 
 export function negateRatio({ top, bottom }: Ratio): Ratio {
-  return { top: scale(top, -1), bottom };
+  return { top: negatePolynomial(top), bottom };
 }
 
 export function multiplyRatios(left: Ratio, right: Ratio): Ratio {

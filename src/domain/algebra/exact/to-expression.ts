@@ -18,7 +18,8 @@ export function termToExpr(term: Term, writeNumber: NumberWriter = rational): Ex
     const top = termToExpr({ ...term, coefficient: coefficient.mul(coefficient.d) });
     return quotient(top, number.denominator);
   }
-  const ordered = partition(powers, ([name]) => name === "π").flat();
+  // π sorts after the letters but is written before them.
+  const ordered = powers.length > 1 ? partition(powers, ([name]) => name === "π").flat() : powers;
   const factors: Expr[] = ordered.map(([name, exponent]) =>
     exponent === 1 ? variable(name) : power(variable(name), rational(exponent)),
   );
@@ -28,6 +29,7 @@ export function termToExpr(term: Term, writeNumber: NumberWriter = rational): Ex
 
 /** Terms in standard order: highest degree first, then by the powers of the earlier letters. */
 export function sortedTerms(polynomial: Polynomial): Term[] {
+  if (polynomial.size < 2) return [...polynomial.values()];
   const gradings = [undefined, ...symbolsOf(polynomial)];
   return [...polynomial.values()].sort((a, b) => {
     for (const name of gradings) {

@@ -1,6 +1,9 @@
 import { partition, uniqBy } from "es-toolkit/array";
+import { polynomialToExpr } from "../exact/to-expression";
+import { polynomialOf } from "../exact/value";
 import type { Factorization } from "../factoring/factorize";
-import { addedTerm, contains, isOne, isZero } from "../rules/read";
+import { writeTerm } from "../rules/monomial";
+import { addedTerm, contains, isZero } from "../rules/read";
 import { SIMPLIFYING } from "../rules/simplifying";
 import { divideZero } from "../rules/wording/arithmetic";
 import { combineNumerators } from "../rules/wording/fractions";
@@ -26,11 +29,11 @@ function scaleNumerator(fraction: PolynomialFraction, lcd: Factorization): Expr 
   const multiplier = writeFactorization(
     combineFactorizations("div", lcd, factorizeProduct(fraction.denominators)),
   );
-  const factors = [writeProduct(fraction.numerators), multiplier]
-    .flatMap(factorsOf)
-    .filter((factor) => !isOne(factor));
+  const factors = [writeProduct(fraction.numerators), multiplier].flatMap(factorsOf);
   const [sums, others] = partition(factors, (factor) => contains(factor, "sum"));
-  return product([...others, ...sums], others.length > 1 ? "dot" : "implicit");
+  const monomial = polynomialOf(product(others));
+  if (!monomial) throw cannotFinish();
+  return writeTerm(polynomialToExpr(monomial), sums);
 }
 
 /** The denominator that `fractions` are added over, and a function that gives each new numerator. */

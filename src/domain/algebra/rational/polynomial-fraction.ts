@@ -1,6 +1,5 @@
 import { partition } from "es-toolkit/array";
-import Fraction from "fraction.js";
-import { equals, multiply, ONE, type Polynomial } from "../exact/polynomial";
+import { equals, multiply, ONE, UNIT, type Polynomial } from "../exact/polynomial";
 import { polynomialToExpr } from "../exact/to-expression";
 import { polynomialOf } from "../exact/value";
 import { factorize, type Factorization } from "../factoring/factorize";
@@ -22,7 +21,7 @@ export interface PolynomialFraction {
   readonly denominators: readonly WrittenPolynomial[];
 }
 
-const UNIT: Factorization = { constant: new Fraction(1), factors: [] };
+const EMPTY_FACTORIZATION: Factorization = { constant: UNIT, factors: [] };
 
 function multiplyFractions(
   left: PolynomialFraction,
@@ -120,7 +119,7 @@ export function combineFactorizations(
 export function factorizeProduct(polynomials: readonly WrittenPolynomial[]): Factorization {
   return polynomials.reduce(
     (total, { value }) => combineFactorizations("mul", total, factorize(value)),
-    UNIT,
+    EMPTY_FACTORIZATION,
   );
 }
 

@@ -57,7 +57,7 @@ export const addNumbers = rule("add", "sum", ({ terms }) => {
 
 export const multiplyByZero = rule("multiply", "product", ({ factors }, term) =>
   factors.some(isZero)
-    ? { after: rational(0), reason: say.multiplyByZero(unsigned(term)) }
+    ? { after: rational(0), reason: say.multiplyByZero(term), takesSign: true }
     : undefined,
 );
 

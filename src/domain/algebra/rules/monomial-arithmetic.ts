@@ -1,4 +1,5 @@
 import type Fraction from "fraction.js";
+import { UNIT } from "../exact/polynomial";
 import type { Pairs } from "../steps/reason";
 import { earlyRule, rule, type Rewrite } from "../steps/rule";
 import { negation, power, product, quotient, rational, sum } from "../syntax/build";
@@ -9,7 +10,6 @@ import {
   factorIn,
   mergeFactors,
   monomialIn,
-  UNIT,
   writeFactor,
   writeFraction,
   writeMonomial,

@@ -1,4 +1,5 @@
-import Fraction from "fraction.js";
+import type Fraction from "fraction.js";
+import { UNIT } from "../exact/polynomial";
 import type { NumberWriter } from "../exact/to-expression";
 import { negation, power, product, quotient, rational, root } from "../syntax/build";
 import type { Expr } from "../syntax/nodes";
@@ -22,8 +23,6 @@ export interface Monomial {
   readonly coefficient: Fraction;
   readonly factors: readonly Factor[];
 }
-
-export const UNIT = new Fraction(1);
 
 export function factorIn(expr: Expr): Factor | undefined {
   switch (expr.kind) {
@@ -68,7 +67,8 @@ export function monomialIn(expr: Expr): Monomial | undefined {
 
 function joinMonomials(left: Monomial, right: Monomial): Monomial {
   return {
-    coefficient: left.coefficient.mul(right.coefficient),
+    coefficient:
+      right.coefficient === UNIT ? left.coefficient : left.coefficient.mul(right.coefficient),
     factors: [...left.factors, ...right.factors],
   };
 }
@@ -87,7 +87,8 @@ function sortKey({ base, key }: Factor): string {
   return base.name === "π" ? "0" : `1${key}`;
 }
 
-function inOrder(factors: readonly Factor[]): Factor[] {
+function sortFactors(factors: readonly Factor[]): readonly Factor[] {
+  if (factors.length < 2) return factors;
   return [...factors].sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));
 }
 
@@ -113,6 +114,7 @@ function mergeRoots({ coefficient, factors }: Monomial): Monomial {
 
 /** Writes each base once, by adding its exponents. */
 export function mergeFactors(monomial: Monomial): Monomial {
+  if (monomial.factors.length < 2) return monomial;
   const { coefficient, factors } = mergeRoots(monomial);
   const merged = new Map<string, Factor>();
   for (const factor of factors) {
@@ -122,12 +124,12 @@ export function mergeFactors(monomial: Monomial): Monomial {
       earlier ? { ...factor, exponent: factor.exponent.add(earlier) } : factor,
     );
   }
-  return { coefficient, factors: inOrder([...merged.values()]) };
+  return { coefficient, factors: sortFactors([...merged.values()]) };
 }
 
 /** Like terms share this text. A plain number's is empty. */
 export function likeness({ factors }: Monomial): string {
-  return inOrder(factors)
+  return sortFactors(factors)
     .map(({ key, exponent }) => `${key}^${exponent.toFraction()}`)
     .join(" ");
 }
@@ -162,4 +164,9 @@ export function writeMonomial({ coefficient, factors }: Monomial, write: NumberW
     writeTerm(write(coefficient.mul(divisor)), above),
     writeTerm(rational(divisor), below),
   );
+}
+
+/** The number of factors of the monomial `expr` that can be negative. */
+export function countOddPowers(expr: Expr): number {
+  return monomialIn(expr)?.factors.filter(({ exponent }) => exponent.n % 2n === 1n).length ?? 0;
 }

@@ -2,11 +2,11 @@ import Fraction from "fraction.js";
 import { tryMath } from "../errors";
 import { valueOf } from "../exact/value";
 import { LIMITS, tooLarge } from "../limits";
-import { earlyRule, rule } from "../steps/rule";
+import { earlyRule, rule, type Rewrite, type Stage } from "../steps/rule";
 import { absolute, power, product, quotient, rational, root } from "../syntax/build";
-import type { Expr } from "../syntax/nodes";
+import type { Expr, Power } from "../syntax/nodes";
 import { factorsOf } from "../syntax/traverse";
-import { factorIn, monomialIn, writeFactor, writeFraction } from "./monomial";
+import { countOddPowers, factorIn, monomialIn, writeFactor, writeFraction } from "./monomial";
 import {
   contains,
   isFraction,
@@ -51,7 +51,7 @@ export function raiseNumber({ s, n, d }: Fraction, exponent: bigint): Fraction {
   return new Fraction((s * n) ** times, d ** times);
 }
 
-export const evaluatePower = rule("evaluate-power", "power", (node) => {
+function rewriteNumericPower(node: Power): Rewrite | undefined {
   const base = numberIn(node.base);
   const exponent = wholeIn(node.exponent);
   if (!base || !exponent) return undefined;
@@ -66,6 +66,28 @@ export const evaluatePower = rule("evaluate-power", "power", (node) => {
     { after, reason: say.multiplyRepeated(node, expanded, after) },
   ];
   return { after, reason: say.evaluatePower(node, after, expanded), smaller };
+}
+
+export const evaluatePower = rule("evaluate-power", "power", rewriteNumericPower);
+
+/** −3² is often mistaken for (−3)², so its step says that the minus sign is outside the base. */
+export const evaluateNegatedPower = earlyRule("evaluate-power", "negation", (node) => {
+  const { operand } = node;
+  if (operand.kind !== "power" || operand.base.kind !== "number" || isOne(operand.exponent))
+    return undefined;
+  const rewrite = rewriteNumericPower(operand);
+  const keepSign = ({ after, reason }: Stage): Stage => ({
+    after: { ...node, operand: after },
+    changed: [after],
+    reason,
+  });
+  return (
+    rewrite && {
+      ...keepSign(rewrite),
+      reason: { ...rewrite.reason, why: say.WHY_SIGN_STAYS },
+      smaller: rewrite.smaller?.map(keepSign),
+    }
+  );
 });
 
 /** True for x⁻³ and (x⁻²y)⁻³, which the other exponent rules go on with, and false for (2y)⁻³. */
@@ -149,18 +171,21 @@ export const powerOfProduct = rule("power-of-product", "power", (node) => {
   const size = unsigned(base);
   const times = numberIn(exponent);
   if (!times || numberIn(base) || (isNegated(base) && times.d % 2n === 0n)) return undefined;
+  // (xy)^(1/2) is also real where both are negative, but x^(1/2)y^(1/2) is not.
+  const assumption = times.d % 2n === 0n &&
+    countOddPowers(base) > 1 && { why: say.ASSUMES_POSITIVE };
   if (isFraction(size)) {
     const after = quotient(
       power(signedLike(base, size.numerator), exponent),
       power(size.denominator, exponent),
     );
-    return { after, reason: say.powerOfQuotient(node) };
+    return { after, reason: { ...say.powerOfQuotient(node), ...assumption } };
   }
   const factors = signedFactors(base);
   if (factors.length < 2) return undefined;
   return {
     after: product(factors.map((factor) => power(factor, exponent))),
-    reason: say.powerOfProduct(node),
+    reason: { ...say.powerOfProduct(node), ...assumption },
   };
 });
 

@@ -142,5 +142,6 @@ export const multiplyRoots = rule("multiply-roots", "product", (node, term) => {
       determinesSharedSign(right.radicand, left.radicand));
   const simplified = isSignKnown && extractPerfectFactor(merged, true);
   if (!simplified) return multiplied;
-  return { ...createStage(simplified.after, simplified.reason), leadUp: [multiplied] };
+  const reason = { ...simplified.reason, why: say.WHY_NO_BARS };
+  return { ...createStage(simplified.after, reason), leadUp: [multiplied] };
 });

@@ -2,7 +2,7 @@ import Fraction from "fraction.js";
 import { exactRoot } from "../exact/integers";
 import type { NumberWriter } from "../exact/to-expression";
 import { decimal, negation, rational } from "../syntax/build";
-import type { Expr, Quotient } from "../syntax/nodes";
+import type { Expr, MathNode, Quotient } from "../syntax/nodes";
 import { someNode } from "../syntax/traverse";
 
 /* Rules read numbers as they are written. Nothing here works anything out. */
@@ -77,8 +77,12 @@ export function readAll<Item, Value>(
   return values;
 }
 
+function isDecimal(node: MathNode): boolean {
+  return node.kind === "number" && node.places > 0;
+}
+
 export function hasDecimal(expr: Expr): boolean {
-  return someNode(expr, (part) => part.kind === "number" && part.places > 0);
+  return someNode(expr, isDecimal);
 }
 
 export function contains(expr: Expr, kind: Expr["kind"]): boolean {

@@ -5,7 +5,7 @@ import { earlyRule, rule } from "../steps/rule";
 import { power, product, quotient, rational, root, sum } from "../syntax/build";
 import type { Expr, Quotient, Root } from "../syntax/nodes";
 import { factorsOf } from "../syntax/traverse";
-import { monomialIn } from "./monomial";
+import { countOddPowers, monomialIn } from "./monomial";
 import {
   contains,
   hasDecimal,
@@ -50,9 +50,7 @@ export const rootOfFraction = rule("root-of-fraction", "root", ({ radicand, inde
   if (!isFraction(fraction) || !monomialIn(fraction) || contains(fraction, "root"))
     return undefined;
   // √(x/y) is also real where both are negative, but √x/√y is not.
-  const assumesPositive =
-    index !== 3 &&
-    !!monomialIn(fraction.denominator)?.factors.some(({ exponent }) => exponent.n % 2n === 1n);
+  const assumesPositive = index !== 3 && countOddPowers(fraction.denominator) > 0;
   if (assumesPositive && isNegated(radicand)) return undefined;
   const after = quotient(
     root(signedLike(radicand, fraction.numerator), index),

@@ -35,6 +35,7 @@ export const SIMPLIFYING: readonly Rule[] = [
   powers.powerOfPower,
   powers.evenPowerOfAbsolute,
   powers.evaluatePower,
+  powers.evaluateNegatedPower,
   powers.rationalExponent,
   roots.undoRoot,
   roots.powerOfRoot,

@@ -5,7 +5,7 @@ import type { Step, Worked } from "../steps/step";
 import type { Expr } from "../syntax/nodes";
 import { print } from "../syntax/print";
 import { childrenOf, substitute, variablesOf } from "../syntax/traverse";
-import { requireFinished, simplify, simplifyLine } from "./simplify";
+import { requireFinished, simplifyExpression, simplifyLine } from "./simplify";
 
 /** The nodes of `after` that stand where `before` had a letter. */
 function substitutedNodes(before: Expr, after: Expr): Expr[] {
@@ -18,7 +18,7 @@ function substitutedNodes(before: Expr, after: Expr): Expr[] {
 /** Substitutes the given values and simplifies. A letter with no value stays in the answer. */
 export function evaluate(expr: Expr, values: ReadonlyMap<string, Expr>): Worked {
   const after = substitute(expr, values);
-  if (print(after) === print(expr)) return simplify(expr);
+  if (print(after) === print(expr)) return simplifyExpression(expr);
   const letters = variablesOf(expr);
   const step: Step = {
     rule: "substitute",

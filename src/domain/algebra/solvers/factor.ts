@@ -17,7 +17,7 @@ import type { Worked } from "../steps/step";
 import { phrase, power, product, rational } from "../syntax/build";
 import { isExpr, type Expr, type Sum } from "../syntax/nodes";
 import { someNode, termsOf } from "../syntax/traverse";
-import { simplify } from "./simplify";
+import { simplifyExpression } from "./simplify";
 
 function factorWholeNumber(whole: bigint): Worked {
   let worked: Worked = { steps: [], answer: rational(whole) };
@@ -51,7 +51,9 @@ function isFullyFactored(expr: Expr): boolean {
     if (base.kind === "quotient") return isFullyFactored(base.numerator);
     if (base.kind !== "sum") return true;
     const polynomial = polynomialOf(base);
-    const [only, other] = polynomial ? factorize(polynomial).factors : [];
+    if (!polynomial) return false;
+    if (degree(polynomial) === 1) return true;
+    const [only, other] = factorize(polynomial).factors;
     return only?.multiplicity === 1 && !other;
   });
 }
@@ -78,16 +80,16 @@ function endsInFractionalFactors({ answer }: Worked): boolean {
 }
 
 /** Factors a polynomial completely over the rationals, or a whole number into primes. */
-export function factor(expr: Expr): Worked {
+export function factorExpression(expr: Expr): Worked {
   const whole = wholeIn(expr);
   if (whole && whole > 1n) return factorWholeNumber(whole);
   const polynomial = polynomialOf(expr);
   if (!polynomial || contains(expr, "root")) {
     throw new MathError("unsupported", "Only polynomials can be factored.");
   }
-  if (polynomial.size < 2) return simplify(expr);
+  if (polynomial.size < 2) return simplifyExpression(expr);
 
-  const prepared = hasNestedSum(expr) ? simplify(expr) : { steps: [], answer: expr };
+  const prepared = hasNestedSum(expr) ? simplifyExpression(expr) : { steps: [], answer: expr };
   const worked = andThen(prepared, (line) => applyRules(line, FACTORING, endsInFractionalFactors));
   const { answer } = worked;
   if (!isExpr(answer) || !isFullyFactored(answer)) throw cannotFinish();

@@ -1,13 +1,14 @@
 import { hasPolynomialDivisor, simplifyRational } from "../rational/simplify-rational";
 import { isFinished } from "../rules/finished";
 import { POSITIVE_EXPONENTS } from "../rules/monomial-arithmetic";
-import { isFraction, isOne, unsigned, wholeIn } from "../rules/read";
+import { isFraction, isNegated, isOne, unsigned, wholeIn } from "../rules/read";
 import { SAME_BASE } from "../rules/same-base";
 import { isScientific, scaledIn } from "../rules/scientific";
 import { SIMPLIFYING } from "../rules/simplifying";
 import { andThen, applyRules, cannotFinish, unfoldLoneStep } from "../steps/driver";
 import type { Worked } from "../steps/step";
 import { isExpr, type Expr, type MathNode } from "../syntax/nodes";
+import { someNode } from "../syntax/traverse";
 
 /** Past these many digits, a textbook leaves its answer as a power or in scientific notation. */
 const MOST_DIGITS = { power: 9, scientific: 20 } as const;
@@ -34,8 +35,12 @@ function isBetterLeft(soFar: Worked): boolean {
   return endsInHugePower(soFar) || endsInHugeScientific(soFar);
 }
 
-function withPositiveExponents(line: MathNode): Worked {
-  return applyRules(line, POSITIVE_EXPONENTS);
+function removeNegativeExponents(line: MathNode): Worked {
+  const hasNegativeExponent = someNode(
+    line,
+    (part) => part.kind === "power" && isNegated(part.exponent),
+  );
+  return hasNegativeExponent ? applyRules(line, POSITIVE_EXPONENTS) : { steps: [], answer: line };
 }
 
 /**
@@ -43,7 +48,7 @@ function withPositiveExponents(line: MathNode): Worked {
  * line with a part that has no real value ends in the phrase that says so.
  */
 export function simplifyLine(line: MathNode): Worked {
-  return andThen(applyRules(line, SIMPLIFYING), withPositiveExponents);
+  return andThen(applyRules(line, SIMPLIFYING), removeNegativeExponents);
 }
 
 /** Declines work that the rules could not bring to simplest form. */
@@ -55,11 +60,11 @@ export function requireFinished(worked: Worked): Worked {
 function applySimplifyingRules(expr: Expr): Worked {
   const worked = applyRules(expr, SIMPLIFYING, isBetterLeft);
   if (isBetterLeft(worked)) return worked;
-  return unfoldLoneStep(requireFinished(andThen(worked, withPositiveExponents)));
+  return unfoldLoneStep(requireFinished(andThen(worked, removeNegativeExponents)));
 }
 
 /** An expression in simplest form. One that is already there comes back with no steps. */
-export function simplify(expr: Expr): Worked {
+export function simplifyExpression(expr: Expr): Worked {
   const worked =
     (hasPolynomialDivisor(expr) && simplifyRational(expr)) || applySimplifyingRules(expr);
   // No rule changes x/3 + 2/5, so as a problem of its own it asks for a single fraction.

@@ -1,7 +1,7 @@
 import { tryMath, type Outcome } from "../errors";
 import { solveEquation } from "./equations/solve-equation";
 import { evaluate } from "./evaluate";
-import { factor } from "./factor";
+import { factorExpression } from "./factor";
 import { findFunctionValue } from "./function-value";
 import { drawGraph } from "./graphs/graph";
 import { findIntercepts } from "./graphs/intercepts";
@@ -12,16 +12,16 @@ import { findSlope, findSlopeAndIntercept, findSlopeBetween } from "./lines/slop
 import type { Problem, Solution, SolverResult } from "./problem";
 import { toScientific, toStandardNotation } from "./scientific";
 import { solveSequence } from "./sequences/sequence";
-import { simplify } from "./simplify";
+import { simplifyExpression } from "./simplify";
 import { solveSystem } from "./systems/system";
 import { verifySolution } from "./verify";
 
 function runSolver(problem: Problem): SolverResult {
   switch (problem.task) {
     case "simplify":
-      return simplify(problem.expr);
+      return simplifyExpression(problem.expr);
     case "factor":
-      return factor(problem.expr);
+      return factorExpression(problem.expr);
     case "scientific":
       return toScientific(problem.expr);
     case "standard-notation":

@@ -11,7 +11,7 @@ import { replaceNodes } from "./replace";
 import type { DeadEnd, Rule, Stage } from "./rule";
 import type { Step, Worked } from "./step";
 
-const MOST_STEPS = 60;
+const MAX_REWRITES = 60;
 
 /** The stages that one node of a line goes through. */
 type Track = readonly [target: Expr, stages: readonly Stage[]];
@@ -25,23 +25,25 @@ function assertLineFits(text: string, highlightCount: number): void {
   if (text.length + 2 * highlightCount > LIMITS.characters) throw tooLarge();
 }
 
-/** Moves the tracks on side by side, one step for each stage. A shorter track waits at its end. */
-function stepsAlong(line: MathNode, rule: string, tracks: readonly Track[]): Step[] {
+/** Advances `tracks` in parallel, one step for each stage. A shorter track stays at its last stage. */
+function buildParallelSteps(line: MathNode, rule: string, tracks: readonly Track[]): Step[] {
   const steps: Step[] = [];
-  const reached = new Map<Expr, Stage>();
-  for (let at = 0; tracks.some(([, stages]) => at < stages.length); at += 1) {
+  const currentStages = new Map<Expr, Stage>();
+  const stageCount = Math.max(...tracks.map(([, stages]) => stages.length));
+  let before = line;
+  for (let index = 0; index < stageCount; index += 1) {
+    const reasons: Reason[] = [];
     for (const [target, stages] of tracks) {
-      const waiting = reached.get(target);
-      const stage = stages[at] ?? (waiting && { ...waiting, changed: [] });
-      if (stage) reached.set(target, stage);
+      const stage = stages[index];
+      const previous = currentStages.get(target);
+      if (stage) {
+        currentStages.set(target, stage);
+        reasons.push(stage.reason);
+      } else if (previous) currentStages.set(target, { ...previous, changed: [] });
     }
-    const reason = wordReasons(tracks.flatMap(([, stages]) => stages[at]?.reason ?? []));
-    steps.push({
-      rule,
-      reason,
-      before: steps[at - 1]?.after ?? line,
-      ...replaceNodes(line, reached),
-    });
+    const { after, changed } = replaceNodes(line, currentStages);
+    steps.push({ rule, reason: wordReasons(reasons), before, after, changed });
+    before = after;
   }
   return steps;
 }
@@ -52,7 +54,18 @@ function deadEndStep(line: MathNode, rule: string, { verdict, reason }: DeadEnd)
   return { rule, reason: wordReasons([reason]), before: line, after: phrase(verdict), changed: [] };
 }
 
-function stepsFor(line: MathNode, rule: string, matches: readonly Match[]): Step[] {
+/** Drops each step that changes only the tree and not the text, which starts as `startText`. */
+function dropUnchangedSteps(steps: readonly Step[], startText: string): Step[] {
+  const texts = [startText, ...steps.map(({ after }) => print(after))];
+  return steps.filter((_, index) => texts[index] !== texts[index + 1]);
+}
+
+function buildSteps(
+  line: MathNode,
+  lineText: string,
+  rule: string,
+  matches: readonly Match[],
+): Step[] {
   const shown: Track[] = [];
   const smaller: Track[] = [];
   for (const { target, result } of matches) {
@@ -60,11 +73,9 @@ function stepsFor(line: MathNode, rule: string, matches: readonly Match[]): Step
     shown.push([target, [...(result.leadUp ?? []), result]]);
     smaller.push([target, result.smaller ?? [result]]);
   }
-  const steps = stepsAlong(line, rule, shown);
+  const steps = buildParallelSteps(line, rule, shown);
   if (steps.length > 1 || smaller.every(([, stages]) => stages.length === 1)) return steps;
-  const substeps = stepsAlong(line, rule, smaller).filter(
-    ({ before, after }) => print(before) !== print(after),
-  );
+  const substeps = dropUnchangedSteps(buildParallelSteps(line, rule, smaller), lineText);
   return substeps.length > 1 ? steps.map((step) => ({ ...step, substeps })) : steps;
 }
 
@@ -82,21 +93,24 @@ export function applyRules(
 ): Worked {
   const matcher = new Matcher(rules);
   const steps: Step[] = [];
-  const written = [print(start)];
   let answer = start;
-  for (let moves = 0; !isDone?.({ steps, answer }); moves += 1) {
+  let answerText: string | undefined;
+  const earlierTexts: string[] = [];
+  for (let rewriteCount = 0; !isDone?.({ steps, answer }); rewriteCount += 1) {
     const matches = matcher.findNextMatches(answer);
     const [first] = matches;
     if (!first) break;
-    if (moves === MOST_STEPS) throw cannotFinish();
-    for (const step of stepsFor(answer, first.rule.name, matches)) {
+    if (rewriteCount === MAX_REWRITES) throw cannotFinish();
+    answerText ??= print(answer);
+    for (const step of buildSteps(answer, answerText, first.rule.name, matches)) {
       answer = step.after;
       const text = print(answer);
-      // A move that changes only the tree, not what is written, is no step for a reader.
-      if (text === written[written.length - 1]) continue;
-      if (written.includes(text)) throw cannotFinish();
+      // A rewrite that changes only the tree, and not the text, is no step for a reader.
+      if (text === answerText) continue;
+      if (earlierTexts.includes(text)) throw cannotFinish();
       assertLineFits(text, step.changed.length);
-      written.push(text);
+      earlierTexts.push(answerText);
+      answerText = text;
       steps.push(steps.length === 0 ? withStartingPlace(step, first) : step);
     }
   }

@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit/array";
 import { formula, type Markup } from "../../typeset/markup";
 import { equation } from "../syntax/build";
 import type { Expr } from "../syntax/nodes";
@@ -28,15 +29,21 @@ export function listInWords(items: readonly Markup[]): Markup {
   return `${allButLast}${allButLast && " and "}${items[items.length - 1] ?? ""}`;
 }
 
-function distinct(items: readonly Markup[]): Markup[] {
-  return [...new Set(items)];
+function formatSentence(action: Markup, details: readonly Markup[]): Markup {
+  const sentence = details.length > 0 ? `${action} ${listInWords(uniq(details))}` : action;
+  return sentence.endsWith(".") ? sentence : `${sentence}.`;
 }
 
+/** Reasons with the same `action` share one sentence, and each distinct `why` follows once. */
 export function wordReasons(reasons: readonly Reason[]): Markup {
-  const sentences = distinct(reasons.map(({ action }) => action)).map((action) => {
-    const details = reasons.flatMap((reason) => (reason.action === action && reason.details) || []);
-    const sentence = `${action} ${listInWords(distinct(details))}`.trim();
-    return sentence.endsWith(".") ? sentence : `${sentence}.`;
-  });
-  return [...sentences, ...distinct(reasons.flatMap(({ why }) => why ?? []))].join(" ");
+  const detailsByAction = new Map<Markup, readonly Markup[]>();
+  const justifications = new Set<Markup>();
+  for (const { action, details = [], why } of reasons) {
+    detailsByAction.set(action, detailsByAction.get(action)?.concat(details) ?? details);
+    if (why) justifications.add(why);
+  }
+  const sentences = [...detailsByAction].map(([action, details]) =>
+    formatSentence(action, details),
+  );
+  return [...sentences, ...justifications].join(" ");
 }

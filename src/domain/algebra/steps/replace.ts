@@ -53,7 +53,8 @@ export function replaceNodes(
       // Highlights go by identity, so a node that may also occur elsewhere in the line is copied.
       const replacement = stage.changed ? stage.after : { ...stage.after };
       const replacements = getReplacements(parent, node, replacement);
-      highlights.push(...(stage.changed ?? replacements));
+      const { changed } = stage;
+      highlights.push(...(changed && !changed.includes(replacement) ? changed : replacements));
       return replacements;
     }
     const before = childrenOf(node);

@@ -5,7 +5,7 @@ import { earlyRule, type Rewrite, type Rule } from "../../steps/rule";
 import { sum, variable } from "../../syntax/build";
 import type { Expr, Sum } from "../../syntax/nodes";
 import { mapChildren, substitute } from "../../syntax/traverse";
-import { rationalRoot, readAll, writerFor } from "../read";
+import { contains, rationalRoot, readAll, writerFor } from "../read";
 
 /**
  * The terms of a sum in their written order, like ones still apart. A sum in parentheses counts as
@@ -18,6 +18,11 @@ export interface WrittenSum {
   readonly write: (...terms: Term[]) => Expr;
 }
 
+function parseTerm(expr: Expr): Term | undefined {
+  const [term, otherTerm] = polynomialOf(expr)?.values() ?? [];
+  return otherTerm ? undefined : term;
+}
+
 function parseSum(node: Sum): WrittenSum | undefined {
   const groups = new Map<string, Expr>();
   const replaceGroups = (expr: Expr): Expr => {
@@ -27,13 +32,14 @@ function parseSum(node: Sum): WrittenSum | undefined {
     if (!groups.has(name)) groups.set(name, expr);
     return variable(name);
   };
-  const terms = readAll(node.terms, (term) => {
-    const [only, other] = polynomialOf(replaceGroups(term))?.values() ?? [];
-    return other ? undefined : only;
-  });
+  const terms = readAll(node.terms, (term) =>
+    parseTerm(contains(term, "sum") ? replaceGroups(term) : term),
+  );
   const writeNumber = writerFor(node);
-  const write = (...parts: Term[]): Expr =>
-    substitute(sum(parts.map((part) => termToExpr(part, writeNumber))), groups);
+  const write = (...parts: Term[]): Expr => {
+    const written = sum(parts.map((part) => termToExpr(part, writeNumber)));
+    return groups.size > 0 ? substitute(written, groups) : written;
+  };
   return terms && { node, terms, write };
 }
 

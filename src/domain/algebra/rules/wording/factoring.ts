@@ -1,3 +1,4 @@
+import { range } from "es-toolkit/math";
 import { formula, type Markup } from "../../../typeset/markup";
 import { equalities, equality, listInWords, type Pairs, type Reason } from "../../steps/reason";
 import { product, rational, variable } from "../../syntax/build";
@@ -7,6 +8,7 @@ import { patternParts } from "./polynomials";
 
 type Pair = readonly [bigint, bigint];
 
+const MAX_LISTED_PRODUCT = 100;
 const CALLED_PRIME = "A polynomial that can't be factored is called prime.";
 
 export const STANDARD_ORDER: Reason = {
@@ -151,9 +153,19 @@ export function explainFactorTheorem(
   };
 }
 
+/** A sentence that lists the factor pairs of `integer`, or nothing when it is too large. */
+function describeFactorPairs(integer: bigint): Markup {
+  const magnitude = Math.abs(Number(integer));
+  if (magnitude > MAX_LISTED_PRODUCT) return "";
+  const pairs = range(1, Math.floor(Math.sqrt(magnitude)) + 1)
+    .filter((divisor) => magnitude % divisor === 0)
+    .map((divisor) => `$${divisor}*${magnitude / divisor}$`);
+  return `Try ${listInWords(pairs)}, with either sign. `;
+}
+
 export function explainMissingPair(ac: bigint, b: bigint): Reason {
   return {
-    action: `The terms have no common factor, and no two integers multiply to $${ac}$ and add to $${b}$`,
+    action: `There is no common factor, so look for two integers that multiply to $${ac}$ and add to $${b}$. ${describeFactorPairs(ac)}No pair works`,
     why: CALLED_PRIME,
   };
 }

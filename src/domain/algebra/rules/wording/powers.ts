@@ -11,6 +11,9 @@ export const ZERO_TO_THE_ZERO: Reason = {
 };
 export const WHY_BARS: Markup =
   "The bars keep the root from being negative. Leave them out if your book says that variables are positive.";
+export const ASSUMES_POSITIVE: Markup = "This takes the variables to be positive, as textbooks do.";
+export const WHY_SIGN_STAYS: Markup =
+  "The minus sign is not part of the base, so it stays in front.";
 export const FLIP_FRACTION: Reason = {
   action:
     "A negative exponent means a reciprocal, so flip the fraction and make the exponent positive",

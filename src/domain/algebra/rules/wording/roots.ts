@@ -4,7 +4,7 @@ import { power, rational, root } from "../../syntax/build";
 import type { Expr, Power, Root } from "../../syntax/nodes";
 import { print } from "../../syntax/print";
 import { contains } from "../read";
-import { evenRootOfNegative, WHY_BARS } from "./powers";
+import { ASSUMES_POSITIVE, evenRootOfNegative, WHY_BARS } from "./powers";
 
 const ROOT_NAMES = { 2: "square root", 3: "cube root", 4: "fourth root" } as const;
 const PERFECT_NAMES = {
@@ -14,6 +14,8 @@ const PERFECT_NAMES = {
 } as const;
 const RAISING = { 2: "Squaring", 3: "Cubing", 4: "The fourth power" } as const;
 
+export const WHY_NO_BARS: Markup =
+  "No absolute value is needed, because what was under the first roots can't be negative.";
 export const ROOT_OF_PRODUCT: Reason = {
   action: "The root of a product is the product of the roots",
 };
@@ -94,7 +96,7 @@ export function conjugate(multiplier: Expr): Reason {
 export function explainRootOfFraction(assumesPositive: boolean): Reason {
   return {
     action: "The root of a fraction is the root of the top over the root of the bottom",
-    why: assumesPositive ? "This takes the variables to be positive, as textbooks do." : undefined,
+    why: assumesPositive ? ASSUMES_POSITIVE : undefined,
   };
 }
 

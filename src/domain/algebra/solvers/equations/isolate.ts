@@ -3,7 +3,7 @@ import type { Expr, Relation } from "../../syntax/nodes";
 import { print } from "../../syntax/print";
 import { termsOf } from "../../syntax/traverse";
 import type { Statement } from "../problem";
-import { simplify, simplifyLine } from "../simplify";
+import { simplifyExpression, simplifyLine } from "../simplify";
 import { createUnsupportedError, type StepWriter } from "../step-writer";
 import { removeCoefficient, removeTerm } from "./balance";
 import { mapSides, hasVariable, getSides, mirrorRelation } from "./sides";
@@ -28,7 +28,7 @@ function isReadyToIsolate(side: Expr, unknown: string): boolean {
     if (!PLAIN_TERM.test(print(term).replace(print(core), "□"))) return false;
     if ("bracketed" in term || others.some((item) => print(item) === "0")) return false;
   }
-  return simplify(sum(others)).steps.length === 0;
+  return simplifyExpression(sum(others)).steps.length === 0;
 }
 
 export function simplifySides<Line extends Statement>(writer: StepWriter, line: Line): Line {

@@ -5,7 +5,7 @@ import { isExpr, type Expr, type Relation } from "../../syntax/nodes";
 import { print } from "../../syntax/print";
 import { hasVariable, getSides, type Solver } from "../equations/sides";
 import { getTermParts } from "../equations/terms";
-import { factor } from "../factor";
+import { factorExpression } from "../factor";
 import type { Statement } from "../problem";
 import { createUnsupportedError, type StepWriter } from "../step-writer";
 import { toSimplestStandardForm } from "./standard-form";
@@ -25,7 +25,7 @@ export function getZeroFactors(line: Relation, unknown: string): Expr[] | undefi
 function factorLeftSide(writer: StepWriter, start: Relation, unknown: string): Expr[] | undefined {
   const line = toSimplestStandardForm(writer, start, unknown);
   if (line.sides[0].kind !== "sum") return getZeroFactors(line, unknown);
-  const { steps, answer } = factor(line.sides[0]);
+  const { steps, answer } = factorExpression(line.sides[0]);
   if (!isExpr(answer)) return undefined;
   writer.prefixNextReason(wording.FACTOR_LEFT);
   writer.copySteps(steps, (side) => (isExpr(side) ? equation(side, rational(0)) : side));
