@@ -9,6 +9,7 @@ import { readMarkup, type Markup } from "../../domain/typeset/markup";
 import { speakMarkup } from "../../domain/typeset/speech";
 import { Paragraph } from "../math/Paragraph";
 import { useWidth } from "../math/useWidth";
+import { AppText } from "../ui/AppText";
 import { themedStyles, useTheme } from "../ui/theme";
 
 const BORDER_WIDTH = 1;
@@ -35,7 +36,7 @@ export function TableView({ table }: { readonly table: TableFigure }): ReactElem
   });
   const overflows = sum(columnWidths) > width + 1;
 
-  return (
+  const grid = (
     <ScrollView
       horizontal
       persistentScrollbar
@@ -80,10 +81,21 @@ export function TableView({ table }: { readonly table: TableFigure }): ReactElem
       </View>
     </ScrollView>
   );
+  return (
+    <View style={styles.container}>
+      {overflows && (
+        <AppText aria-hidden variant="caption" color="muted">
+          Swipe to see it all
+        </AppText>
+      )}
+      {grid}
+    </View>
+  );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  scroller: { flexGrow: 0, alignSelf: "stretch" },
+  container: { alignSelf: "stretch", gap: SPACE.xs },
+  scroller: { flexGrow: 0 },
   table: {
     overflow: "hidden",
     borderWidth: BORDER_WIDTH,

@@ -65,3 +65,26 @@ export function convertScatterPlot({ x, y, points, fit }: ScatterPlotFigure): Pl
     plots: [...lines, ...points.map((at): Plot => ({ kind: "point", at }))],
   };
 }
+
+function findIntersection(first: Line, second: Line): Point[] {
+  const determinant = first.a * second.b - second.a * first.b;
+  if (determinant === 0) return [];
+  return [
+    [
+      (first.c * second.b - second.c * first.b) / determinant,
+      (first.a * second.c - second.a * first.c) / determinant,
+    ],
+  ];
+}
+
+/** The points that a question may ask for: dots, corners, vertices and crossings of two lines. */
+export function getKeyPoints(plots: readonly Plot[]): Point[] {
+  return plots.flatMap((plot, index) => {
+    if (plot.kind === "point") return [plot.at];
+    if (plot.kind === "path") return plot.points;
+    if (plot.kind !== "line") return "vertex" in plot ? [plot.vertex] : [];
+    return plots
+      .slice(index + 1)
+      .flatMap((other) => (other.kind === "line" ? findIntersection(plot, other) : []));
+  });
+}

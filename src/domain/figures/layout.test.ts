@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { findFigureFaults, findLabelFaults } from "./faults";
+import { createSquare, hasOverlap } from "./geometry";
 import { createViewport, layoutFigure } from "./layout";
 import { createPlaneFrame } from "./plane-frame";
 import { layoutGraph, layoutRegion } from "./plots";
@@ -33,6 +34,16 @@ describe("coordinate plane", () => {
       },
     );
     fc.assert(property, { seed: 1 });
+  });
+
+  test("a tick label does not cover the crossing of two lines", () => {
+    const plots = [
+      { kind: "line", a: 1, b: 1, c: -3 },
+      { kind: "line", a: 1, b: -1, c: 1 },
+    ];
+    const { labels } = layoutFigure({ kind: "plane", x: AXIS, y: AXIS, plots }, VIEWPORT);
+    const crossing = createSquare(FRAME.toScene([-1, -2]), 3);
+    expect(labels.filter(({ bounds }) => hasOverlap(bounds, crossing))).toEqual([]);
   });
 
   test("an absolute value graph reaches its vertex exactly", () => {

@@ -35,7 +35,7 @@ const MIN_SQUARE_GRID_SIZE = 120;
 
 /** How far each axis extends past the grid. */
 const OVERHANG = 11;
-const LABEL_GAP = 5;
+const LABEL_GAP = 6;
 
 /** Cells are square where both axes share a scale, so that slopes look true. */
 function getGridSize({ x, y }: Axes, maxWidth: number): Pick<Rect, "width" | "height"> {

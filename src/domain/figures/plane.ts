@@ -2,7 +2,7 @@ import { sortBy } from "es-toolkit";
 import type { PlaneFigure } from "../models/figure";
 import type { Rect } from "../typeset/paint";
 import { createSquare, samplePolyline } from "./geometry";
-import { getGraphs } from "./graphs";
+import { getGraphs, getKeyPoints } from "./graphs";
 import {
   anchorLabel,
   clampLabel,
@@ -33,6 +33,8 @@ import { buildRectPath, createMarker, MARKER_RADIUS } from "./shapes";
 
 const LABEL_GAP = MARKER_RADIUS + 2;
 const OBSTACLE_SPACING = 5;
+/** Small enough that a point on an axis does not displace its own tick label. */
+const KEY_POINT_RADIUS = 3.5;
 /** A square, in ems, centred on a digit. */
 const CIRCLED_EXTENT = { width: 1.3, ascent: 0.98, descent: 0.32 };
 
@@ -95,11 +97,11 @@ export function layoutPlane(figure: PlaneFigure, viewport: Viewport): Scene {
   const grid = layoutGrid(frame, viewport.fontSize);
   const tickLabels = layoutTickLabels(frame, viewport.fontSize);
   const layouts = layoutPlots(figure, frame);
-  const markers = figure.plots.flatMap((plot) =>
-    plot.kind === "point" ? createSquare(frame.toScene(plot.at), MARKER_RADIUS - 2.5) : [],
+  const keyPoints = getKeyPoints(figure.plots).map((point) =>
+    createSquare(frame.toScene(point), KEY_POINT_RADIUS),
   );
   const marks = [
-    ...markers,
+    ...keyPoints,
     ...tickLabels.map(({ bounds }) => bounds),
     ...[...getAxisSegments(frame), ...layouts.flatMap(({ outlines }) => outlines)]
       .flatMap((outline) => samplePolyline(outline, OBSTACLE_SPACING))
@@ -117,15 +119,15 @@ export function layoutPlane(figure: PlaneFigure, viewport: Viewport): Scene {
     const candidates = listPlacements(request, viewport.fontSize, { x: 0, y: 0, width, height });
     const name = selectPlacement(
       candidates,
-      [...markers, ...names.map(({ bounds }) => bounds)],
+      [...keyPoints, ...names.map(({ bounds }) => bounds)],
       marks,
     );
     if (name) names.push(name);
     if (name && request.circled) rings.push(createRing(name));
   }
 
-  // A tick label can be inferred from its neighbours, so it yields to a marker or a name.
-  const occupied = [...markers, ...names.map(({ bounds }) => bounds)];
+  // A tick label can be inferred from its neighbours, so it yields to a key point or a name.
+  const occupied = [...keyPoints, ...names.map(({ bounds }) => bounds)];
   const visibleTickLabels = tickLabels.filter((label) => countOverlaps(label, occupied) === 0);
   return {
     width,

@@ -48,3 +48,8 @@ test("fits every line of a long sum", () => {
   );
   fc.assert(property, { seed: 2 });
 });
+
+test("overflows up to maxWidth instead of breaking inside brackets", () => {
+  const lines = breakLines(layoutSource("(2x+3)(x^2-4x+5)"), 5.4, 6.4);
+  expect(lines.map(([first]) => first.atom.text)).toEqual(["(", "("]);
+});

@@ -5,8 +5,9 @@ const COST = {
   relation: 1,
   addition: 4,
   multiplication: 8,
-  insideBrackets: 14,
+  insideBrackets: 24,
   emptyLine: 6,
+  shrinkRatio: 50,
   overflowingEm: 100,
 } as const;
 
@@ -23,6 +24,12 @@ function breakCost(previous: Cell, cell: Cell): number | undefined {
   return isProduct ? nesting + COST.multiplication : undefined;
 }
 
+function getFitCost(lineWidth: number, width: number, maxWidth: number): number {
+  if (lineWidth <= width) return COST.emptyLine * (1 - lineWidth / width) ** 2;
+  if (lineWidth <= maxWidth) return COST.shrinkRatio * (lineWidth / width - 1);
+  return COST.overflowingEm * (1 + lineWidth - maxWidth);
+}
+
 interface Breakpoint {
   readonly index: number;
   /** Where the line that starts here begins, along the unbroken row. */
@@ -34,9 +41,10 @@ interface Breakpoint {
 
 /**
  * Splits a row into lines no wider than `width`: as few and as even as can be, and before an =
- * sooner than a +. A line is wider only where it has nowhere to break.
+ * sooner than a +. A line may reach `maxWidth` to avoid a poor break, and exceeds it only where it
+ * has nowhere to break.
  */
-export function breakLines(cells: readonly Cell[], width: number): Cell[][] {
+export function breakLines(cells: readonly Cell[], width: number, maxWidth = width): Cell[][] {
   const breakpoints: Breakpoint[] = [{ index: 0, x: 0, total: 0 }];
   let end = 0;
 
@@ -46,10 +54,8 @@ export function breakLines(cells: readonly Cell[], width: number): Cell[][] {
     const cost = next ? breakCost(cell, next) : 0;
     if (cost === undefined || (next && end < SHORTEST_FIRST_LINE)) return;
     const options = breakpoints.map((lineStart): Breakpoint => {
-      const spare = width - (end - lineStart.x);
-      const misfit =
-        spare < 0 ? (1 - spare) * COST.overflowingEm : COST.emptyLine * (spare / width) ** 2;
-      const total = lineStart.total + COST.line + cost + misfit;
+      const fitCost = getFitCost(end - lineStart.x, width, maxWidth);
+      const total = lineStart.total + COST.line + cost + fitCost;
       return { index: index + 1, x: end + (next?.gapBefore ?? 0), total, lineStart };
     });
     breakpoints.push(options.reduce((best, option) => (option.total < best.total ? option : best)));

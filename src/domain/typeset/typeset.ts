@@ -41,7 +41,8 @@ export function typesetDisplay(source: string, width: number): Drawing {
   const whole = joinCells(cells, DISPLAY);
   if (whole.width <= width * SQUEEZE) return paintWithPadding(whole);
 
-  const lines = breakLines(cells, width - CONTINUATION_INDENT / 2).map((line, index) => ({
+  const lineWidth = width - CONTINUATION_INDENT / 2;
+  const lines = breakLines(cells, lineWidth, lineWidth * SQUEEZE).map((line, index) => ({
     box: joinCells(line, DISPLAY),
     x: index > 0 ? CONTINUATION_INDENT : 0,
   }));
