@@ -1,1 +1,1 @@
-export {};
+export { default as CheckWork } from "./check-work";

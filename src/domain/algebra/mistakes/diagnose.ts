@@ -1,5 +1,5 @@
 import type { MathNode } from "../syntax/nodes";
-import { expressionsIn } from "../syntax/traverse";
+import { expressionsIn, someNode } from "../syntax/traverse";
 import { listCandidates, listFormulaCandidates, listRepairs } from "./candidates";
 import type { MistakeId } from "./catalog";
 import { createMatcher } from "./match";
@@ -12,7 +12,7 @@ const MAX_TOTAL_NODES = 240;
 export interface DiagnosisInput {
   readonly written: MathNode;
   /** Correct lines that the mistake may have been made on, most likely first. Read lazily. */
-  readonly sources: Iterable<MathNode>;
+  readonly sources?: Iterable<MathNode>;
   /** Faulty results that follow from the problem's data instead of from a line. */
   readonly problemCandidates?: readonly Candidate[];
 }
@@ -26,9 +26,11 @@ function findFactoringMistakes(source: MathNode, written: MathNode): Candidate[]
     .map(({ id }) => ({ id, result: written }));
 }
 
-function* generateCandidates(input: DiagnosisInput): Generator<Candidate> {
-  const { written, sources, problemCandidates = [] } = input;
-  yield* problemCandidates;
+/** Yields the candidates in groups of falling likelihood, one group per source. */
+function* generateCandidateGroups(input: DiagnosisInput): Generator<readonly Candidate[]> {
+  const { written, sources = [], problemCandidates = [] } = input;
+  yield problemCandidates;
+  const showsFormula = someNode(written, ({ kind }) => kind === "plusMinus" || kind === "root");
   const searched: MathNode[] = [];
   let nodeCount = 0;
   for (const source of sources) {
@@ -36,26 +38,32 @@ function* generateCandidates(input: DiagnosisInput): Generator<Candidate> {
     if (size > MAX_LINE_NODES) continue;
     nodeCount += size;
     if (nodeCount > MAX_TOTAL_NODES) break;
-    yield* listCandidates(source, written);
-    if (searched.length === 0) yield* findFactoringMistakes(source, written);
+    yield [
+      ...listCandidates(source, written),
+      ...(searched.length === 0 ? findFactoringMistakes(source, written) : []),
+      ...(showsFormula ? listFormulaCandidates(source, written) : []),
+    ];
     searched.push(source);
   }
   // Last, because negated roots more often come from reading factors than from the formula.
-  for (const source of searched) yield* listFormulaCandidates(source, written);
+  if (!showsFormula) yield searched.flatMap((source) => listFormulaCandidates(source, written));
 }
 
 /**
- * Names the mistake whose faulty rule reproduces `written`. A match side by side wins over one that
- * needs further correct moves; otherwise the earlier source and the earlier rule win.
+ * Names the mistake whose faulty rule reproduces `written`. The earliest source wins; within it, a
+ * match side by side wins over one that needs further correct moves.
  */
 export function diagnoseLine(input: DiagnosisInput): MistakeId | undefined {
   if (expressionsIn(input.written).length > MAX_LINE_NODES) return undefined;
   const match = createMatcher(input.written);
-  let fallbackId: MistakeId | undefined;
-  for (const { id, result } of generateCandidates(input)) {
-    const strength = match(result);
-    if (strength === "sides") return id;
-    if (strength) fallbackId ??= id;
+  for (const candidates of generateCandidateGroups(input)) {
+    let fallbackId: MistakeId | undefined;
+    for (const { id, result } of candidates) {
+      const strength = match(result);
+      if (strength === "sides") return id;
+      if (strength) fallbackId ??= id;
+    }
+    if (fallbackId) return fallbackId;
   }
-  return fallbackId;
+  return undefined;
 }

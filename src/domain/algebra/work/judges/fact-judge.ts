@@ -1,6 +1,7 @@
 import { samePhrase } from "../../checking/grade";
 import { MathError, tryMath } from "../../errors";
 import { sameValue, valueOf } from "../../exact/value";
+import type { MistakeId } from "../../mistakes/catalog";
 import { diagnoseLine } from "../../mistakes/diagnose";
 import { isConstant } from "../../mistakes/rules/terms";
 import { allLinks } from "../../sets/equivalence";
@@ -28,7 +29,7 @@ import {
 } from "./statements";
 
 /** How many of the latest items a wrong line is assumed to continue. */
-const SOURCE_COUNT = 3;
+const SOURCE_COUNT = 2;
 
 function isIdentity({ left, comparator, right }: Link): boolean {
   return holds(relation(left, comparator, right));
@@ -37,6 +38,11 @@ function isIdentity({ left, comparator, right }: Link): boolean {
 function isUndefined(expr: Expr): boolean {
   const outcome = tryMath(() => valueOf(expr));
   return !outcome.ok && outcome.fault === "undefined";
+}
+
+function filterSameVariables(items: readonly MathNode[], model: MathNode): MathNode[] {
+  const names = variablesOf(model).sort().join();
+  return items.filter((item) => variablesOf(item).sort().join() === names);
 }
 
 function isGoalMet(goal: Goal, item: MathNode): boolean {
@@ -82,29 +88,34 @@ export class FactJudge implements Judge {
     const index = claims.findIndex((claim) => !this.judgeItem(claim));
     const wrongClaim = claims[index] ?? line;
     const accepted = [...claims.slice(0, Math.max(0, index)).reverse(), ...this.accepted];
-    const problemCandidates = this.facts.listCandidates?.(accepted);
-    const stepItems = listStepLines(this.steps).flatMap(itemsOf);
-    const findRelated = (items: readonly MathNode[], written: MathNode): MathNode[] => {
-      const names = variablesOf(written).sort().join();
-      return items
-        .filter((item) => variablesOf(item).sort().join() === names)
-        .slice(0, SOURCE_COUNT);
-    };
-
-    const parts = findFaultyParts(wrongClaim, findRelated(accepted, wrongClaim)[0]);
+    let mistakeId: MistakeId | undefined;
     for (const written of this.listInterpretations(wrongClaim)) {
-      const own = findRelated(accepted, written);
-      const related = own.length > 0 ? own : findRelated(stepItems, written).slice(0, 1);
-      const lines = related.length > 0 ? related : accepted.slice(0, 1);
-      const sources = generateSources(lines, written, this.facts.unknown);
-      const mistakeId = diagnoseLine({ written, sources, problemCandidates });
-      if (mistakeId) return { mistakeId, parts, message: MESSAGES.doesNotFollow };
+      mistakeId ??= this.diagnoseClaim(written, accepted);
     }
-    return { parts, message: MESSAGES.doesNotFollow };
+    const parts = findFaultyParts(wrongClaim, filterSameVariables(accepted, wrongClaim)[0]);
+    return { mistakeId, parts, message: MESSAGES.doesNotFollow };
   }
 
   isFinished(): boolean {
     return this.openGoals.length === 0;
+  }
+
+  /** Searches the student's own lines first, then the problem's data, then the engine's route. */
+  private diagnoseClaim(written: MathNode, accepted: readonly MathNode[]): MistakeId | undefined {
+    const { givens, unknown } = this.facts;
+    const diagnoseFrom = (lines: readonly MathNode[]): MistakeId | undefined =>
+      lines.length > 0
+        ? diagnoseLine({ written, sources: generateSources(lines, written, unknown) })
+        : undefined;
+    const related = filterSameVariables(accepted, written);
+    const ownLines = related.filter((line) => !givens.includes(line)).slice(0, SOURCE_COUNT);
+    const stepItems = related.length > 0 ? [] : listStepLines(this.steps).flatMap(itemsOf);
+    return (
+      diagnoseFrom(ownLines) ??
+      diagnoseLine({ written, problemCandidates: this.facts.listCandidates?.(accepted) }) ??
+      diagnoseFrom(filterSameVariables(givens, written)) ??
+      diagnoseFrom(filterSameVariables(stepItems, written).slice(0, 1))
+    );
   }
 
   /** `claim`, followed for a point by an equation for each wrong coordinate. */
