@@ -7,10 +7,18 @@ import {
   signInAnonymously,
   signInWithEmailAndPassword,
   signOut,
+  updateCurrentUser,
   type Auth,
   type User as FirebaseUser,
 } from "firebase/auth";
 import { BackendError, type AuthBackend, type User } from "../services/backend";
+
+/** The errors that follow a successful link whose response was lost. Linking revokes old tokens. */
+const AMBIGUOUS_LINK_ERRORS = [
+  "auth/network-request-failed",
+  "auth/provider-already-linked",
+  "auth/user-token-expired",
+];
 
 const toUser = ({ uid, email }: FirebaseUser): User => ({ uid, email });
 
@@ -39,9 +47,11 @@ export function createAuthBackend(
     async link({ email, password }) {
       const credential = EmailAuthProvider.credential(email, password);
       const user = await requireUser();
-      await linkWithCredential(user, credential).catch((error: { code?: string }) => {
-        // An earlier call succeeded, but its response was lost.
-        if (error.code !== "auth/provider-already-linked") throw error;
+      await linkWithCredential(user, credential).catch(async (error: { code: string }) => {
+        if (!AMBIGUOUS_LINK_ERRORS.includes(error.code)) throw error;
+        // This succeeds only if `credential` already belongs to this uid.
+        await reauthenticateWithCredential(user, credential).catch(() => Promise.reject(error));
+        await updateCurrentUser(auth, user);
       });
       return toUser(user);
     },

@@ -1,20 +1,20 @@
-import { chunk, difference, differenceBy, intersection, uniqBy } from "es-toolkit/array";
+import { difference, differenceBy, intersection, uniqBy } from "es-toolkit/array";
 import { sumBy } from "es-toolkit/math";
 import * as v from "valibot";
 import {
-  applyAttempt,
   canApply,
   emptyFold,
   FOLD_VERSION,
-  foldAttempts,
   inFoldOrder,
   type FoldState,
 } from "../../domain/learning/fold";
 import type { Attempt } from "../../domain/models/attempt";
 import type { CorruptionHandler, JsonStore } from "../storage/json-store";
 import { CHUNK_SIZE, chunkSchema, encodeChunk, formatChunkName, parseChunkName } from "./chunk";
+import { foldInSlices, forEachSlice } from "./time-slices";
 
 const CHECKPOINT = "checkpoint";
+const CHUNKS_PER_SLICE = 4;
 
 const checkpointSchema = v.object({
   version: v.literal(FOLD_VERSION),
@@ -65,11 +65,11 @@ export class Archive {
   }
 
   async addAttempts(attempts: readonly Attempt[], isUploaded: boolean): Promise<void> {
-    for (const chunkAttempts of chunk(attempts, CHUNK_SIZE)) {
+    await forEachSlice(attempts, CHUNK_SIZE, async (chunkAttempts) => {
       const name = formatChunkName(chunkAttempts, this.newId());
       if (!isUploaded) await this.pendingMarkers.write(name, true);
       await this.chunks.write(name, encodeChunk(chunkAttempts));
-    }
+    });
   }
 
   async readAll(): Promise<Attempt[]> {
@@ -109,7 +109,7 @@ export class Archive {
     if (newAttempts[0] && !canApply(checkpoint.state, newAttempts[0])) {
       return this.rebuildCheckpoint(names, resetCount);
     }
-    const state = newAttempts.reduce(applyAttempt, checkpoint.state);
+    const state = await foldInSlices(checkpoint.state, newAttempts);
     return this.saveCheckpoint(names, resetCount, state);
   }
 
@@ -120,13 +120,16 @@ export class Archive {
   ): Promise<FoldState> {
     const pendingNames = await this.pendingMarkers.listNames();
     const retained = new Map<string, Attempt[]>();
-    for (const name of names) {
-      const attempts = await this.readChunks([name]);
-      const isCurrent = attempts.some((attempt) => attempt.resetCount >= resetCount);
-      if (isCurrent || pendingNames.includes(name)) retained.set(name, attempts);
-      else await this.chunks.remove([name]);
-    }
-    const state = foldAttempts(uniqBy([...retained.values()].flat(), getAttemptId), resetCount);
+    await forEachSlice(names, CHUNKS_PER_SLICE, async (sliceNames) => {
+      for (const name of sliceNames) {
+        const attempts = await this.readChunks([name]);
+        const isCurrent = attempts.some((attempt) => attempt.resetCount >= resetCount);
+        if (isCurrent || pendingNames.includes(name)) retained.set(name, attempts);
+        else await this.chunks.remove([name]);
+      }
+    });
+    const attempts = uniqBy([...retained.values()].flat(), getAttemptId);
+    const state = await foldInSlices(emptyFold(), inFoldOrder(attempts, resetCount));
     return this.saveCheckpoint([...retained.keys()], resetCount, state);
   }
 

@@ -5,7 +5,6 @@ import {
   canApply,
   compareAttempts,
   emptyFold,
-  foldAttempts,
   inFoldOrder,
   type FoldState,
 } from "../../domain/learning/fold";
@@ -17,6 +16,7 @@ import { Archive, getAttemptId, type PendingUpload } from "./archive";
 import { CHUNK_SIZE } from "./chunk";
 import { cursorSchema, INITIAL_CURSOR, type Cursor } from "./cursor";
 import { getAttempts, Journal, type JournalEntry } from "./journal";
+import { foldInSlices } from "./time-slices";
 
 /** Another device's attempts can interleave with this many without invalidating the checkpoint. */
 const MIN_JOURNAL_SIZE = 40;
@@ -35,7 +35,10 @@ export class AttemptLog {
   /** The length of the upload queue. */
   readonly pendingCount = observable(0);
 
+  /** Serializes everything except appends, which must not wait for a long refold. */
   private readonly runExclusive = createMutex();
+  /** Serializes appends with the steps that replace the journal's entries or the fold. */
+  private readonly runWithAppendLock = createMutex();
   private readonly archive: Archive;
   private readonly journal: Journal;
   private archivedPendingCount = 0;
@@ -56,7 +59,7 @@ export class AttemptLog {
 
   /** Orders `newAttempt` after every known attempt, and stores `practiceCount` in the same write. */
   appendAttempt(newAttempt: NewAttempt, practiceCount?: number): Promise<Attempt> {
-    return this.runExclusive(async () => {
+    return this.runWithAppendLock(async () => {
       const state = this.fold.get();
       const order = Math.max(newAttempt.at, (state.last?.order ?? 0) + 1);
       const resetCount = this.getResetCount();
@@ -115,7 +118,7 @@ export class AttemptLog {
 
   clear(): Promise<void> {
     return this.runExclusive(async () => {
-      await this.store.clear();
+      await this.runWithAppendLock(() => this.store.clear());
       await this.reloadState();
     });
   }
@@ -145,7 +148,7 @@ export class AttemptLog {
 
   private async reloadState(): Promise<void> {
     const resetCount = this.getResetCount();
-    await this.journal.load(resetCount);
+    await this.runWithAppendLock(() => this.journal.load(resetCount));
     let archivedFold = await this.archive.loadFold(resetCount);
     const entries = this.journal.listEntries();
     const lateCount = entries.filter(({ attempt }) => !canApply(archivedFold, attempt)).length;
@@ -155,15 +158,17 @@ export class AttemptLog {
       archivedFold = await this.archive.loadFold(resetCount);
     }
     this.archivedPendingCount = await this.archive.countPending();
-    this.fold.set(await this.applyJournal(archivedFold, resetCount));
+    await this.runWithAppendLock(async () => {
+      this.fold.set(await this.applyJournal(archivedFold, resetCount));
+    });
     this.updatePendingCount();
   }
 
   private async applyJournal(archivedFold: FoldState, resetCount: number): Promise<FoldState> {
     const attempts = inFoldOrder(getAttempts(this.journal.listEntries()), resetCount);
-    // An out-of-order attempt remains in the journal only while the storage is full.
+    // An out-of-order attempt is normally archived by now, but not while the storage is full.
     if (attempts[0] && !canApply(archivedFold, attempts[0])) {
-      return foldAttempts(await this.collectAttempts(), resetCount);
+      return foldInSlices(emptyFold(), inFoldOrder(await this.collectAttempts(), resetCount));
     }
     return attempts.reduce(applyAttempt, archivedFold);
   }
