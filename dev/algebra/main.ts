@@ -1,7 +1,7 @@
 import { createInterface } from "node:readline";
 import { check, type CheckRequest } from "./check";
 import { questions, type QuestionsRequest } from "./questions";
-import { solve, type SolveRequest } from "./solve";
+import { handleSolveRequest, type SolveRequest } from "./solve";
 import { handleWorkRequest, type WorkRequest } from "./work";
 
 type Request =
@@ -15,7 +15,7 @@ function answer(request: Request): object {
     case "check":
       return check(request);
     case "solve":
-      return solve(request);
+      return handleSolveRequest(request);
     case "work":
       return handleWorkRequest(request);
     case "questions":

@@ -1,1 +1,2 @@
-export {};
+export { default as Tutor } from "./tutor";
+export { default as TutorHistory } from "./tutor-history";

@@ -37,3 +37,8 @@ export function deletionPath(uid: string): string {
 export function reportFoldPath(uid: string): string {
   return `${learnerPath(uid)}/server/reportFold`;
 }
+
+/** The tutor's allowance day and model-call counter, which no client can read or write. */
+export function getTutorStatePath(uid: string): string {
+  return `${learnerPath(uid)}/server/tutor`;
+}

@@ -3,6 +3,7 @@ import type { Markup } from "../typeset/markup";
 import type { AnswerKey } from "./answer";
 import type { SkillId } from "./course";
 import type { Figure } from "./figure";
+import type { ModelTranslation } from "./model-response";
 
 export const TUTOR_LIMITS = { characters: 1000, attemptLines: 40 } as const;
 
@@ -13,14 +14,14 @@ export const tutorRequestSchema = v.object({
   /** Made on the device and reused on a retry, so that an ask is counted once. */
   askId: documentId,
   threadId: documentId,
-  /** The student's own words. May be empty when she asks about a question or her work. */
+  /** The student's message. May be empty when `questionId` or `stem` is set. */
   text: shortText,
   questionId: v.optional(v.pipe(v.string(), v.maxLength(200))),
-  /** The course question's stem, or the problem that her attempt starts from. */
+  /** The course question's stem, or the problem that `attempt` starts from. */
   stem: v.optional(shortText),
   answer: v.optional(shortText),
   attempt: v.optional(v.pipe(v.array(shortText), v.maxLength(TUTOR_LIMITS.attemptLines))),
-  /** The number of the step on her screen, which "that step" refers to. */
+  /** The 1-based number of the last revealed step, which "that step" refers to. */
   step: v.optional(v.pipe(v.number(), v.integer(), v.minValue(1))),
   /** Used until the Learner document has been uploaded. */
   timezone: v.optional(v.pipe(v.string(), v.maxLength(64))),
@@ -29,33 +30,49 @@ export const tutorRequestSchema = v.object({
 export type TutorRequest = v.InferOutput<typeof tutorRequestSchema>;
 export type TutorQuery = Omit<TutorRequest, "askId" | "threadId" | "timezone">;
 
-/** What a thread is about, so that a follow-up can pick it up again. */
+/** Identifies what a reply is about, so that a follow-up can rebuild its walkthrough. */
 export interface TutorTopic {
-  /** Text that the engine reads as the problem. */
-  readonly problem?: string;
-  /** Which of the problem's methods was shown, from 0. */
-  readonly method?: number;
+  /** Text that the engine parses as the problem. */
+  readonly problemText?: string;
+  /** The equations that a language model proposed for a word problem. */
+  readonly translation?: ModelTranslation;
   readonly questionId?: string;
-  readonly skillId?: SkillId;
+  /** An index into `listOtherMethods`. Missing means the default method. */
+  readonly methodIndex?: number;
+  /** The student's last correct line, if the steps continue from it. */
+  readonly startLine?: string;
+  /** The lesson that teaches the topic. */
+  readonly skillId: SkillId;
 }
 
-export interface TutorReply {
-  /** The problem as it was understood. */
-  readonly understood?: Markup;
-  /** What the tutor makes of her own answer or attempt. */
-  readonly opening?: Markup;
-  readonly steps: readonly Markup[];
+/** The question that ends a reply. The device grades it. */
+export interface TutorCheck {
   readonly check: Markup;
-  /** The device grades the check question with this. With `choices`, its answer is one of them. */
+  /** With `choices`, `key.answer` is the text of the correct choice. */
   readonly key: AnswerKey;
   readonly choices?: readonly Markup[];
   readonly checkFigure?: Figure;
-  /** The last move and the answer, shown once she has tried the check question. */
+  /** The remaining steps and the answer, shown after the check question is answered. */
   readonly ending: readonly Markup[];
   readonly endingFigure?: Figure;
+}
+
+export interface TutorReply extends TutorCheck {
+  readonly kind: "walkthrough" | "step-explanation" | "concept";
+  /** The problem or question as the tutor parsed it. */
+  readonly understood: Markup;
+  readonly problemFigure?: Figure;
+  /** Feedback on the student's own answer or attempt, or a short introduction. */
+  readonly opening?: Markup;
+  readonly steps: readonly Markup[];
+  /** Figures by the index of the step that they follow. */
+  readonly stepFigures?: Readonly<Record<number, Figure | undefined>>;
   readonly topic: TutorTopic;
-  /** A language model proposed the set-up, which she has to confirm. */
+  readonly hasOtherMethod?: boolean;
+  /** A language model interpreted the request, so the student has to confirm the set-up. */
   readonly writtenWithAi?: boolean;
+  /** The number of leading steps that translate a word problem. */
+  readonly setupStepCount?: number;
 }
 
 const tutorMessageSchema = v.object({
@@ -78,11 +95,20 @@ export const tutorThreadSchema = v.object({
 export type TutorMessage = v.InferOutput<typeof tutorMessageSchema>;
 export type TutorThread = v.InferOutput<typeof tutorThreadSchema>;
 
-export function replyOf(message: TutorMessage | undefined): TutorReply | undefined {
-  return message?.reply ? (JSON.parse(message.reply) as TutorReply) : undefined;
+/** A student's message and the tutor's reply to it. */
+export interface Exchange extends Pick<TutorMessage, "askId" | "text" | "at"> {
+  readonly reply: TutorReply;
 }
 
-/** The server's word on today's asks. */
+export function listExchanges(thread: TutorThread | undefined): Exchange[] {
+  const messages = thread?.messages ?? [];
+  return messages.flatMap(({ askId, at, reply }, index) => {
+    const text = messages[index - 1]?.text ?? "";
+    return reply ? [{ askId, at, text, reply: JSON.parse(reply) as TutorReply }] : [];
+  });
+}
+
+/** The server's count of today's asks. */
 export interface TutorAllowance {
   /** The date that the asks count toward, as YYYY-MM-DD. */
   readonly day: string;
@@ -101,7 +127,7 @@ export interface TutorResponse extends Pick<TutorReply, "steps" | "check"> {
 export interface TutorDecline {
   readonly reason: "declined";
   readonly message: string;
-  /** The nearest lesson, as a way on. */
+  /** The lesson that best matches the request. */
   readonly skillId?: SkillId;
 }
 

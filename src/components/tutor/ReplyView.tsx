@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from "react";
+import type { TutorReply } from "../../domain/models/tutor";
+import { speakMarkup } from "../../domain/typeset/speech";
+import { FigureView } from "../figures/FigureView";
+import { MathText } from "../math/MathText";
+import { StepList } from "../math/StepList";
+import { announce } from "../ui/announce";
+import { Banner } from "../ui/Banner";
+import { ButtonPair } from "../ui/ButtonPair";
+import { Card } from "../ui/Card";
+import { AiSetupPrompt, AiBadge } from "./AiNotice";
+import { CheckQuestion } from "./CheckQuestion";
+
+interface Props {
+  readonly reply: TutorReply;
+  /** A reply that is being reread starts with all its steps revealed. */
+  readonly isNew: boolean;
+  /** Called with the number of visible steps whenever more are revealed. */
+  readonly onReveal?: (stepCount: number) => void;
+}
+
+export function ReplyView({ reply, isNew, onReveal }: Props): ReactElement {
+  const { steps, stepFigures, setupStepCount = 0, writtenWithAi = false } = reply;
+  const [needsConfirmation, setNeedsConfirmation] = useState(
+    isNew && writtenWithAi && reply.kind !== "concept",
+  );
+  const [revealedCount, setRevealedCount] = useState(isNew ? 1 : steps.length);
+
+  const revealSteps = (count: number): void => {
+    announce(speakMarkup(steps.slice(revealedCount, count).join("\n")));
+    setNeedsConfirmation(false);
+    setRevealedCount(count);
+    onReveal?.(count);
+  };
+
+  const renderFigure = (index: number): ReactElement | undefined => {
+    const figure = stepFigures?.[index];
+    return figure && <FigureView figure={figure} />;
+  };
+
+  const hasHiddenSteps = revealedCount < steps.length;
+  return (
+    <>
+      <Card testID="tutor-reply">
+        {writtenWithAi && <AiBadge />}
+        <MathText markup={reply.understood} variant="reading" />
+        {reply.problemFigure && <FigureView figure={reply.problemFigure} />}
+        {reply.opening ? (
+          <Banner icon="message-circle">
+            <MathText markup={reply.opening} align="left" />
+          </Banner>
+        ) : null}
+        <StepList
+          steps={steps}
+          shown={needsConfirmation ? setupStepCount : revealedCount}
+          renderAfterStep={renderFigure}
+        />
+        {needsConfirmation && <AiSetupPrompt onConfirm={() => revealSteps(setupStepCount + 1)} />}
+        {!needsConfirmation && hasHiddenSteps && (
+          <ButtonPair
+            primary={{ label: "Next step", onPress: () => revealSteps(revealedCount + 1) }}
+            secondary={{ label: "Show all", onPress: () => revealSteps(steps.length) }}
+          />
+        )}
+      </Card>
+      {!needsConfirmation && !hasHiddenSteps && <CheckQuestion reply={reply} />}
+    </>
+  );
+}

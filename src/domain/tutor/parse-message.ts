@@ -1,0 +1,45 @@
+import { tryMath, type Outcome } from "../algebra/errors";
+import { parse } from "../algebra/syntax/parse";
+import { checkWork } from "../algebra/work/check-work";
+import { splitWork } from "../algebra/work/split-work";
+import type { TutorQuery } from "../models/tutor";
+import { buildTextWalkthrough, type Walkthrough } from "./walkthrough";
+
+export type StudentWork = Pick<TutorQuery, "answer" | "attempt">;
+
+export interface ParsedMessage {
+  readonly walkthrough: Walkthrough;
+  readonly work: StudentWork;
+}
+
+const ANSWER_PREFIX =
+  /\b(?:(?:and|but) )?(?:i (?:got|get|keep getting|put|wrote)|i think (?:it['’]?s|it is|the answer is)|my answer(?: is| was|:)|(?:why )?is(?:n['’]?t)? (?:it|the answer)(?: not)?) /i;
+const ANSWER_SUFFIX =
+  /[,.]? (?:but|is (?:that|this|it)|am i|right|correct|why|what|and (?:it|i|my|the|that))\b[^]*|[?!.\s]+$/i;
+
+/** Separates a stated answer ("… I got 5, is that right?") from the text before it. */
+export function splitStatedAnswer(text: string): { body: string; answer?: string } {
+  const [body = "", remainder] = text.split(ANSWER_PREFIX);
+  const answer = remainder?.replace(ANSWER_SUFFIX, "").trim();
+  return answer && tryMath(() => parse(answer)).ok ? { body, answer } : { body: text };
+}
+
+/** Parses a problem followed by lines of work. An unreadable line could change the question. */
+function parseAttempt(body: string, answer: string | undefined): ParsedMessage | undefined {
+  const lines = splitWork(body);
+  const [problemText = "", ...attempt] = lines;
+  if (attempt.length === 0) return undefined;
+  const outcome = buildTextWalkthrough(problemText);
+  if (!outcome.ok || checkWork(lines).lines.some(({ status }) => status === "unreadable"))
+    return undefined;
+  return { walkthrough: outcome.value, work: { answer, attempt } };
+}
+
+/** Finds the problem in `text`, and any answer or lines of work that accompany it. */
+export function parseMessage(text: string): Outcome<ParsedMessage> {
+  const { body, answer } = splitStatedAnswer(text);
+  const outcome = buildTextWalkthrough(body);
+  if (outcome.ok) return { ok: true, value: { walkthrough: outcome.value, work: { answer } } };
+  const withAttempt = parseAttempt(body, answer);
+  return withAttempt ? { ok: true, value: withAttempt } : outcome;
+}
