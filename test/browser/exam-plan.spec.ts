@@ -70,11 +70,13 @@ test("a student sets an exam 21 days away and follows the plan for three days", 
       /expressions.*Strengthen · 4 questions/,
       /Square roots.*Lesson/,
       /Square roots.*Practice · 8 questions/,
+      /Signed numbers.*Refresh · 4 questions/,
     ]);
     await completeNextItem(page, 1);
     await completeNextItem(page, 4);
     await completeLesson(page);
     await completeSet(page, 8);
+    await completeNextItem(page, 4);
     await expect(getText(page, "All done for today")).toBeVisible();
   });
 

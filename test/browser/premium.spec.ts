@@ -51,6 +51,7 @@ test("acceptance 10: buying monthly unlocks the chapter test, readiness detail a
   await goBack(page);
 
   await openTab(page, "Course");
+  await getButton(page, /Foundations/).click();
   await getButton(page, /^Chapter 1 test/).click();
   await answerQuestions(page, 10);
   await expect(getText(page, /^10 (of|\/) 10$/)).toBeVisible();
