@@ -1,7 +1,7 @@
 import type { Point, Statement, Values } from "../solvers/problem";
 import { equation, variable } from "../syntax/build";
 import { isExpr, type Expr, type MathNode, type Relation } from "../syntax/nodes";
-import { variablesOf } from "../syntax/traverse";
+import { someNode, variablesOf } from "../syntax/traverse";
 import type { Item } from "./request";
 
 export function isEquation(node: MathNode): node is Relation {
@@ -10,6 +10,10 @@ export function isEquation(node: MathNode): node is Relation {
 
 export function isNumeric(node: MathNode): node is Expr {
   return isExpr(node) && variablesOf(node).length === 0;
+}
+
+export function hasCall(node: MathNode): boolean {
+  return someNode(node, (part) => part.kind === "call");
 }
 
 export function toPoint(node: MathNode): Point | undefined {
@@ -24,7 +28,7 @@ export function toAssignment(node: MathNode): [name: string, value: Expr] | unde
   return left.kind === "variable" && isNumeric(right) ? [left.name, right] : undefined;
 }
 
-/** Parts the values given to letters from the other items. A letter given twice stays behind. */
+/** Separates assignments from the other items. A second assignment to a name stays in `rest`. */
 export function takeValues(items: readonly Item[]): { values: Values; rest: Item[] } {
   const values = new Map<string, Expr>();
   const rest: Item[] = [];

@@ -7,26 +7,29 @@ const MARK = "(?: ?[:)]|\\.(?!\\d))";
 /** What a worksheet puts before a problem: "12.", "3)", "(b)", "#4", "Problem 5:". */
 const LEADING_LABEL = new RegExp(
   `^(?:${[
-    `(?:${NAME}\\.? ?#? ?|# ?|q)${NUMBER}(?:${MARK}|,? (?![+*/=^<>]))`,
+    `(?:${NAME}\\.? ?#? ?|# ?|q)${NUMBER}(?:${MARK}|,?\\s(?![+*/=^<>]))`,
     `part [a-h]${MARK}?(?![a-z])`,
     `(?:${NUMBER}|[a-h]|i{1,3}|iv)\\.?\\)`,
     `(?:${NUMBER}|[a-h])[.:](?=\\s|[a-z]{3})`,
-    `[([](?:${NUMBER}|[a-h]|i{1,3}|iv)[)\\]](?=\\s(?:[\\da-z|√]|-\\S))`,
+    `[([](?:${NUMBER}|[a-h]|i{1,3}|iv)[)\\]](?=\\s(?:[\\d.a-z|√{]|-\\S))`,
     `\\([a-h]\\)(?=\\s[-([])`,
-    "[•▪◦]|\\* ",
+    "[•▪◦①-⑳ⓐ-ⓗ]|\\* ",
   ].join("|")})\\s*`,
   "i",
 );
 
 /** The same in the middle of a sentence: "help with number 5, 2x=8". */
 const INNER_LABEL = new RegExp(
-  `(?:\\b${NAME} #?|#)\\d{1,4}(?:${MARK}|,|$| (?=\\d|[a-z]{4}))`,
+  `(?:\\b${NAME} #?|#)\\d{1,4}(?:${MARK}|,| ?\\n|$| (?=\\d|[a-z]{4}))`,
   "gi",
 );
 
+/** "(3) (x+1)" may be problem 3 or a product. "(3) (-4)" and "(3) - (-4)" are arithmetic. */
+const AMBIGUOUS_LABEL = /^\(\d+\)(?= [-([])(?!(?: ?-? ?\(-?[\d.]+\))+$)/;
+
 export function removeNumbering(text: string): string {
   const rest = text.replace(LEADING_LABEL, "").replace(LEADING_LABEL, "");
-  const [unclear] = /^\(\d+\)(?= [-([].*[a-z])/i.exec(rest) ?? [];
+  const [unclear] = AMBIGUOUS_LABEL.exec(rest) ?? [];
   if (unclear) {
     throw new MathError(
       "ambiguous",

@@ -9,6 +9,7 @@ import { GRAPH_READINGS } from "./readings/graphs";
 import { LINE_READINGS } from "./readings/lines";
 import { STATEMENT_READINGS } from "./readings/statements";
 import { createUnreadableError, toRequest, type Reading, type Request } from "./request";
+import { removeSmallTalk } from "./small-talk";
 import { splitText } from "./split";
 
 /** Room for the longest line of math, and as much again for words. */
@@ -41,7 +42,7 @@ export function readProblem(text: string): Outcome<Problem> {
     }
     if (!text.trim()) throw new MathError("empty", "Nothing has been entered yet.");
     const pieces = foldLetterCase(splitText(cleanText(text)), !/[a-z]/.test(text));
-    const request = toRequest(pieces);
+    const request = toRequest(removeSmallTalk(pieces));
     for (const reading of READINGS) {
       const problem = isApplicable(reading, request) && reading.read(request);
       if (problem) return problem;

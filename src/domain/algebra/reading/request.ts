@@ -44,14 +44,22 @@ function lookUpNumber(names: string, word: string): number | undefined {
   return names.split(" ").indexOf(word) + 1 || undefined;
 }
 
-/** A number word counts only in "the next three terms", and "this one" is no number. */
+/** Converts the number word in "the next three terms". Anywhere else it stays an unknown word. */
 function convertCountWords(pieces: readonly Piece[]): Piece[] {
-  return pieces.flatMap((piece, index) => {
-    const previous = pieces[index - 1]?.text;
-    if (piece.text === "one" && previous === "this") return [];
-    const count = previous === "next" && lookUpNumber(COUNTS, piece.text);
+  return pieces.map((piece, index) => {
+    const count = pieces[index - 1]?.text === "next" && lookUpNumber(COUNTS, piece.text);
     return count ? { kind: "math", text: String(count) } : piece;
   });
+}
+
+/** Separates two points, or two equations whose line break was pasted as a space. */
+function splitAdjacentItems(text: string): string[] {
+  const points = /^(\([^()]+,[^()]+\)) ?(\([^()]+,[^()]+\))$/.exec(text);
+  if (points) return points.slice(1);
+  const [left, middle, right, extra] = text.split("=");
+  if (!middle || !right || extra !== undefined || /[<>!{]/.test(text)) return [text];
+  const [end, start, another] = middle.replace(/([\w)]) (?=-?[\w(])/g, "$1\n").split("\n");
+  return start && !another ? [`${left}=${end}`, `${start}=${right}`] : [text];
 }
 
 function parsePiece(text: string, cues: ReadonlySet<Cue>): MathNode {
@@ -75,7 +83,12 @@ export function toRequest(typed: readonly Piece[]): Request {
 
   for (const [index, { kind, text }] of pieces.entries()) {
     if (kind === "math") {
-      found.push({ text, words, label });
+      // A dangling equals sign is punctuation, as in "3 + 4 =" or "slope = 2".
+      found.push({
+        text: (label ? text.replace(/^=/, "") : text).replace(/([^<>!])=$/, "$1"),
+        words,
+        label,
+      });
       words = [];
       label = undefined;
     }
@@ -95,8 +108,7 @@ export function toRequest(typed: readonly Piece[]): Request {
   }
 
   const items = found.flatMap(({ text, ...lead }) => {
-    const points = /^(\([^()]+,[^()]+\)) ?(\([^()]+,[^()]+\))$/.exec(text)?.slice(1);
-    const nodes = (points ?? [text]).map((part) => parsePiece(part, cues));
+    const nodes = splitAdjacentItems(text).map((part) => parsePiece(part, cues));
     return nodes
       .flatMap((node) => (node.kind === "list" ? node.items : [node]))
       .map((node) => ({ ...lead, node }));

@@ -36,16 +36,35 @@ function isEnglishLetter(letter: string, context: TokenContext): boolean {
   return previous?.kind !== "math" && (isBeforeWord || previous?.text === "thank");
 }
 
+/** Whether `run` is a product whose letters all get values, as in "evaluate at when a=2, t=3". */
+function isEvaluatedProduct(run: string, { before, after, previous }: TokenContext): boolean {
+  if (
+    previous?.kind === "math" ||
+    !/^ ?(?:$|[,;.?\n]|(?:when|where|if|for|at|given)\b)/i.test(after)
+  ) {
+    return false;
+  }
+  return [...run].every((letter) => new RegExp(`\\b${letter} ?=`).test(before + after));
+}
+
+/** Products are written in alphabetical order (abc) or have no vowel (lwh), unlike "two" or "cats". */
+function looksLikeWord(word: string): boolean {
+  return word.length > 2 && /[aeiou]/.test(word) && [...word].sort().join("") !== word;
+}
+
 /** Whether a run of letters is math, such as the "bh" of A = bh, or a word. */
 function isMathLetters(run: string, context: TokenContext): boolean {
   const word = run.toLowerCase();
   if (run.length === 1) return !SINGLE_LETTER_WORD.test(run) || !isEnglishLetter(word, context);
   if (FUNCTION_NAME.test(run)) return true;
-  if (run.length > MAX_TERM_LETTERS || NEVER_MATH.test(word)) return false;
+  if (run.length > MAX_TERM_LETTERS) return false;
+  if (isEvaluatedProduct(run, context)) return true;
+  if (NEVER_MATH.test(word) || looksLikeWord(word)) return false;
   const isKnown = isKnownWord(word);
   if (isKnown && run.length > 2) return false;
   const { before, after, previous } = context;
-  if (touchesOperator(context) || /[\d)]$/.test(before) || /^ ?[)\]]/.test(after)) return true;
+  if (touchesOperator(context) || /(?:\d|\) ?)$/.test(before) || /^ ?[)\]]/.test(after))
+    return true;
   if (isKnown) return false;
   if (/^ ?(?:\(|-\S)/.test(after) && run.length === 2) return true;
   const isInUse = (letter: string): boolean => previous?.text.includes(letter) ?? false;
@@ -57,6 +76,8 @@ function isMathLetters(run: string, context: TokenContext): boolean {
 function namesUnknown(token: string, { before, after, previous }: TokenContext): boolean {
   if (!/^[a-z]$/i.test(token) || previous?.kind !== "word") return false;
   if (/^ [\d.]/.test(after)) return true;
+  const isBeforeStatement = /^ [a-z(|](?:(?![a-z]{2}).)*[=<>]/i.test(after);
+  if (isBeforeStatement && /^(?:find|isolate|is|of)$/.test(previous.text)) return true;
   return previous.text === "for" && !/[\d=]/.test(before) && /^ [^+*/^=<>]/.test(after);
 }
 
@@ -64,7 +85,10 @@ function classifyToken(token: string, context: TokenContext, depth: number): Pie
   if (/^[a-z]/i.test(token)) return isMathLetters(token, context) ? "math" : "word";
   if (/[a-z]$/i.test(token)) return "word";
   if (token === "," || token === ";") return depth > 0 ? "math" : "break";
-  if (token === "\n") return /[-+*/^=<>(] ?$/.test(context.before) ? "math" : "break";
+  if (token === "\n") {
+    const isWrapped = /[-+*/^=<>(] ?$/.test(context.before) || /^ ?[+*/^<>]/.test(context.after);
+    return isWrapped ? "math" : "break";
+  }
   if (token !== "-") return ".:?!".includes(token) ? "break" : "math";
   const [, next = ""] = /^ ?([a-z]{3,})/i.exec(context.after) ?? [];
   const isLongWord = next.length > MAX_TERM_LETTERS && !FUNCTION_NAME.test(next);

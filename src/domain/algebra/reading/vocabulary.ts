@@ -1,4 +1,5 @@
 import SearchableMap from "minisearch/SearchableMap";
+import { FILLERS } from "./fillers";
 
 /** The words that bear on what is asked, by what they signal. */
 const CUE_WORDS = {
@@ -8,8 +9,10 @@ const CUE_WORDS = {
     distributive combine combining collect foil rationalize rationalise`,
   evaluate: "evaluate eval calculate calc compute",
   factor: "factor factoring factored factorise factorize factorising factorization factorisation",
-  technique: "gcf grouping",
-  part: "denominator parentheses brackets fraction fractions radical radicals exponents",
+  factors: "factors",
+  gcf: "gcf",
+  grouping: "grouping",
+  part: "denominator parentheses brackets fraction fractions radical radicals exponents integers decimals",
   add: "add sum",
   subtract: "subtract",
   multiply: "multiply product",
@@ -38,7 +41,7 @@ const CUE_WORDS = {
   vertical: "vertical",
   "slope-intercept": "slopeintercept",
   "point-slope": "pointslope",
-  graph: "graph plot sketch draw",
+  graph: "graph graphing graphically plot sketch draw",
   zeros: "zeros zeroes roots",
   discriminant: "discriminant",
   many: "many",
@@ -58,22 +61,8 @@ const CUE_WORDS = {
 
 export type Cue = keyof typeof CUE_WORDS;
 
-/** Words that change nothing about a problem. Any word on neither list makes the reader decline. */
-const FILLERS = `a an the this that these it its of for to in into on at as by with from and or if is
-  are be was does do has have when where given let suppose then so but also just out up about like
-  i im ive id me my we us you u ur your someone anyone can cant could would will should must please
-  pls plz plss help hey hi hello yo ok okay um uh hmm ugh lol idk asap sorry thanks thank thx ty
-  tutor teacher says said asks stuck confused lost dont understand know need needs want wanna trying
-  try supposed tonight today tomorrow due again now here heres quick quickly homework hw worksheet
-  math maths algebra problem question exercise following below each what whats how find finding get
-  give tell show explain walk through thru teach figure work working steps step answer determine
-  identify state write rewrite put convert change express make use using via method property form
-  notation value values equal equals expression polynomial polynomials trinomial binomial binomials
-  monomial monomials quadratic linear literal function parabola variable unknown real completely
-  fully possible passes passing goes going contains containing point points ordered pair comes lie`;
-
-/** Real words that are one slip away from a cue and mean something else. */
-const NEAR_MISSES = /^(factors|factorial|multiples?|dividend|divides|quadrant|rational|expanded)$/;
+/** Real words within the edit distance of a cue that mean something else. */
+const NEAR_MISSES = /^(factorial|multiples?|dividend|divides|quadrant|rational|expanded)$/;
 const MIN_CORRECTED_LENGTH = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 
@@ -84,7 +73,10 @@ let meanings: SearchableMap<Meaning> | undefined;
 function getVocabulary(): SearchableMap<Meaning> {
   meanings ??= SearchableMap.from(
     Object.entries({ filler: FILLERS, ...CUE_WORDS }).flatMap(([meaning, words]) =>
-      words.split(/\s+/).map((word): [string, Meaning] => [word, meaning as Meaning]),
+      words
+        .trim()
+        .split(/\s+/)
+        .map((word): [string, Meaning] => [word, meaning as Meaning]),
     ),
   );
   return meanings;
@@ -94,21 +86,38 @@ export function isKnownWord(word: string): boolean {
   return getVocabulary().has(word);
 }
 
-function isTypoOf(typed: string, word: string, distance: number): boolean {
-  if (word.length < MIN_CORRECTED_LENGTH || typed[0] !== word[0]) return false;
-  const areLettersSwapped = [...typed].sort().join() === [...word].sort().join();
-  return distance === 1 || areLettersSwapped || word.length >= MIN_LENGTH_FOR_TWO_EDITS;
+function isTransposition(typed: string, word: string): boolean {
+  const index = [...typed].findIndex((letter, position) => letter !== word[position]);
+  return (
+    typed.slice(0, index) +
+      typed.charAt(index + 1) +
+      typed.charAt(index) +
+      typed.slice(index + 2) ===
+    word
+  );
 }
 
-/** What a lower-case word means, allowing for a slip in the spelling of an instruction. */
+/** Ranks `word` as the intended spelling of `typed`: lower is likelier, and Infinity rules it out. */
+function getTypoCost(typed: string, word: string, meaning: Meaning, distance: number): number {
+  const minLength = MIN_CORRECTED_LENGTH + Number(meaning === "filler");
+  if (word.length < minLength || typed[0] !== word[0]) return Infinity;
+  if (isTransposition(typed, word)) return 0;
+  const allowsTwoEdits = meaning !== "filler" && word.length >= MIN_LENGTH_FOR_TWO_EDITS;
+  return distance === 1 || allowsTwoEdits ? distance : Infinity;
+}
+
+/** The meaning of a lower-case word. A typo is corrected unless it is equally near two meanings. */
 export function getMeaning(word: string): Meaning | undefined {
-  const exact = getVocabulary().get(word);
+  const vocabulary = getVocabulary();
+  const exact = vocabulary.get(word) ?? vocabulary.get(word.replace(/(.)\1{2,}/g, "$1"));
   if (exact || NEAR_MISSES.test(word)) return exact;
-  const [nearest] = [...getVocabulary().fuzzyGet(word, 2)]
-    .filter(
-      ([known, [meaning, distance]]) => meaning !== "filler" && isTypoOf(word, known, distance),
-    )
-    .map(([, match]) => match)
-    .sort(([, a], [, b]) => a - b);
-  return nearest?.[0];
+  const candidates = [...vocabulary.fuzzyGet(word, 2)].map(([known, [meaning, distance]]) => ({
+    meaning,
+    cost: getTypoCost(word, known, meaning, distance),
+  }));
+  const minCost = Math.min(...candidates.map(({ cost }) => cost));
+  const [meaning, rival] = new Set(
+    candidates.filter(({ cost }) => cost === minCost).map((candidate) => candidate.meaning),
+  );
+  return minCost === Infinity || rival ? undefined : meaning;
 }

@@ -1,3 +1,5 @@
+import { polynomialOf } from "../../exact/value";
+import { factorize } from "../../factoring/factorize";
 import type { Problem } from "../../solvers/problem";
 import { negation, product, quotient, sum } from "../../syntax/build";
 import { isExpr, type Expr } from "../../syntax/nodes";
@@ -47,7 +49,8 @@ function readEvaluation({ items }: Request): Problem | undefined {
   const expr = getOnlyNode(rest);
   if (!expr || !isExpr(expr) || expr.kind === "variable") return undefined;
   const letters = variablesOf(expr);
-  const isGiven = letters.length > 0 && letters.every((letter) => values.has(letter));
+  const usedCount = letters.filter((letter) => values.has(letter)).length;
+  const isGiven = usedCount > 0 && (usedCount === letters.length || usedCount === values.size);
   return isGiven ? { task: "evaluate", expr, values } : undefined;
 }
 
@@ -62,10 +65,28 @@ function readStandardForm(request: Request): Problem | undefined {
   return hasPower ? readSingleExpression("standard-notation", request) : undefined;
 }
 
+/** Whether factoring out the greatest common factor factors `expr` completely. */
+function isFactoredByGcf(expr: Expr): boolean {
+  const polynomial = polynomialOf(expr);
+  if (!polynomial || polynomial.size < 2) return false;
+  const [first, second] = factorize(polynomial).factors.filter(
+    (factor) => factor.polynomial.size > 1,
+  );
+  return first?.multiplicity === 1 && !second;
+}
+
+/** Declines "the factors of 12", which is a list, and "factor out the GCF" where more would factor. */
+function readFactoring({ cues, items }: Request): Problem | undefined {
+  const expr = getOnlyNode(items);
+  if (!expr || !isExpr(expr)) return undefined;
+  if (cues.has("factors") && variablesOf(expr).length === 0) return undefined;
+  return cues.has("gcf") && !isFactoredByGcf(expr) ? undefined : { task: "factor", expr };
+}
+
 /** A lone number or letter among words is not a problem: "what is x", "help with 5". */
 function readBareExpression(request: Request): Problem | undefined {
   const kind = getOnlyNode(request.items)?.kind;
-  return kind === "number" || kind === "variable"
+  return kind === "number" || kind === "variable" || kind === "call"
     ? undefined
     : readSingleExpression("simplify", request);
 }
@@ -73,9 +94,9 @@ function readBareExpression(request: Request): Problem | undefined {
 export const EXPRESSION_READINGS: readonly Reading[] = [
   { needs: [], allows: ["evaluate", "simplify", "solve", "substitution"], read: readEvaluation },
   {
-    needs: ["factor"],
-    allows: ["technique", "solve", "simplify", "equation"],
-    read: (request) => readSingleExpression("factor", request),
+    needs: ["factor", "factors"],
+    allows: ["gcf", "grouping", "solve", "simplify", "equation"],
+    read: readFactoring,
   },
   {
     needs: ["scientific"],

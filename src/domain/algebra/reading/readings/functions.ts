@@ -11,9 +11,8 @@ import type { Cue } from "../vocabulary";
 /** f(x) = 2x + 1 together with f(3), with x = 3, or with f(x) = 7. */
 function readFunction({ items }: Request): Problem | undefined {
   const nodes = items.map(({ node }) => node);
-  const definition = nodes
-    .filter(isEquation)
-    .find(({ sides }) => sides[0].kind === "call" && !isNumeric(sides[1]));
+  const candidates = nodes.filter(isEquation).filter(({ sides }) => sides[0].kind === "call");
+  const definition = candidates.find(({ sides }) => !isNumeric(sides[1])) ?? candidates[0];
   const [head, rule] = definition?.sides ?? [];
   if (head?.kind !== "call" || head.argument.kind !== "variable" || !rule) return undefined;
   const { name } = head;

@@ -1,4 +1,6 @@
+import { isZero } from "../../solvers/equations/terms";
 import type { Problem, ProblemOf } from "../../solvers/problem";
+import type { Relation } from "../../syntax/nodes";
 import { variablesOf } from "../../syntax/traverse";
 import { toGraphEquation, isEquation, getOnlyNode } from "../items";
 import type { Reading, Request } from "../request";
@@ -17,9 +19,19 @@ function createGraphReading(
     read: ({ items }) => {
       const node = getOnlyNode(items);
       const equation = node && toGraphEquation(node);
-      return equation && isEquation(equation) ? { task, equation } : undefined;
+      if (!equation || !isEquation(equation)) return undefined;
+      return {
+        task,
+        equation: task === "vertex" || task === "axis" ? toFunction(equation) : equation,
+      };
     },
   };
+}
+
+/** For a parabola's features, x² − 4x + 3 = 0 stands for y = x² − 4x + 3. */
+function toFunction(line: Relation): Relation {
+  const [left, right] = line.sides;
+  return (isZero(right) && toGraphEquation(left)) || line;
 }
 
 /** An equation in x and y with no instruction is graphed. So is x = 3, when that is asked. */

@@ -1,15 +1,23 @@
 import { MathError } from "../../errors";
 import type { Problem, QuadraticMethod, Statement, Values } from "../../solvers/problem";
 import type { Expr } from "../../syntax/nodes";
-import { someNode, variablesOf } from "../../syntax/traverse";
-import { toPoint, toStatement, isEquation, isNumeric, takeValues } from "../items";
+import { variablesOf } from "../../syntax/traverse";
+import {
+  hasCall,
+  isEquation,
+  isNumeric,
+  takeValues,
+  toAssignment,
+  toPoint,
+  toStatement,
+} from "../items";
 import type { Item, Reading, Request } from "../request";
 import type { Cue } from "../vocabulary";
 
 const SOLVING: readonly Cue[] = ["solve", "solution", "equation", "simplify", "evaluate", "graph"];
 const METHOD_CUES = ["square-roots", "completing-the-square", "quadratic-formula"] as const;
 
-/** Parts the letters that stand alone, as in "solve for h" or "what is x", from the other items. */
+/** Separates the letters that stand alone, as in "solve for h" or "what is x", from the other items. */
 function takeNames(items: readonly Item[]): { names: string[]; rest: Item[] } {
   const names = items.flatMap(({ node }) => (node.kind === "variable" ? [node.name] : []));
   return { names: [...new Set(names)], rest: items.filter(({ node }) => node.kind !== "variable") };
@@ -37,10 +45,16 @@ function readSolve({ cues, items }: Request): Problem | undefined {
   const { names, rest } = takeNames(items);
   const statement = toStatement(rest);
   if (!statement || names.length > 1) return undefined;
-  if (someNode(statement, (part) => part.kind === "call")) return undefined;
+  if (hasCall(statement)) return undefined;
   // "2x + 3 = 7, x = 5" is a problem and a try at it, not two conditions.
   const isJoinedByAnd = statement.kind === "list" && statement.joiner === "and";
   if (isJoinedByAnd && statement.items.some(isEquation)) return undefined;
+  if (isJoinedByAnd && !rest[1]?.words.includes("and")) {
+    throw new MathError(
+      "ambiguous",
+      "Put “and” or “or” between the inequalities, or ask about one at a time.",
+    );
+  }
   if (statement.kind === "relation" && statement.comparators.join() === "=,=") {
     throw new MathError("ambiguous", "That has two equals signs. Put a comma between equations.");
   }
@@ -73,6 +87,7 @@ function readSystem({ cues, items }: Request): Problem | undefined {
   const letters = variablesOf(statement);
   if (!first || !second || letters.length !== 2) return undefined;
   if (!names.every((name) => letters.includes(name))) return undefined;
+  if (statement.items.every(toAssignment) || hasCall(statement)) return undefined;
   const method = (["substitution", "elimination"] as const).find((cue) => cues.has(cue));
   return { task: "system", equations: [first, second], method };
 }
@@ -96,7 +111,7 @@ function readVerification({ items }: Request): Problem | undefined {
   );
   const values =
     candidate && statement ? readCandidateValues(candidate, statement) : assigned.values;
-  if (!statement || !values) return undefined;
+  if (!statement || !values?.size) return undefined;
   const isGiven = variablesOf(statement).every((letter) => values.has(letter));
   return isGiven ? { task: "verify", statement, values } : undefined;
 }

@@ -17,7 +17,6 @@ import {
 import {
   addTerm,
   invertParts,
-  getNonzeroTerms,
   negateTerm,
   getTermParts,
   buildProduct,
@@ -27,12 +26,12 @@ import {
 import * as wording from "./wording";
 import { writeValue } from "./write-value";
 
-/** Something that is done to every side of a line. */
+/** An operation applied to every side of a line. */
 interface Operation {
   readonly explanation: Explanation;
-  /** A side with the move written out: 2x + 3 − 3. */
+  /** A side with the operation written out: 2x + 3 − 3. */
   readonly unsimplified: (side: Expr) => Expr;
-  /** What that comes to: 2x. */
+  /** The simplified side: 2x. */
   readonly result: (side: Expr) => Expr;
   readonly reversesSigns?: boolean;
 }
@@ -44,7 +43,19 @@ function getNewTerms(before: Statement, after: Statement): Expr[] {
     .filter((term) => !kept.includes(term));
 }
 
-/** The move that leaves `unknown` alone stops short of its arithmetic, which becomes the last step. */
+/** True for x = (−3)/8 and x = −3/8, where no arithmetic is left to do. */
+function differsOnlyInSignPlacement(left: Statement, right: Statement): boolean {
+  const normalize = (line: Statement): string =>
+    print(line)
+      .replace(/\(-([\w.]+)\)/g, "$1")
+      .replace(/(^|[=<>])-/g, "$1");
+  return normalize(left) === normalize(right);
+}
+
+/**
+ * Applies `operation` to every side of `line`. If that isolates `unknown`, the remaining arithmetic
+ * becomes a separate final step, which the tutor leaves to the student.
+ */
 export function applyOperation<Line extends Statement>(
   writer: StepWriter,
   line: Line,
@@ -75,7 +86,7 @@ export function applyOperation<Line extends Statement>(
   const pending = mapSides(frame, (side) =>
     (isValue(side) ? operation.unsimplified : operation.result)(side),
   );
-  if (print(pending) === print(after)) {
+  if (differsOnlyInSignPlacement(pending, after)) {
     writeOperation(unsimplified);
     return writer.writeStep(
       wording.explainLeaveAlone(line, unknown),
@@ -85,16 +96,17 @@ export function applyOperation<Line extends Statement>(
   }
   writeOperation(pending);
   const { steps, answer } = simplifyLine(pending);
-  const explanation = wording.explainWorkOut(getSides(pending).filter(isValue));
+  const results = getSides(after).filter(isValue);
+  const explanation = wording.explainWorkOut(getSides(pending).filter(isValue), results);
   const substeps = print(answer) === print(after) ? steps : [];
-  return writer.writeStep(explanation, after, getSides(after).filter(isValue), substeps);
+  return writer.writeStep(explanation, after, results, substeps);
 }
 
 function isSameButForOrder(left: Expr, right: Expr): boolean {
   return [...print(left)].sort().join("") === [...print(right)].sort().join("");
 }
 
-/** Works a side out, unless that would only reorder a formula or bury the 5/9 of (5/9)(F − 32). */
+/** Simplifies `side`, unless that only reorders a formula or expands (5/9)(F − 32). */
 function simplifyValue(writer: StepWriter, side: Expr): Expr {
   const value = writeValue(valueOf(side), writer.writeNumber);
   const letters = variablesOf(side).join();
@@ -105,7 +117,7 @@ function simplifyValue(writer: StepWriter, side: Expr): Expr {
     : value;
 }
 
-/** Takes a term away from every side. */
+/** Subtracts `term` from every side. */
 export function removeTerm<Line extends Statement>(
   writer: StepWriter,
   line: Line,
@@ -114,7 +126,7 @@ export function removeTerm<Line extends Statement>(
   unknown?: string,
 ): Line {
   const inverse = negateTerm(term);
-  const unsimplified = (side: Expr): Expr => sum([...getNonzeroTerms(side), inverse]);
+  const unsimplified = (side: Expr): Expr => sum([...termsOf(side), inverse]);
   const result = (side: Expr): Expr => {
     const total = addTerm(side, inverse, writer.writeNumber);
     const isInStandardOrder = unknown && !hasVariable(total, unknown) && total.kind === "sum";
@@ -150,7 +162,8 @@ function buildInverseOperation(
 }
 
 function buildScaledSide(multiplier: Expr, side: Expr): Expr {
-  return side.kind === "sum" ? buildProduct(multiplier, side) : product([side, multiplier], "dot");
+  if (side.kind === "sum") return buildProduct(multiplier, side);
+  return product(variablesOf(side).length > 0 ? [multiplier, side] : [side, multiplier], "dot");
 }
 
 /** Undoes whatever multiplies or divides `core` in the one term that makes up its side. */

@@ -68,7 +68,7 @@ function gatherUnknownTerms(writer: StepWriter, start: Relation, unknown: string
     ({ length }) => length === 1,
   );
   const [isLeftBare, isRightBare] = start.sides.map(({ kind }) => kind !== "sum");
-  if (!areSingle || isLeftBare || excess.n === 0n || (excess.s < 0n && !isRightBare)) {
+  if (!areSingle || isLeftBare || excess.lte(0)) {
     return right.reduce(remove, start);
   }
   // Swapping first keeps 5 = x from being the line before the answer.

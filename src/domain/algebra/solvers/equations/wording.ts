@@ -80,12 +80,16 @@ export function explainLeaveAlone(line: Statement, unknown: string): Explanation
   };
 }
 
-function describeArithmetic(value: Expr): Markup {
+function describeArithmetic(value: Expr, result: Expr | undefined): Markup {
   const letters = variablesOf(value);
   if (value.kind === "quotient") {
     const [top, bottom] = [formula(value.numerator), formula(value.denominator)];
-    if (letters.length === 0)
-      return `Divide ${top} by ${bottom}, and write the result in simplest form.`;
+    if (letters.length === 0) {
+      const isFraction = result && print(result).includes("/");
+      return isFraction
+        ? `Write ${formula(value)} as a fraction in simplest form.`
+        : `Divide ${top} by ${bottom}.`;
+    }
     if (letters.length === 1 && value.numerator.kind === "sum")
       return `Divide each term by ${bottom}.`;
   }
@@ -95,10 +99,13 @@ function describeArithmetic(value: Expr): Markup {
   return `${letters.length > 0 ? "Simplify" : "Work out"} ${formula(value)}.`;
 }
 
-export function explainWorkOut(values: readonly Expr[]): Explanation {
+export function explainWorkOut(values: readonly Expr[], results: readonly Expr[]): Explanation {
   const [value, another] = values;
   const each = `Work out ${values.map((item) => formula(item)).join(" and ")}.`;
-  return { rule: "work-out", reason: value && !another ? describeArithmetic(value) : each };
+  return {
+    rule: "work-out",
+    reason: value && !another ? describeArithmetic(value, results[0]) : each,
+  };
 }
 
 export function explainSwapSides(line: Statement, requested: string): Explanation {

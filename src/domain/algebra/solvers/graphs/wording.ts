@@ -17,7 +17,7 @@ export function describeDirectCrossing(graph: Relation, axis: string): Markup {
 }
 
 export function describeNoCrossing(axis: string): Markup {
-  return `That is never true, so the graph doesn't cross the $${axis}$-axis.`;
+  return `No real number makes that true, so the graph doesn't cross the $${axis}$-axis.`;
 }
 
 export function describeZeros(output: string): Markup {

@@ -46,7 +46,7 @@ function writeDiscriminant(writer: StepWriter, target: Target): Fraction {
   const explanation = wording.explainDiscriminant(quadratic, writer.writeNumber);
   writer.writeStep(explanation, equation(name, substituted), [substituted]);
   writer.writeStep(explainMultiplyOut(), equation(name, multiplied), [multiplied]);
-  writer.writeStep(explainWorkOut([multiplied]), equation(name, value), [value]);
+  writer.writeStep(explainWorkOut([multiplied], [value]), equation(name, value), [value]);
   return getDiscriminant(quadratic);
 }
 

@@ -12,6 +12,7 @@ import {
   variable,
 } from "../../syntax/build";
 import type { Expr, MathNode, Relation } from "../../syntax/nodes";
+import { print } from "../../syntax/print";
 import { divideByCommonFactor } from "../equations/clearing";
 import { getNonzeroTerms, isZero, negateTerm } from "../equations/terms";
 import { writeValue } from "../equations/write-value";
@@ -27,9 +28,8 @@ const X = variable("x");
 const Y = variable("y");
 
 function multiplyBySlope(slope: Expr, factor: Expr): Expr {
-  return slope.kind === "negation"
-    ? negation(product([slope.operand, factor]))
-    : product([slope, factor]);
+  if (slope.kind === "negation") return negation(multiplyBySlope(slope.operand, factor));
+  return factor === X && print(slope) === "1" ? X : product([slope, factor]);
 }
 
 function convertToForm(writer: StepWriter, line: Relation, form: LineForm): void {

@@ -46,7 +46,7 @@ export function explainRiseAndRun(): Explanation {
 }
 
 export function explainReduceSlope(): Explanation {
-  return { rule: "work-out", reason: "Divide the rise by the run, and write it in simplest form." };
+  return { rule: "work-out", reason: "Simplify the fraction. Watch the sign." };
 }
 
 export function explainZeroRun(): Explanation {

@@ -1,5 +1,6 @@
 import { formula, type Markup } from "../../../typeset/markup";
 import type { NumberWriter } from "../../exact/to-expression";
+import { listInWords } from "../../steps/reason";
 import { power, rational } from "../../syntax/build";
 import type { Expr } from "../../syntax/nodes";
 import type { Explanation } from "../step-writer";
@@ -24,13 +25,12 @@ export function explainOrderTerms(): Explanation {
 }
 
 export function explainSetToZero(terms: readonly Expr[]): Explanation {
-  const moves = terms.map((term) =>
-    term.kind === "negation" ? `add ${formula(term.operand)}` : `subtract ${formula(term)}`,
+  const operations = terms.map((term) =>
+    term.kind === "negation"
+      ? `add ${formula(term.operand)} to both sides`
+      : `subtract ${formula(term)} from both sides`,
   );
-  return {
-    rule: "set-to-zero",
-    reason: `One side has to be $0$, so ${moves.join(" and ")} on both sides.`,
-  };
+  return { rule: "set-to-zero", reason: `One side has to be $0$, so ${listInWords(operations)}.` };
 }
 
 export function explainZeroProduct(factors: readonly Expr[]): Explanation {

@@ -32,7 +32,7 @@ function writeCommonChange(writer: StepWriter, pattern: Pattern): Expr {
     : quotient(second, first, "obelus");
   const change = writer.writeNumber(pattern.change);
   writer.writeStep(wording.explainPattern(pattern.kind), equation(name, comparison), [comparison]);
-  writer.writeStep(explainWorkOut([comparison]), equation(name, change), [change]);
+  writer.writeStep(explainWorkOut([comparison], [change]), equation(name, change), [change]);
   return change;
 }
 

@@ -57,7 +57,7 @@ export function writeBackSubstitution(
     writer.writeStep(explanation, buildAnswer({ [name]: value, [unknown]: result }), [result]);
     return;
   }
-  solveLinear(writer, line, unknown);
+  writer.writeSideWork("", line, (scratch) => solveLinear(scratch, line, unknown));
   if (writer.line.kind !== "relation") throw createUnsupportedError();
   const answer = buildAnswer({ [name]: value, [unknown]: writer.line.sides[1] });
   writer.amendLastStep(wording.GIVE_BOTH_VALUES, answer);
