@@ -141,7 +141,7 @@ const spotDistributingError: Template = {
         slips: {
           skipped: `The $${a}$ has to multiply the $${b}$ as well as the $x$.`,
           sign: `$-${c}$ times $-${d}$ is positive $${c * d}$.`,
-          unlike: `$${a - c}x$ and $${a * b + c * d}$ are not like terms, so they can't be combined.`,
+          unlike: `$${a - c}x$ and $${a * b + c * d}$ are not like terms, so they can’t be combined.`,
         },
         work(slip) {
           const first = slip === "skipped" ? b : a * b;

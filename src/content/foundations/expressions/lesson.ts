@@ -15,7 +15,7 @@ export const lesson: Lesson = {
       name: "words",
       title: "From words to algebra",
       body: `To **translate** words into an expression, call the unknown number $x$ and look for the operation. A **sum** means add, a **difference** means subtract, a **product** means multiply, and a **quotient** means divide.
-        Watch the order in **less than**. Just as 4 less than 10 is $10-4$, 4 less than a number is $x-4$.`,
+        Watch the order in **less than**. You know that “4 less than 10” is $10-4$. In the same way, “4 less than a number” is $x-4$.`,
       figure: {
         kind: "table",
         head: ["Words", "Algebra"],
@@ -31,7 +31,8 @@ export const lesson: Lesson = {
       name: "like-terms",
       title: "Combining like terms",
       body: `**Like terms** have the same variable with the same exponent. To **combine** them, add their coefficients: 4 bags and 1 bag make 5 bags, so $4x+x=5x$. A lone $x$ counts as one $x$.
-        You can't combine $2x$ and $3$, just as 2 bags and 3 loose marbles are not 5 bags. Each term keeps the sign in front of it.
+        You can’t combine $2x$ and $3$, just as 2 bags and 3 loose marbles are not 5 bags. Each term keeps the sign in front of it.
+        Let’s simplify:
         $4x+7+x-3$`,
       problem: "Simplify: 4x+7+x-3",
     },
@@ -48,6 +49,7 @@ export const lesson: Lesson = {
       title: "A minus in front of parentheses",
       trap: true,
       body: `A minus sign in front of parentheses takes away the whole group. So it changes the sign of **every term** inside, not just the first. Think of it as distributing $-1$.
+        Let’s simplify:
         $7x-(2x-5)$`,
       problem: "Simplify: 7x-(2x-5)",
     },

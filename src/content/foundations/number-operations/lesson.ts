@@ -6,9 +6,10 @@ export const lesson: Lesson = {
       name: "adding",
       title: "Adding and subtracting negatives",
       body: `A **negative number** sits to the left of $0$. **Opposites**, like $3$ and $-3$, are the same distance from $0$. The **integers** are the whole numbers and their opposites.
-        Adding a positive moves you right. Adding a negative moves you left. The picture shows $2+(-5)=-3$.
-        To subtract, add the opposite. Taking away a debt leaves you richer, so subtracting a negative is adding:
-        $6-(-1)=6+1=7$`,
+        Adding a positive moves you right. Adding a negative moves you left.
+        To subtract, add the opposite. Taking away a debt leaves you richer, so subtracting a negative is adding: $6-(-1)=7$.
+        The picture shows a move of $5$ to the left:
+        $2+(-5)=-3$`,
       figure: {
         kind: "number-line",
         axis: { min: -5, max: 5 },
@@ -32,6 +33,7 @@ export const lesson: Lesson = {
       body: `The **numerator** is the top of a fraction, and the **denominator** is the bottom.
         To multiply fractions, multiply the tops and multiply the bottoms. To divide, multiply by the **reciprocal**: the second fraction flipped over.
         To add or subtract, the pieces must be the same size, so first find a **common denominator**.
+        Let’s work out:
         $-1/2+2/3$`,
       problem: "Simplify: -1/2+2/3",
     },
@@ -40,6 +42,7 @@ export const lesson: Lesson = {
       title: "The order of operations",
       body: `Everyone follows one **order of operations**, so everyone gets the same answer. Remember it as **PEMDAS**.
         First **parentheses**. Then **exponents**. Then **multiply and divide**, left to right. Last, **add and subtract**, left to right.
+        Let’s work out:
         $5+2(1-4)^2$`,
       problem: "Simplify: 5+2(1-4)^2",
     },

@@ -98,8 +98,8 @@ const upsAndDowns: Template = {
     const name = person(random);
     const story = random.pick([
       `At midnight it is $${start}$ °F. The temperature falls ${down} degrees by dawn, then rises ${up} degrees by noon. What is the temperature at noon, in °F?`,
-      `A diver is at an elevation of $${start}$ meters. The diver sinks ${down} meters, then rises ${up} meters. What is the diver's elevation now, in meters?`,
-      `${name} has $${start}$ points in a quiz game, loses ${down} points, then wins ${up} points. What is ${name}'s score now?`,
+      `A diver is at an elevation of $${start}$ meters. The diver sinks ${down} meters, then rises ${up} meters. What is the diver’s elevation now, in meters?`,
+      `${name} has $${start}$ points in a quiz game, loses ${down} points, then wins ${up} points. What is ${name}’s score now?`,
     ]);
     const total = math`${start} - ${down} + ${up}`;
     const problem = `Simplify: ${total}`;

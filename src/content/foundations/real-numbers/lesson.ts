@@ -18,7 +18,7 @@ export const lesson: Lesson = {
       name: "irrational",
       title: "Rational or irrational?",
       body: `A **rational number** can be written as a fraction of integers, like $3/4$, $-2$ or $0.5$. Its decimal ends or repeats.
-        An **irrational number** can't. Its decimal goes on forever without repeating, like $π$ or $sqrt(2)$. Together, the two kinds make up the **real numbers**.
+        An **irrational number** can’t be written as such a fraction. Its decimal goes on forever without repeating, like $π$ or $sqrt(2)$. Together, the two kinds make up the **real numbers**.
         A rational plus an irrational is always irrational. So is their product, unless the rational is $0$. Two irrationals can go either way: $sqrt(2)*sqrt(2)=2$.`,
     },
     {
@@ -26,6 +26,7 @@ export const lesson: Lesson = {
       title: "Simplifying a radical",
       body: `A **radical** is a root, and the **radicand** is the number under its sign. In **simplest radical form**, no perfect square but $1$ divides the radicand.
         To simplify, find the largest perfect square that divides it. The root of that factor comes out in front, and the rest stays inside.
+        Let’s simplify:
         $sqrt(72)$`,
       problem: "Simplify: sqrt(72)",
     },
@@ -34,6 +35,7 @@ export const lesson: Lesson = {
       title: "Multiplying and dividing roots",
       body: `To **multiply roots**, multiply the numbers under them: $sqrt(2)*sqrt(5)=sqrt(10)$. A root times itself loses its root sign: $sqrt(3)*sqrt(3)=3$.
         That is how you **rationalize a denominator**, which means getting the root out of the bottom of a fraction. Multiply the top and bottom by that root. You are multiplying by $1$, so the value stays the same.
+        Let’s simplify:
         $6/sqrt(3)$`,
       problem: "Simplify: 6/sqrt(3)",
     },
@@ -41,7 +43,7 @@ export const lesson: Lesson = {
       name: "adding",
       title: "Adding roots is different",
       trap: true,
-      body: `You can't add roots by adding the numbers under them. Compare:
+      body: `You can’t add roots by adding the numbers under them. Compare:
         $sqrt(9)+sqrt(16)=3+4=7$
         $sqrt(9+16)=sqrt(25)=5$
         You can only add **like radicals**, which have the same number under the root. Count them the way you count like terms:

@@ -65,7 +65,7 @@ const addRadicals: Template = {
       ...task(IN_SIMPLEST_FORM, "Simplify", math`sqrt(${first}) + ${times}sqrt(${second})`),
       answer: math`${a + times * b}sqrt(${inside})`,
       hints: [
-        `$sqrt(${first})$ and $sqrt(${second})$ can't be combined until the same number is under both roots.`,
+        `$sqrt(${first})$ and $sqrt(${second})$ can’t be combined until the same number is under both roots.`,
         `Simplify first, starting from $${first}=${a ** 2}*${inside}$.`,
       ],
     };

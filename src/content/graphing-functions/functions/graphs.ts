@@ -14,7 +14,7 @@ const readOutput: Template = {
     const points = pickZigzagPath(random, random.sign());
     const [x, y] = random.pick(points);
     return {
-      stem: `This is the graph of $y=f(x)$. Find $f(${x})$.`,
+      stem: `This is the graph of $y=f(x)$. Find $f(${x})$. Enter a number.`,
       figure: buildPlane([{ kind: "path", points }], points),
       answer: y,
       hints: [
@@ -40,7 +40,7 @@ const readInput: Template = {
     const points = pickPath(random, [direction, direction, direction]);
     const [x, y] = random.pick(points);
     return {
-      stem: `This is the graph of $y=f(x)$. For what value of $x$ is $f(x)=${y}$?`,
+      stem: `This is the graph of $y=f(x)$. For what value of $x$ is $f(x)=${y}$? Enter a number.`,
       figure: buildPlane([{ kind: "path", points }], points),
       answer: x,
       hints: [

@@ -111,7 +111,7 @@ const solveForInput: Template = {
     const rule = math`${a}x + ${b}`;
     const output = a * input + b;
     return {
-      stem: `For what value of $x$ is $f(x)=${output}$?\n$f(x)=${rule}$`,
+      stem: `For what value of $x$ is $f(x)=${output}$? Enter a number.\n$f(x)=${rule}$`,
       problem: `f(x)=${rule}, f(x)=${output}, find x`,
       answer: input,
       hints: [
@@ -153,7 +153,7 @@ const piecewise: Template = {
     const cases = [left, right].map(({ rule, condition }) => `${rule} "if" ${condition}`);
     const definition = `f(x)=${piece.rule}`;
     return {
-      stem: `Find $f(${input})$ for this piecewise function.\n$f(x)={${cases.join("; ")}}$`,
+      stem: `Find $f(${input})$ for this piecewise function. Enter a number.\n$f(x)={${cases.join("; ")}}$`,
       answer: piece.output,
       hints: [
         `When $x$ is $${input}$, which is true: $${left.condition}$ or $${right.condition}$?`,

@@ -34,7 +34,7 @@ const slopeOrIntercept: Template = {
       ["$y$-intercept", "b", intercept, "the term with no $x$"],
     ] as const);
     return {
-      stem: `What is the ${quantity} of this line? Enter a number.\n$${equation}$`,
+      stem: `What is the ${quantity} of this line? Enter an integer or a fraction.\n$${equation}$`,
       answer,
       hints: [
         `Compare $${equation}$ with $y=mx+b$. Which letter is the ${quantity}?`,
@@ -134,7 +134,11 @@ const standardSlope: Template = {
     const b = random.signed(2, 6);
     const equation = formatStandardLine({ a, b, c: b * random.signed(1, 6) });
     return {
-      ...task("What is the slope of this line? Enter a number.", "Find the slope", equation),
+      ...task(
+        "What is the slope of this line? Enter an integer or a fraction.",
+        "Find the slope",
+        equation,
+      ),
       answer: fraction(-a, b),
       hints: [
         `You can’t read the slope from $${equation}$ yet. What has to be alone first?`,

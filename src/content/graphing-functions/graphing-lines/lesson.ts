@@ -47,13 +47,11 @@ export const lesson: Lesson = {
       name: "horizontal-vertical",
       title: "Lines with only one letter",
       body: `$y=3$ says, “The height is $3$, whatever $x$ is.” All those points make a flat, **horizontal line**.
-        $x=-4$ says, “Stay $4$ to the left, whatever $y$ is.” Those points make a **vertical line**, straight up and down.
+        $x=-3$ says, “Stay $3$ to the left, whatever $y$ is.” Those points make a **vertical line**, straight up and down.
         If you forget which is which, write down two points that fit and plot them.`,
       figure: buildPlane([
-        buildConstantPlot("y", 3),
-        buildConstantPlot("x", -4),
-        { kind: "point", at: [2, 3], label: "(2, 3)" },
-        { kind: "point", at: [-4, -3], label: "(-4, -3)" },
+        { ...buildConstantPlot("y", 3), label: "y=3" },
+        { ...buildConstantPlot("x", -3), label: "x=-3" },
       ]),
     },
     {

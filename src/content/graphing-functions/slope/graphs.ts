@@ -59,7 +59,7 @@ const readGraph: Template = {
     const to: Point = [from[0] + run, from[1] + rise];
     const slope = fraction(rise, run);
     return {
-      stem: "What is the slope of this line?",
+      stem: "What is the slope of this line? Enter an integer or a fraction.",
       figure: buildPlane([buildLinePlot(createLine(from, slope))], [from, to]),
       answer: slope,
       hints: [
@@ -111,7 +111,7 @@ const riseAndRun: Template = {
     const vertical = `${counted(Math.abs(rise), "unit")} ${rise > 0 ? "up" : "down"}`;
     const moves = random.shuffle([vertical, `${run} units right`]);
     return {
-      stem: `To get from one point on a line to another, you go ${moves.join(" and ")}. What is the slope of the line?`,
+      stem: `To get from one point on a line to another, you go ${moves.join(" and ")}. What is the slope of the line? Enter an integer or a fraction.`,
       answer: fraction(rise, run),
       hints: [
         `Is “${vertical}” the rise or the run? Is it positive or negative?`,

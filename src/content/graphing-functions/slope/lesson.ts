@@ -8,8 +8,8 @@ export const lesson: Lesson = {
       name: "rise-over-run",
       title: "Slope is rise over run",
       body: `**Slope** tells how **steep** a line is. Picture one stair between two points on the line. The **run** is how far you go right. The **rise** is how far you go up.
-        $"slope"="rise"/"run"=3/4$
-        A stair twice as wide would be twice as tall, so any two points on the line give the same slope.`,
+        A stair twice as wide would be twice as tall, so any two points give the same slope. This line rises $3$ for a run of $4$:
+        $"slope"="rise"/"run"=3/4$`,
       figure: buildPlane(
         [
           { kind: "line", a: -3, b: 4, c: 5 },
@@ -65,10 +65,20 @@ export const lesson: Lesson = {
     {
       name: "formula",
       title: "Slope from two points",
-      body: `No graph? Subtract. The change in $y$ is the rise, and the change in $x$ is the run. The **slope formula** calls the slope $m$:
+      body: `You can subtract instead of counting squares. The change in $y$ is the rise, and the change in $x$ is the run. The **slope formula** calls the slope $m$:
         $m=(y_2-y_1)/(x_2-x_1)$
-        The small 1 and 2 just mean “first point” and “second point.” Try it with $(-1, 7)$ and $(3, 1)$.`,
-      problem: "Find the slope through (-1, 7) and (3, 1)",
+        The small 1 and 2 just mean “first point” and “second point.” Try it with $(-1, 4)$ and $(3, -2)$.`,
+      figure: buildPlane(
+        [
+          { kind: "line", a: 3, b: 2, c: 5 },
+          { kind: "slope-triangle", from: [-1, 4], to: [3, -2] },
+        ],
+        [
+          [-1, 4],
+          [3, -2],
+        ],
+      ),
+      problem: "Find the slope through (-1, 4) and (3, -2)",
     },
     {
       name: "same-order",

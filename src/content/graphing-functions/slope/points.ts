@@ -9,7 +9,7 @@ import type { Draft, Template } from "../../authoring/types";
 
 function buildSlopeTask(from: Point, to: Point): Pick<Draft, "stem" | "problem"> {
   return {
-    stem: `Find the slope of the line through $${formatPoint(from)}$ and $${formatPoint(to)}$.`,
+    stem: `Find the slope of the line through $${formatPoint(from)}$ and $${formatPoint(to)}$. Enter an integer, a fraction or **Undefined**.`,
     problem: `Find the slope through ${formatPoint(from)} and ${formatPoint(to)}`,
   };
 }
@@ -71,7 +71,7 @@ const missingCoordinate: Template = {
     const run = splitSlope(slope).run * multiple;
     const [x2, y2] = [x1 + run, y1 + rise];
     const buildStem = (secondPoint: string): string =>
-      `The line through $${formatPoint([x1, y1])}$ and $${secondPoint}$ has a slope of $${written(slope)}$. Find $k$.`;
+      `The line through $${formatPoint([x1, y1])}$ and $${secondPoint}$ has a slope of $${written(slope)}$. What number is $k$?`;
 
     if (random.coin()) {
       const equation = `(${math`k - ${y1}`})/${run}=${written(slope)}`;

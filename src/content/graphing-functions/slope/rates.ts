@@ -77,7 +77,7 @@ const tableRate: Template = {
     const run = random.int(2, 5);
     const getRow = (index: number): Point => [x + index * run, y + index * rise];
     return {
-      stem: "This table shows a linear function. What is its rate of change?",
+      stem: "This table shows a linear function. What is its rate of change? Enter an integer or a fraction.",
       figure: buildPointTable([0, 1, 2, random.int(3, 5)].map(getRow)),
       answer: fraction(rise, run),
       hints: [
@@ -104,7 +104,7 @@ const storyRate: Template = {
     const t2 = t1 + random.int(2, 6);
     const [y1, y2] = [start + rate * t1, start + rate * t2];
     return {
-      stem: `${event} at a steady rate. After ${t1} ${time}s, ${state} ${y1} ${unit}. After ${t2} ${time}s, ${state} ${y2} ${unit}.\nWhat is the rate of change in ${unit} per ${time}? Use a negative number for a decrease.`,
+      stem: `${event} at a steady rate. After ${t1} ${time}s, ${state} ${y1} ${unit}. After ${t2} ${time}s, ${state} ${y2} ${unit}.\nWhat is the rate of change in ${unit} per ${time}? Enter a number, negative for a decrease.`,
       answer: rate,
       hints: [
         `How big is the change from ${y1} to ${y2} ${unit}? How many ${time}s does it take?`,
@@ -129,7 +129,7 @@ const averageRate: Template = {
     const buildOutputStep = (x: number): Markup =>
       step(`Find $f(${x})$.`, math`(${x})^2 + ${b}(${x}) + ${c} = ${evaluateAt(x)}`);
     return {
-      stem: `Find the average rate of change of this function from $x=${x1}$ to $x=${x2}$.\n$f(x)=${math`x^2 + ${b}x + ${c}`}$`,
+      stem: `Find the average rate of change of this function from $x=${x1}$ to $x=${x2}$. Enter a number.\n$f(x)=${math`x^2 + ${b}x + ${c}`}$`,
       answer: x1 + x2 + b,
       hints: [
         `You need the slope between two points of the graph: the one at $x=${x1}$ and the one at $x=${x2}$.`,
@@ -160,7 +160,7 @@ const curveRate: Template = {
     const from = getPoint(startOffset);
     const to = getPoint(random.int(startOffset + 2, 3));
     return {
-      stem: `Find the average rate of change of this curve from $x=${from[0]}$ to $x=${to[0]}$.`,
+      stem: `Find the average rate of change of this curve from $x=${from[0]}$ to $x=${to[0]}$. Enter a number.`,
       figure: buildPlane([{ kind: "parabola", a, vertex: [h, k] }], [from, to]),
       answer: fraction(to[1] - from[1], to[0] - from[0]),
       hints: [

@@ -72,5 +72,5 @@ export const lesson: Lesson = {
       ],
     },
   ],
-  check: { template: "from-graph", seed: 1 },
+  check: { template: "from-graph", seed: 2 },
 };

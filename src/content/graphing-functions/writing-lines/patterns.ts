@@ -46,7 +46,7 @@ const sequenceTerm: Template = {
     const position = random.pick([10, 11, 12, 15, 16, 20, 26, 30]);
     const terms = formatFirstTerms(first, difference);
     return {
-      stem: `Find the ${position}th term of this arithmetic sequence.\n$${terms}, …$`,
+      stem: `Find the ${position}th term of this arithmetic sequence. Enter a number.\n$${terms}, …$`,
       problem: `Find the ${position}th term of the sequence ${terms}`,
       answer: first + (position - 1) * difference,
       hints: [
@@ -67,7 +67,7 @@ const sequenceRule: Template = {
     const difference = random.signed(2, 9);
     const rule = math`${first} + ${difference}(n - 1)`;
     return {
-      stem: `Write an expression for term number $n$ of this arithmetic sequence. The first term has $n=1$.\n$${formatFirstTerms(first, difference)}, …$`,
+      stem: `Write an expression for the $n$th term of this arithmetic sequence. Use $n$, starting from $n=1$.\n$${formatFirstTerms(first, difference)}, …$`,
       answer: math`${difference}n + ${first - difference}`,
       hints: [
         `Find the common difference. What is added to get from $${first}$ to $${first + difference}$?`,

@@ -32,6 +32,7 @@ export const lesson: Lesson = {
       title: "Solving all three parts",
       body: `A **three-part inequality**, or double inequality, has the variable in the middle. Get it alone there by doing the same thing to **all three parts**.
         If you multiply or divide by a negative, flip both symbols.
+        Let’s solve:
         $-1<2x+3<=9$`,
       problem: "Solve: -1<2x+3<=9",
     },
@@ -40,6 +41,7 @@ export const lesson: Lesson = {
       title: "Absolute value is distance",
       body: `The **absolute value** of a number is its distance from $0$. So $|3|$ and $|-3|$ both equal $3$.
         That is why an **absolute value equation** usually has two answers. Get the bars alone, then split it into two cases. A distance is never negative, so $|x|=-3$ has no solution.
+        Which numbers are $3$ away from $1$? Let’s solve:
         $|x-1|=3$`,
       figure: {
         kind: "number-line",

@@ -52,6 +52,7 @@ export const lesson: Lesson = {
       title: "Solve it like an equation",
       body: `To **solve an inequality**, undo one operation at a time on both sides. The only new rule is the flip when you multiply or divide by a negative.
         To **check**, pick a number from your answer and test it in the original inequality.
+        Let’s solve:
         $-3x+4<=19$`,
       problem: "Solve: -3x+4<=19",
     },
@@ -60,6 +61,7 @@ export const lesson: Lesson = {
       title: "Not every minus means flip",
       trap: true,
       body: `Look only at the number you multiply or divide **by**. If it is positive, the symbol **stays the same**, even when the other side is negative. Adding and subtracting never change it.
+        Let’s solve:
         $2x-1<-9$`,
       problem: "Solve: 2x-1<-9",
     },

@@ -21,8 +21,9 @@ export const lesson: Lesson = {
     {
       name: "cross-multiplying",
       title: "Cross multiplying",
-      body: `To solve a proportion, **cross multiply**: multiply each top by the other side's bottom, and set the two products equal.
+      body: `To solve a proportion, **cross multiply**: multiply each top by the other side’s bottom, and set the two products equal.
         It works because you are really multiplying both sides by both denominators. Use it only when each side is a single fraction.
+        Let’s solve:
         $(x+1)/6=3/2$`,
       problem: "Solve: (x+1)/6=3/2",
     },
@@ -53,6 +54,7 @@ export const lesson: Lesson = {
       trap: true,
       body: `When you **solve for y**, the last step is often to divide. Divide every term on the other side, not just one of them.
         $2y=8-6x$ becomes $y=4-3x$. It does not become $y=4-6x$.
+        Let’s solve for $y$:
         $6x+2y=8$`,
       problem: "Solve for y: 6x+2y=8",
     },

@@ -7,6 +7,7 @@ export const lesson: Lesson = {
       title: "Tidy up, then undo",
       body: `A **multi-step equation** is a two-step equation in disguise. First tidy each side: clear parentheses with the **distributive property**, then combine like terms.
         Now undo as usual. The **properties of equality** are the names for those moves: you may add, subtract, multiply or divide both sides by the same number, but never multiply or divide by $0$.
+        Let’s solve:
         $3(x-2)+x=14$`,
       problem: "Solve: 3(x-2)+x=14",
     },
@@ -23,6 +24,7 @@ export const lesson: Lesson = {
       title: "Clearing fractions and decimals",
       body: `To get rid of the fractions in an equation, multiply both sides by the **least common denominator**, or **LCD**: the smallest number that every denominator goes into. Below, that is $6$.
         Decimals clear the same way. Multiply by $10$ for tenths, or by $100$ for hundredths.
+        Let’s solve:
         $x/2+1=x/3+3$`,
       problem: "Solve: x/2+1=x/3+3",
     },
@@ -36,10 +38,11 @@ export const lesson: Lesson = {
     },
     {
       name: "every-term",
-      title: "Don't skip a term",
+      title: "Don’t skip a term",
       trap: true,
       body: `Multiplying or dividing a side means doing it to **every term** on that side, even the ones with no fraction.
         Doubling $x/2+1=4$ does not give $x+1=8$. The $1$ has to double too.
+        Let’s solve:
         $x/2+1=4$`,
       steps: [
         "Multiply every term by $2$.\n$⟦2⟧*x/2+⟦2⟧*1=⟦2⟧*4$",

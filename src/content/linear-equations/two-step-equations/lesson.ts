@@ -32,6 +32,7 @@ export const lesson: Lesson = {
       title: "Which step comes first?",
       body: `In a **two-step equation**, two things were done to $x$. Undo the last one first, the way you take off shoes before socks. Usually you add or subtract first, then divide.
         To **check** your answer, plug it into the original equation. Both sides should come out the same.
+        Let’s solve:
         $4x-5=23$`,
       problem: "Solve: 4x-5=23",
     },
@@ -40,15 +41,17 @@ export const lesson: Lesson = {
       title: "A fraction in front of x",
       body: `To get rid of a fraction in front of the variable, multiply both sides by its **reciprocal**: the fraction flipped over, with the same sign.
         A number times its reciprocal is $1$, so that leaves just $x$.
+        Let’s solve:
         $-(2/3)x+1=9$`,
       problem: "Solve: -(2/3)x+1=9",
     },
     {
       name: "signs",
-      title: "Don't drop the minus sign",
+      title: "Don’t drop the minus sign",
       trap: true,
       body: `A minus sign belongs to the term after it. Take the $10$ away from $10-2x$ and what is left is $-2x$, not $2x$. So divide by the **negative coefficient**, $-2$.
         If you end up with negative $x$, as in $-x=4$, you are not done. Divide by $-1$ to get $x=-4$.
+        Let’s solve:
         $10-2x=16$`,
       problem: "Solve: 10-2x=16",
     },

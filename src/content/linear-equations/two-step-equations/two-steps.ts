@@ -158,8 +158,8 @@ const spotWrongInverse: Template = {
         goal: `solve ${inline`${term} + ${b} = ${alone + b}`}`,
         slips: {
           constant: `The $${Math.abs(b)}$ has to be undone with the opposite operation. ${undoAdding(b)}.`,
-          division: `To undo dividing by $${bottom}$, multiply by $${bottom}$. Don't divide again.`,
-          coefficient: `$${top}x$ means $${top}$ times $x$, so divide by $${top}$. Don't subtract it.`,
+          division: `To undo dividing by $${bottom}$, multiply by $${bottom}$. Don’t divide again.`,
+          coefficient: `$${top}x$ means $${top}$ times $x$, so divide by $${top}$. Don’t subtract it.`,
         },
         work(slip) {
           const first = slip === "constant" ? alone + 2 * b : alone;

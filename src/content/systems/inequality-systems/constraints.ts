@@ -68,7 +68,7 @@ const remainingBudget: Template = {
     const substituted = `${xPrice * x}+${yPrice}y<=${budget}`;
     const name = person(random);
     return {
-      stem: `${sentence} ${name} has ${money(budget)} for $x$ ${xGoods} and $y$ ${yGoods}.\n$${xPrice}x+${yPrice}y<=${budget}$\nAfter buying ${x} ${xGoods}, what is the greatest number of ${yGoods} that ${name} can buy?`,
+      stem: `${sentence} ${name} has ${money(budget)} for $x$ ${xGoods} and $y$ ${yGoods}.\n$${xPrice}x+${yPrice}y<=${budget}$\nAfter buying ${x} ${xGoods}, what is the greatest whole number of ${yGoods} that ${name} can buy?`,
       answer: y,
       hints: [
         `How much of the ${money(budget)} is left after ${x} ${xGoods}?`,

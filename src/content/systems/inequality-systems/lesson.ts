@@ -16,6 +16,7 @@ export const lesson: Lesson = {
       title: "“Greater” is not always above",
       trap: true,
       body: `Above and below only work when $y$ is alone. If it isn’t, a **test point** tells you **which side** to shade. Pick any point off the line and see whether it makes the inequality true.
+        Let’s see why this one is shaded below:
         $2x-y>=4$`,
       figure: buildPlane([{ kind: "line", a: 2, b: -1, c: 4, comparator: ">=" }], [[0, 0]]),
       steps: [

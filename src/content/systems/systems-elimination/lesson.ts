@@ -1,11 +1,5 @@
-import type { TableFigure } from "../../../domain/models/figure";
 import { step } from "../../authoring/steps";
 import type { Lesson } from "../../authoring/types";
-
-/** Two equations and their combination, with like terms in columns. */
-function buildColumnTable(rows: TableFigure["rows"]): TableFigure {
-  return { kind: "table", head: ["", "$x$ term", "$y$ term", "Equals"], rows, rowHeads: true };
-}
 
 export const lesson: Lesson = {
   cards: [
@@ -15,11 +9,16 @@ export const lesson: Lesson = {
       body: `The two sides of an equation are the same amount. So when you **add two equations**, you are adding the same amount to both sides, which is always allowed.
         If two terms are **opposites**, like $2y$ and $-2y$, they add to $0$. That is the **elimination method**.
         $3x+2y=16, x-2y=0$`,
-      figure: buildColumnTable([
-        ["First", "$3x$", "$2y$", "$16$"],
-        ["Second", "$x$", "$-2y$", "$0$"],
-        ["Sum", "$4x$", "$0$", "$16$"],
-      ]),
+      figure: {
+        kind: "table",
+        head: ["Equation", "$x$ term", "$y$ term", "Equals"],
+        rowHeads: true,
+        rows: [
+          ["First", "$3x$", "$2y$", "$16$"],
+          ["Second", "$x$", "$-2y$", "$0$"],
+          ["Sum", "$4x$", "$0$", "$16$"],
+        ],
+      },
       problem: "Solve by elimination: 3x+2y=16, x-2y=0",
     },
     {
@@ -43,6 +42,7 @@ export const lesson: Lesson = {
       title: "Subtract in every column",
       trap: true,
       body: `When two terms are the same, **subtract the equations** instead of adding. The trap is to subtract in one column and add in the next. Watch for **subtracting a negative**.
+        Let’s solve:
         $2x+3y=14, 2x-y=6$`,
       steps: [
         step("Subtract the $x$ terms. They cancel.", "2x-2x=0"),
@@ -60,6 +60,7 @@ export const lesson: Lesson = {
       body: `Sometimes $x$ and $y$ **both disappear**. Look at what is left.
         If it is **false**, like $0=5$, no pair can work. The lines are parallel, and the answer is None.
         If it is **true**, like $0=0$, the equations are the same line. Every point on that line works, and the answer is All.
+        Which kind is this one?
         $x+2y=4, 3x+6y=7$`,
       problem: "Solve by elimination: x+2y=4, 3x+6y=7",
     },

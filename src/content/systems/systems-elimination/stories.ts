@@ -88,7 +88,7 @@ const twoOrders: Template = {
     ] as const);
     const variables = `Let $x$ be the price of a ${xItem} and $y$ the price of a ${yItem}.`;
     return {
-      stem: `${orders.join(" ")} How many dollars does one **${item}** cost?`,
+      stem: `${orders.join(" ")} How many dollars does one **${item}** cost? Enter a number.`,
       answer,
       hints: [
         `${variables} Write an equation for each order.`,

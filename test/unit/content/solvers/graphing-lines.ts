@@ -1,4 +1,10 @@
-import { computeSlope, passesThrough, readTablePoints, samplePlot } from "../support/graphs";
+import {
+  computeSlope,
+  passesThrough,
+  readPoints,
+  readTablePoints,
+  samplePlot,
+} from "../support/graphs";
 import { formulasIn, valueAt } from "../support/reading";
 
 const evaluateLine = (equation, x) => valueAt(equation.split("=")[1], { x });
