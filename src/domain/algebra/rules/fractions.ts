@@ -1,3 +1,4 @@
+import Fraction from "fraction.js";
 import { gcd } from "../exact/integers";
 import type { Pairs } from "../steps/reason";
 import { rule } from "../steps/rule";
@@ -120,18 +121,24 @@ export const multiplyFractionByOne = rule("multiply", "product", ({ factors }) =
   return { after: fraction, reason: TIMES_ONE };
 });
 
+/** The fraction `top`/`bottom` paired with its lowest terms, or nothing if it does not reduce. */
+function getCancellation(top: bigint, bottom: bigint): Pairs {
+  if (gcd(top, bottom) === 1n) return [];
+  return [[quotient(rational(top), rational(bottom)), rational(new Fraction(top, bottom))]];
+}
+
 /** 4/9 · 15/8 becomes 1/3 · 5/2, which keeps the products small. */
 export const cancelBeforeMultiplying = rule("cancel-across", "product", (node) => {
   const [left, right, extra] = (!hasDecimal(node) && readAll(node.factors, numberIn)) || [];
   if (!left || !right || extra) return undefined;
-  const first = { numerator: left.n, denominator: right.d, divisor: gcd(left.n, right.d) };
-  const second = { numerator: right.n, denominator: left.d, divisor: gcd(right.n, left.d) };
-  const cancellations = [first, second].filter(({ divisor }) => divisor > 1n);
-  if (cancellations.length === 0) return undefined;
+  const leftDivisor = gcd(left.n, right.d);
+  const rightDivisor = gcd(right.n, left.d);
+  if (leftDivisor === 1n && rightDivisor === 1n) return undefined;
   const factors = [
-    rational(left.div(first.divisor).mul(second.divisor)),
-    rational(right.div(second.divisor).mul(first.divisor)),
+    rational(left.div(leftDivisor).mul(rightDivisor)),
+    rational(right.div(rightDivisor).mul(leftDivisor)),
   ];
+  const cancellations = [...getCancellation(left.n, right.d), ...getCancellation(right.n, left.d)];
   return { after: product(factors, "dot"), reason: say.explainCancellations(cancellations) };
 });
 

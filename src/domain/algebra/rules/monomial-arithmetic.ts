@@ -112,6 +112,23 @@ export const multiplyMonomials = rule("multiply", "product", (node, term) => {
   return { after, reason, smaller: hasAddedExponents ? smaller : undefined, takesSign: true };
 });
 
+/** Early, so that 15 · (3/5)(x + 2) becomes 9(x + 2) before the fraction is distributed. */
+export const multiplyCoefficients = earlyRule("multiply", "product", (node, term) => {
+  const [first, second, extra] = node.factors;
+  if (!first || second?.kind !== "product" || extra) return undefined;
+  const [coefficient, group, otherFactor] = second.factors;
+  if (!coefficient || group?.kind !== "sum" || otherFactor) return undefined;
+  const value = readAll([first, coefficient], numberIn)?.reduce((a, b) => a.mul(b));
+  if (!value) return undefined;
+  const multiplier = signedLike(term, writerFor(node)(value));
+  const numbers = signedLike(term, product([first, coefficient], "dot"));
+  return {
+    after: writeTerm(multiplier, [group]),
+    reason: say.explainMonomialProduct([[numbers, multiplier]], []),
+    takesSign: true,
+  };
+});
+
 /** Where a base ends up when it is divided by itself, with its exponents not yet subtracted. */
 interface Leftover {
   readonly isBelow: boolean;
@@ -201,7 +218,7 @@ export const divideMonomials = rule("divide", "quotient", (node, term) => {
   ];
   return {
     after,
-    reason: say.divideMonomials(divisions, subtracted.length > 0),
+    reason: say.explainMonomialQuotient(divisions, after, subtracted.length > 0),
     smaller: subtracted.length > 0 ? smaller : undefined,
     takesSign: true,
   };

@@ -62,6 +62,7 @@ export const SIMPLIFYING: readonly Rule[] = [
 
   arithmetic.multiplyByZero,
   arithmetic.multiplyNumbers,
+  monomials.multiplyCoefficients,
   fractions.cancelDenominator,
   fractions.multiplyFractionByOne,
   fractions.cancelBeforeMultiplying,

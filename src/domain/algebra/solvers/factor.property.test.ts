@@ -15,7 +15,7 @@ const POINT = { x: -1.63, y: 0.77 };
 /** Each generated product is expanded, and the solver factors the expansion. */
 const RESULTS = fc.sample(anyFactoredProduct, { seed: 11, numRuns: 300 }).map((text) => {
   const original = parseExpression(text);
-  return { text, original, ...factor(polynomialToExpr(polynomialOf(original))) };
+  return { text, original, ...factorExpression(polynomialToExpr(polynomialOf(original))) };
 });
 const ALL_STEPS = RESULTS.flatMap(({ steps }) => steps);
 

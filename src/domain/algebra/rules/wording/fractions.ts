@@ -98,14 +98,9 @@ export function multiplyFractions(term: Expr, products: Pairs, whole: Expr | und
   return { action: `${preface}${action}:`, details: equalities(products), why };
 }
 
-export function explainCancellations(
-  cancellations: readonly { numerator: bigint; denominator: bigint; divisor: bigint }[],
-): Reason {
+export function explainCancellations(cancellations: Pairs): Reason {
   return {
-    action: "Cancel common factors before you multiply: divide",
-    details: cancellations.map(
-      ({ numerator, denominator, divisor }) =>
-        `the $${numerator}$ on top and the $${denominator}$ below by $${divisor}$`,
-    ),
+    action: "Before multiplying, cancel common factors between a top and a bottom:",
+    details: equalities(cancellations),
   };
 }

@@ -29,9 +29,13 @@ export function addExponents(hasCoefficients: boolean): Reason {
   return { action: `${hasCoefficients ? "Multiply the coefficients. " : ""}${ADD_EXPONENTS}` };
 }
 
-export function divideMonomials(divisions: Pairs, hasPowers: boolean): Reason {
+export function explainMonomialQuotient(
+  divisions: Pairs,
+  result: Expr,
+  hasPowers: boolean,
+): Reason {
   return {
-    action: "Divide:",
+    action: contains(result, "quotient") ? "Divide out the common factors:" : "Divide:",
     details: equalities(divisions),
     why: hasPowers ? `${SUBTRACT_EXPONENTS}.` : undefined,
   };
