@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { range } from "es-toolkit/math";
-import { Transaction, type Firestore } from "firebase-admin/firestore";
+import { Timestamp, Transaction, type Firestore } from "firebase-admin/firestore";
 import { handleAsk } from "../../functions/src/ask-tutor/handle-ask";
 import { SET_SIZE } from "../../src/domain/learning/set-plan";
+import { documentPath } from "../../src/domain/models/paths";
 import { storeAttempts } from "../functions/src/store-attempts";
 import { makeHistory } from "../tools/history";
 import { launchConnectedDevice, type ConnectedDevice } from "./connected-device";
@@ -64,8 +65,13 @@ export async function measureStudyDayCost(
   await device.sync();
   for (const answerNumber of range(1, ANSWER_COUNT + 1)) {
     device.clockOffsetMs += ANSWER_DURATION_MS;
-    await device.recordAttempt({ correct: answerNumber % WRONG_ANSWER_INTERVAL > 0 });
+    const { id, at } = await device.recordAttempt({
+      correct: answerNumber % WRONG_ANSWER_INTERVAL > 0,
+    });
     await device.services.sync.upload();
+    // The emulator's clock cannot be advanced, so the attempt is given the simulated time.
+    const syncedAt = Timestamp.fromMillis(at);
+    await db.doc(documentPath(device.uid, "attempts", id)).update({ syncedAt });
     if (answerNumber % SET_SIZE === 0 || answerNumber === ANSWER_COUNT) await device.sync();
   }
   const serverCost = await measureAskCost(db, device.uid);

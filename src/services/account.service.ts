@@ -1,4 +1,3 @@
-import { delay } from "es-toolkit/promise";
 import { dayOf } from "../domain/learning/days";
 import type { Credentials } from "../domain/models/credentials";
 import type { DeviceRecords } from "./record/device-records";
@@ -33,7 +32,13 @@ export class AccountService {
       await this.records.setOwner(await auth.signIn(credentials));
     });
     // Before the first sync Home is empty, which looks like lost progress.
-    await Promise.race([this.sync.run(), delay(FIRST_SYNC_TIMEOUT_MS)]);
+    await new Promise<unknown>((resolve) => {
+      const timer = setTimeout(resolve, FIRST_SYNC_TIMEOUT_MS);
+      void this.sync
+        .run()
+        .then(resolve)
+        .finally(() => clearTimeout(timer));
+    });
   }
 
   /** Works offline. Does nothing for a guest, who could not sign in again. */

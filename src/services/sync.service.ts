@@ -1,3 +1,4 @@
+import { dayOf } from "../domain/learning/days";
 import { getFailureReason } from "./backend";
 import type { Clock } from "./clock";
 import { createMutex } from "./mutex";
@@ -65,17 +66,20 @@ export class SyncService {
 
   private async syncAll(session: Session): Promise<void> {
     const { local, remote } = session;
+    // Also true after each launch. It gates the steps whose result rarely changes.
+    const isFirstSyncToday =
+      this.lastFullSync?.local !== local || dayOf(this.lastFullSync.at) !== dayOf(this.clock.now());
     // The Learner is first, because its `resetCount` decides what the other steps may write.
     await syncLearner(session);
     await this.record.records.importAttempts(local);
     await pullEntitlement(session);
-    if (this.lastFullSync?.local !== local) await retryRejectedAttempts(session);
+    if (isFirstSyncToday) await retryRejectedAttempts(session);
     await uploadQueue(session);
     await pullAttempts(session);
     await Promise.all([
       reconcileUsage(session),
       refreshCache(session, local.threads, remote.readThreadsSince),
-      refreshCache(session, local.reports, remote.readReportsSince),
+      isFirstSyncToday && refreshCache(session, local.reports, remote.readReportsSince),
     ]);
     await publishSummaries(session);
     await purgeAfterReset(session);

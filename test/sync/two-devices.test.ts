@@ -73,6 +73,7 @@ test("a sync pulls the documents that only the server writes", async () => {
     .doc(`learners/${uid}/dailyUsage/${phone.services.today.get().day}`)
     .set({ tutorAsks: 2 });
 
+  await phone.launch();
   await phone.sync();
 
   expect(phone.snapshot).toMatchObject({

@@ -16,26 +16,31 @@ interface Props {
 }
 
 function SignOutButton({ onSignedOut }: Props): ReactElement {
-  const unsaved = useRecordField("pendingCount") + useRecordField("rejectedCount");
-  const [asking, setAsking] = useState(false);
-  const { run, busy, error } = useAccountAction();
+  const unsavedCount = useRecordField("pendingCount") + useRecordField("rejectedCount");
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const { runAction, isBusy, error } = useAccountAction();
   const signOut = async (): Promise<void> => {
-    if (await run((account) => account.signOut())) onSignedOut();
+    if (await runAction((account) => account.signOut())) onSignedOut();
   };
   return (
     <>
-      <Button label="Sign out" variant="secondary" compact onPress={() => setAsking(true)} />
+      <Button
+        label="Sign out"
+        variant="secondary"
+        compact
+        onPress={() => setIsDialogVisible(true)}
+      />
       <Dialog
-        visible={asking}
+        visible={isDialogVisible}
         title="Sign out?"
         message={
-          unsaved > 0
-            ? `You have ${formatCount(unsaved, "answer")} not yet saved online. That work stays hidden on this device until you sign in here again.`
+          unsavedCount > 0
+            ? `You have ${formatCount(unsavedCount, "answer")} not yet saved online. That work stays hidden on this device until you sign in here again.`
             : "Your progress stays in your account, and leaves this device."
         }
         confirm={{ label: "Sign out", onPress: signOut }}
-        busy={busy}
-        onCancel={() => setAsking(false)}
+        busy={isBusy}
+        onCancel={() => setIsDialogVisible(false)}
       >
         {error ? <Banner tone="danger" message={error} /> : null}
       </Dialog>
@@ -46,8 +51,8 @@ function SignOutButton({ onSignedOut }: Props): ReactElement {
 export function AccountCard({ onSignedOut }: Props): ReactElement {
   const navigation = useNavigation();
   const email = useRecordField("user")?.email;
-  const lapsed = useObservable(useServices().sync.activity) === "signed-out";
-  const signIn = (): void => navigation.navigate("SignIn");
+  const isSessionExpired = useObservable(useServices().sync.activity) === "signed-out";
+  const openSignIn = (): void => navigation.navigate("SignIn");
 
   if (!email) {
     return (
@@ -61,23 +66,23 @@ export function AccountCard({ onSignedOut }: Props): ReactElement {
           label="Save progress to an account"
           onPress={() => navigation.navigate("LinkAccount")}
         />
-        <Button label="Sign in" variant="secondary" compact onPress={signIn} />
+        <Button label="Sign in" variant="secondary" compact onPress={openSignIn} />
       </Card>
     );
   }
   return (
     <Card>
       <Intro
-        icon={lapsed ? "user-x" : "user-check"}
-        tone={lapsed ? "warning" : "accent"}
+        icon={isSessionExpired ? "user-x" : "user-check"}
+        tone={isSessionExpired ? "warning" : "accent"}
         title={email}
         message={
-          lapsed
+          isSessionExpired
             ? "Your sign-in has run out. The password may have changed, or the account was deleted."
             : "Sign in with this email on any device to find your progress there."
         }
       />
-      {lapsed && <Button label="Sign in again" onPress={signIn} />}
+      {isSessionExpired && <Button label="Sign in again" onPress={openSignIn} />}
       <SignOutButton onSignedOut={onSignedOut} />
     </Card>
   );

@@ -19,22 +19,25 @@ import type { ScreenProps } from "../navigation/routes";
 export default function DeleteAccount({ navigation }: ScreenProps<"DeleteAccount">): ReactElement {
   const hasPassword = Boolean(useRecordField("user")?.email);
   const { tier } = useAllowances();
-  const [asking, setAsking] = useState(false);
-  const { run, busy, error } = useAccountAction();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const { runAction, isBusy, error } = useAccountAction();
   const form = useForm({
     resolver: valibotResolver(passwordFormSchema),
     defaultValues: { password: "" },
   });
 
-  const ask = (): void => {
+  const openDialog = (): void => {
     Keyboard.dismiss();
-    setAsking(true);
+    setIsDialogVisible(true);
   };
-  const submit = (): void => void (hasPassword ? form.handleSubmit(ask)() : ask());
+  const submitForm = (): void =>
+    void (hasPassword ? form.handleSubmit(openDialog)() : openDialog());
   const deleteAccount = async (): Promise<void> => {
-    const deleted = await run((account) => account.deleteAccount(form.getValues("password")));
-    setAsking(false);
-    if (!deleted) return;
+    const isDeleted = await runAction((account) =>
+      account.deleteAccount(form.getValues("password")),
+    );
+    setIsDialogVisible(false);
+    if (!isDeleted) return;
     Toast.show({ type: "success", text1: "Account deleted" });
     navigation.popToTop();
   };
@@ -56,7 +59,7 @@ export default function DeleteAccount({ navigation }: ScreenProps<"DeleteAccount
       {hasPassword && (
         <Card>
           <FormProvider {...form}>
-            <PasswordField autoComplete="current-password" onReturn={submit} />
+            <PasswordField autoComplete="current-password" onReturn={submitForm} />
           </FormProvider>
           <Button
             label="Forgot password?"
@@ -66,16 +69,16 @@ export default function DeleteAccount({ navigation }: ScreenProps<"DeleteAccount
         </Card>
       )}
       {error ? <Banner tone="danger" message={error} /> : null}
-      <Button label="Delete my account" tone="danger" onPress={submit} />
+      <Button label="Delete my account" tone="danger" onPress={submitForm} />
       <Button label="Keep my account" variant="secondary" onPress={navigation.goBack} />
       <Dialog
-        visible={asking}
+        visible={isDialogVisible}
         title="Delete your account?"
         message="This can't be undone."
         confirm={{ label: "Delete for good", onPress: deleteAccount }}
         destructive
-        busy={busy}
-        onCancel={() => setAsking(false)}
+        busy={isBusy}
+        onCancel={() => setIsDialogVisible(false)}
       />
     </Screen>
   );

@@ -1,11 +1,10 @@
 import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useState, type ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
+import { AccountScreen } from "../../components/settings/AccountScreen";
 import { EmailField } from "../../components/settings/EmailField";
-import { Intro } from "../../components/settings/Intro";
 import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
-import { Card } from "../../components/ui/Card";
 import { DetailHeader } from "../../components/ui/DetailHeader";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Screen } from "../../components/ui/Screen";
@@ -17,47 +16,43 @@ import type { ScreenProps } from "../navigation/routes";
 export default function ForgotPassword({
   navigation,
 }: ScreenProps<"ForgotPassword">): ReactElement {
-  const knownEmail = useRecordField("user")?.email;
-  const [sentTo, setSentTo] = useState<string>();
-  const { run, busy, error } = useAccountAction();
+  const accountEmail = useRecordField("user")?.email;
+  const [recipient, setRecipient] = useState<string>();
+  const { runAction, isBusy, error } = useAccountAction();
   const form = useForm({
     resolver: valibotResolver(emailFormSchema),
-    defaultValues: { email: knownEmail ?? "" },
+    defaultValues: { email: accountEmail ?? "" },
   });
-  const submit = form.handleSubmit(async ({ email }) => {
-    if (await run((account) => account.sendPasswordReset(email))) setSentTo(email);
+  const submitForm = form.handleSubmit(async ({ email }) => {
+    if (await runAction((account) => account.sendPasswordReset(email))) setRecipient(email);
   });
-  const header = <DetailHeader label="Account" title="Forgot password" />;
 
-  if (sentTo) {
+  if (recipient) {
     return (
-      <Screen header={header}>
+      <Screen header={<DetailHeader title="Account" />}>
         <EmptyState
           solid
           icon="mail"
           title="Check your email"
-          message={`If ${sentTo} has an account, a link to choose a new password is on its way. Look in the spam folder too.`}
+          message={`If ${recipient} has an account, a link to choose a new password is on its way. Look in the spam folder too.`}
           action={{ label: "Done", onPress: navigation.goBack }}
         >
-          <Button label="Use another address" variant="text" onPress={() => setSentTo(undefined)} />
+          <Button
+            label="Use another address"
+            variant="text"
+            onPress={() => setRecipient(undefined)}
+          />
         </EmptyState>
       </Screen>
     );
   }
   return (
-    <Screen header={header}>
-      <Intro
-        icon="key"
-        title="Get a new password"
-        message="We'll email you a link to choose one."
-      />
-      <Card>
-        <FormProvider {...form}>
-          <EmailField returnKey="send" onReturn={() => void submit()} />
-        </FormProvider>
-        {error ? <Banner tone="danger" message={error} /> : null}
-        <Button label="Send link" busy={busy} onPress={submit} />
-      </Card>
-    </Screen>
+    <AccountScreen title="Forgot password" subtitle="We'll email you a link to choose a new one.">
+      <FormProvider {...form}>
+        <EmailField returnKey="send" onReturn={() => void submitForm()} />
+      </FormProvider>
+      {error ? <Banner tone="danger" message={error} /> : null}
+      <Button label="Send link" busy={isBusy} onPress={submitForm} />
+    </AccountScreen>
   );
 }

@@ -6,37 +6,36 @@ import { ListRow } from "../../components/ui/ListRow";
 import { useAccountAction } from "../../hooks/settings/use-account-action";
 
 export function ResetRow(): ReactElement {
-  const [asking, setAsking] = useState(false);
-  const { run, busy, error, clearError } = useAccountAction();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const { runAction, isBusy, error, clearError } = useAccountAction();
 
-  const close = (): void => {
-    setAsking(false);
+  const closeDialog = (): void => {
+    setIsDialogVisible(false);
     clearError();
   };
-  const reset = async (): Promise<void> => {
-    if (!(await run((account) => account.resetProgress()))) return;
-    close();
+  const resetProgress = async (): Promise<void> => {
+    if (!(await runAction((account) => account.resetProgress()))) return;
+    closeDialog();
     Toast.show({ type: "success", text1: "Progress reset", text2: "You're back at Chapter 1." });
   };
 
   return (
     <>
       <ListRow
-        divider
         icon="rotate-ccw"
         tone="warning"
         title="Reset progress"
         subtitle="Start the course again"
-        onPress={() => setAsking(true)}
+        onPress={() => setIsDialogVisible(true)}
       />
       <Dialog
-        visible={asking}
+        visible={isDialogVisible}
         title="Reset your progress?"
         message="This clears your mastery, answers, Smart Review and streak on every device, and can't be undone. Premium, tutor chats, past weekly reports and today's limits stay."
-        confirm={{ label: "Reset progress", onPress: reset }}
+        confirm={{ label: "Reset progress", onPress: resetProgress }}
         destructive
-        busy={busy}
-        onCancel={close}
+        busy={isBusy}
+        onCancel={closeDialog}
       >
         {error ? <Banner tone="danger" message={error} /> : null}
       </Dialog>

@@ -11,6 +11,7 @@ import { useServices } from "../../hooks/services-context";
 import { useStorageNotice } from "../../hooks/use-notices";
 import { useLearner, useSettings } from "../../hooks/use-record";
 import { useSyncOnFocus } from "../../hooks/use-sync";
+import { ExamRow } from "../exam/exam-row";
 import type { ScreenProps } from "../navigation/routes";
 import { AccountCard } from "./account-card";
 import { ResetRow } from "./reset-row";
@@ -38,17 +39,21 @@ export default function Settings({ navigation }: ScreenProps<"Settings">): React
         settings={settings}
         gradeLevel={gradeLevel}
         onSettingsChange={(changes) => void record.updateSettings(changes)}
-        onGradeChange={(chosen) => void record.updateLearner({ gradeLevel: chosen })}
+        onGradeChange={(value) => void record.updateLearner({ gradeLevel: value })}
       />
-
-      <SectionTitle>Your data</SectionTitle>
       <Card flush>
+        <ExamRow />
         <ListRow
+          divider
           icon="compass"
           title="Retake placement test"
           subtitle="It never lowers your progress"
           onPress={() => navigation.navigate("Placement")}
         />
+      </Card>
+
+      <SectionTitle>Your data</SectionTitle>
+      <Card flush>
         <ResetRow />
         <ListRow
           divider

@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
+import { format } from "date-fns/format";
 import type { ReactElement } from "react";
 import { Card } from "../../components/ui/Card";
 import { IconButton } from "../../components/ui/IconButton";
 import { ListRow } from "../../components/ui/ListRow";
-import { dayOf } from "../../domain/learning/days";
 import type { Allowances } from "../../domain/learning/tier";
-import { formatLongDate } from "../../domain/learning/wording";
 import type { Entitlement } from "../../domain/models/entitlement";
 import { useServices } from "../../hooks/services-context";
 import { useSyncStatus } from "../../hooks/settings/use-sync-status";
@@ -15,9 +14,9 @@ function describePlan(entitlement: Entitlement | null, allowances: Allowances): 
   const { tier, practicePerDay, tutorAsksPerDay } = allowances;
   if (!entitlement) return `${practicePerDay} questions and ${tutorAsksPerDay} tutor asks a day`;
   if (entitlement.status === "grace") return "The last payment failed. Check it in your store.";
-  const end = formatLongDate(dayOf(entitlement.expiresAt));
-  if (tier === "free") return `Premium ended on ${end}`;
-  return `${entitlement.period === "month" ? "Monthly" : "Yearly"}, paid until ${end}`;
+  const endDate = format(entitlement.expiresAt, "MMMM d, yyyy");
+  if (tier === "free") return `Premium ended on ${endDate}`;
+  return `${entitlement.period === "month" ? "Monthly" : "Yearly"}, paid until ${endDate}`;
 }
 
 export function StatusCard(): ReactElement {

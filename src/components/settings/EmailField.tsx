@@ -25,6 +25,7 @@ export function EmailField({ returnKey, onReturn }: Props): ReactElement {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint={returnKey}
+      submitBehavior={returnKey === "next" ? "submit" : "blurAndSubmit"}
       onSubmitEditing={onReturn}
     />
   );

@@ -12,7 +12,7 @@ interface Props {
   readonly message: string;
 }
 
-/** The round badge and few words that open the profile card and each account form. */
+/** A centered icon, heading and message. */
 export function Intro({ icon, tone, title, message }: Props): ReactElement {
   return (
     <View style={styles.intro}>

@@ -7,28 +7,28 @@ import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 import { themedStyles } from "../ui/theme";
 
-/** Ticks off each rule as the `password` field of the form around it comes to meet it. */
+/** Shows which rules the enclosing form's `password` field satisfies. */
 export function PasswordChecklist(): ReactElement {
   const styles = useStyles();
   const password = useWatch<{ password: string }>({ name: "password" });
   return (
     <View role="list" aria-label="What a password needs" style={styles.list}>
       {PASSWORD_RULES.map(({ label, pattern }) => {
-        const met = pattern.test(password);
+        const isMet = pattern.test(password);
         return (
           <View
             key={label}
             accessible
             role="listitem"
-            aria-label={`${label}: ${met ? "done" : "not yet"}`}
+            aria-label={`${label}: ${isMet ? "done" : "not yet"}`}
             style={styles.rule}
           >
             <Icon
-              name={met ? "check-circle" : "circle"}
+              name={isMet ? "check-circle" : "circle"}
               size={18}
-              color={met ? "accent" : "muted"}
+              color={isMet ? "accent" : "muted"}
             />
-            <AppText variant="caption" color={met ? "ink" : "muted"} style={styles.label}>
+            <AppText variant="caption" color={isMet ? "ink" : "muted"} style={styles.label}>
               {label}
             </AppText>
           </View>

@@ -12,7 +12,7 @@ interface Props {
 export function PasswordField({ autoComplete, onReturn }: Props): ReactElement {
   const { field, fieldState } = useController<{ password: string }>({ name: "password" });
   const { ref, value, onChange, onBlur } = field;
-  const [shown, setShown] = useState(false);
+  const [isVisible, setIsVisible] = useState(false);
   return (
     <TextField
       ref={ref}
@@ -22,7 +22,7 @@ export function PasswordField({ autoComplete, onReturn }: Props): ReactElement {
       error={fieldState.error?.message}
       onChangeText={onChange}
       onBlur={onBlur}
-      secureTextEntry={!shown}
+      secureTextEntry={!isVisible}
       autoComplete={autoComplete}
       autoCapitalize="none"
       autoCorrect={false}
@@ -30,9 +30,9 @@ export function PasswordField({ autoComplete, onReturn }: Props): ReactElement {
       onSubmitEditing={onReturn}
       right={
         <IconButton
-          icon={shown ? "eye-off" : "eye"}
-          label={shown ? "Hide password" : "Show password"}
-          onPress={() => setShown(!shown)}
+          icon={isVisible ? "eye-off" : "eye"}
+          label={isVisible ? "Hide password" : "Show password"}
+          onPress={() => setIsVisible(!isVisible)}
         />
       }
     />

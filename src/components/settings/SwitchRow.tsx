@@ -10,11 +10,11 @@ interface Props {
   readonly onChange: (value: boolean) => void;
 }
 
-/** The whole row is the target for a thumb; keyboards and screen readers get only the switch. */
+/** The whole row is the touch target. Only the switch is focusable. */
 export function SwitchRow({ label, value, onChange }: Props): ReactElement {
   const { colors, tones } = useTheme();
-  // The web's switch takes the colour of its thumb when on from a property of its own.
-  const thumb = { thumbColor: colors.onSolid, activeThumbColor: colors.onSolid };
+  // react-native-web uses `activeThumbColor` while `value` is true.
+  const thumbColors = { thumbColor: colors.onSolid, activeThumbColor: colors.onSolid };
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)} style={styles.row}>
       <AppText variant="strong" aria-hidden style={styles.label}>
@@ -26,7 +26,7 @@ export function SwitchRow({ label, value, onChange }: Props): ReactElement {
         onValueChange={onChange}
         trackColor={{ false: colors.outline, true: tones.accent.solid }}
         style={styles.switch}
-        {...thumb}
+        {...thumbColors}
       />
     </Pressable>
   );

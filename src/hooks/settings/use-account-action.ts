@@ -16,33 +16,33 @@ const MESSAGES: Readonly<Record<FailureReason, string>> = {
 };
 
 interface AccountAction {
-  readonly busy: boolean;
-  /** Why the last try failed, in plain words. */
+  readonly isBusy: boolean;
+  /** The user-facing message for the last failure. */
   readonly error: string | undefined;
-  /** Resolves to whether it worked. While one action runs, another is ignored. */
-  readonly run: (action: (account: AccountService) => Promise<void>) => Promise<boolean>;
+  /** Resolves to true on success. A call made while another is pending resolves to false. */
+  readonly runAction: (action: (account: AccountService) => Promise<void>) => Promise<boolean>;
   readonly clearError: () => void;
 }
 
 export function useAccountAction(): AccountAction {
   const { account } = useServices();
-  const running = useRef(false);
-  const [busy, setBusy] = useState(false);
+  const isRunning = useRef(false);
+  const [isBusy, setIsBusy] = useState(false);
   const [error, setError] = useState<string>();
 
-  const run: AccountAction["run"] = async (action) => {
-    if (running.current) return false;
-    running.current = true;
-    setBusy(true);
+  const runAction: AccountAction["runAction"] = async (action) => {
+    if (isRunning.current) return false;
+    isRunning.current = true;
+    setIsBusy(true);
     setError(undefined);
-    const failure = await action(account).then(
+    const message = await action(account).then(
       () => undefined,
       (cause: unknown) => MESSAGES[getFailureReason(cause) ?? "refused"],
     );
-    running.current = false;
-    setBusy(false);
-    setError(failure);
-    return failure === undefined;
+    isRunning.current = false;
+    setIsBusy(false);
+    setError(message);
+    return message === undefined;
   };
-  return { busy, error, run, clearError: () => setError(undefined) };
+  return { isBusy, error, runAction, clearError: () => setError(undefined) };
 }

@@ -4,10 +4,13 @@ import { getFirestore } from "firebase-admin/firestore";
 import { disconnectDevices, launchConnectedDevice } from "../../../dev/simulator/connected-device";
 
 const app = initializeApp();
+const setTimeoutSpy = jest.spyOn(globalThis, "setTimeout");
 
 afterAll(async () => {
   disconnectDevices();
   await deleteApp(app);
+  // After a failed request the Auth SDK leaves its timeout running, which delays Jest's exit.
+  setTimeoutSpy.mock.results.forEach(({ value }) => clearTimeout(value));
 });
 
 export const db = getFirestore(app);

@@ -1,0 +1,48 @@
+import { launchConnectedDevice } from "../../dev/simulator/connected-device";
+import { measureStudyDayCost } from "../../dev/simulator/study-day";
+import { fieldOverrides } from "../../firestore.indexes.json";
+import { db } from "./support/server";
+
+/** The queries of weeklyReport and finishDeletions, which do not pass through a device's proxy. */
+const SERVER_INDEXES = [
+  "learners.reportDueAt ASCENDING",
+  "attempts.order ASCENDING",
+  "attempts.resetCount ASCENDING",
+  "deletions.dueAt ASCENDING",
+];
+
+describe("a day of 20 answers and one tutor ask", () => {
+  let cost;
+  beforeAll(async () => {
+    cost = await measureStudyDayCost(db, 200);
+  });
+
+  test("costs at most 80 reads and 50 writes", () => {
+    expect(cost.readCount).toBeLessThanOrEqual(80);
+    expect(cost.writeCount).toBeLessThanOrEqual(50);
+  });
+
+  test("costs the same with a longer history", async () => {
+    expect(await measureStudyDayCost(db, 1000)).toEqual(cost);
+  });
+});
+
+// The emulator runs a query without its index. Production rejects it.
+test("the declared indexes are exactly those that the queries require", async () => {
+  const device = await launchConnectedDevice();
+  await device.sync();
+  await device.services.account.resetProgress();
+  await device.sync();
+
+  const deviceIndexes = device.proxy.exchanges
+    .filter(({ path }) => path.includes(":runQuery"))
+    .map(({ body }) => {
+      const { from, where, orderBy } = JSON.parse(body).structuredQuery;
+      const fields = new Set([where.fieldFilter, orderBy[0]].map(({ field }) => field.fieldPath));
+      return `${from[0].collectionId}.${[...fields]} ${orderBy[0].direction}`;
+    });
+  const declaredIndexes = fieldOverrides.flatMap(({ collectionGroup, fieldPath, indexes }) =>
+    indexes.map(({ order }) => `${collectionGroup}.${fieldPath} ${order}`),
+  );
+  expect(new Set(declaredIndexes)).toEqual(new Set([...deviceIndexes, ...SERVER_INDEXES]));
+});
