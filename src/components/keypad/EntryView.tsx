@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit";
 import { useEffect, useRef, type ReactElement } from "react";
 import { Pressable, ScrollView, View, type GestureResponderEvent } from "react-native";
 import { SPACE } from "../../constants/theme";
@@ -11,6 +12,8 @@ import { themedStyles, useTheme } from "../ui/theme";
 
 const SIZE = 24;
 const LARGEST_SIZE = 36;
+/** A long entry shrinks down to this ratio to stay wholly visible, and only then scrolls. */
+const MIN_SHRINK_RATIO = 0.7;
 /** A tower of fractions shrinks to this height, so that it cannot push the keypad away. */
 const TALLEST = 100;
 /** How much of a long entry stays in view to the right of the cursor. */
@@ -40,14 +43,14 @@ export function EntryView({
 
   const row = wholeRow(cursor);
   const drawing = typesetEntry(row);
+  const fullSize = Math.min(SIZE * fontScale, LARGEST_SIZE);
   const size = Math.min(
-    SIZE * fontScale,
-    LARGEST_SIZE,
+    clamp((width - 2 * SPACE.md) / drawing.width, MIN_SHRINK_RATIO * fullSize, fullSize),
     TALLEST / (drawing.ascent + drawing.descent),
   );
   const caret = drawing.stops[stopOf(cursor)];
   const scrollX = Math.max(0, (caret?.x ?? 0) * size + LOOK_AHEAD - width);
-  const overflows = drawing.width * size + 2 * SPACE.md > width;
+  const overflows = drawing.width * size + 2 * SPACE.md > width + 1;
 
   useEffect(() => {
     scroller.current?.scrollTo({ x: scrollX, animated: false });

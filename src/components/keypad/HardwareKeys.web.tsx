@@ -7,6 +7,7 @@ import {
   type ReactElement,
   type SyntheticEvent,
 } from "react";
+import { LIMITS } from "../../domain/algebra/limits";
 import type { Command } from "../../domain/entry/editor";
 import type { HardwareKeysProps } from "./HardwareKeys";
 
@@ -58,7 +59,9 @@ export function HardwareKeys({
 
   const handleText = (event: SyntheticEvent<HTMLInputElement>, characters: string): void => {
     event.preventDefault();
-    if (isAllSelected(event.currentTarget)) onCommand(CLEAR);
+    // Text that the editor will reject must not cost the selected entry.
+    const fitsLimit = characters.length <= LIMITS.characters;
+    if (fitsLimit && isAllSelected(event.currentTarget)) onCommand(CLEAR);
     onText(characters);
   };
 

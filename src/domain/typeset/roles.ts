@@ -1,4 +1,4 @@
-import { isDigit, isLetter, type Atom, type Row } from "./notation";
+import { isDigit, isLetter, type Row } from "./notation";
 
 /** What an atom does in its row. A "sign" is the minus of −3, an "operator" that of 5 − 3. */
 export type Role =
