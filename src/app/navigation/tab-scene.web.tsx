@@ -1,7 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
-import { Activity, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
-/** Takes a covered tab out of the keyboard's path, and its re-renders out of each answer's. */
+/** Removes an unfocused tab from the keyboard's tab order. */
 export function TabScene({ children }: { readonly children: ReactNode }): ReactElement {
-  return <Activity mode={useIsFocused() ? "visible" : "hidden"}>{children}</Activity>;
+  return <View style={useIsFocused() ? styles.visible : styles.hidden}>{children}</View>;
 }
+
+const styles = StyleSheet.create({ visible: { flex: 1 }, hidden: { display: "none" } });

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import Toast from "react-native-toast-message";
 import { Help } from "../../components/practice/Help";
+import { WorkSheet } from "../../components/practice/WorkSheet";
 import { Dialog } from "../../components/ui/Dialog";
 import type { Question } from "../../domain/models/course";
 import type { SessionItem } from "../../domain/practice/session";
@@ -21,9 +22,9 @@ export function QuestionHelp({ question, item, savedAnswer, onChange }: Props): 
   const online = useOnline();
   const { tutorAsks } = useRemaining();
   const [overlay, setOverlay] = useState<"no-asks" | "work">();
-  const close = (): void => setOverlay(undefined);
+  const closeOverlay = (): void => setOverlay(undefined);
 
-  // Opening the tutor costs credit, so it stays shut when it could not answer.
+  // Opening the tutor costs credit, so it is not opened when it cannot answer.
   const askTutor = (): void => {
     if (!item.tutorOpened && !online) {
       Toast.show({
@@ -44,7 +45,7 @@ export function QuestionHelp({ question, item, savedAnswer, onChange }: Props): 
   };
 
   const openPaywall = (): void => {
-    close();
+    closeOverlay();
     navigation.navigate("Paywall");
   };
 
@@ -57,13 +58,22 @@ export function QuestionHelp({ question, item, savedAnswer, onChange }: Props): 
         onAskTutor={askTutor}
         onWorkItOut={question.problem ? () => setOverlay("work") : undefined}
       />
+      {question.problem && (
+        <WorkSheet
+          visible={overlay === "work"}
+          problem={question.problem}
+          lines={item.workLines}
+          onChange={onChange}
+          onClose={closeOverlay}
+        />
+      )}
       <Dialog
         visible={overlay === "no-asks"}
         title="No tutor asks left today"
         message="More arrive at midnight, and Premium has no limit. Hints and steps still work."
         confirm={{ label: "Get Premium", onPress: openPaywall }}
         cancelLabel="Not now"
-        onCancel={close}
+        onCancel={closeOverlay}
       />
     </>
   );

@@ -33,7 +33,7 @@ export function PlacementSummary({ result, skills }: Props): ReactElement {
         solid
         tone={startChapter}
         title={title}
-        message={`${chapterTitle(startChapter)} is the place to begin. ${reason}`}
+        message={`You'll begin with ${chapterTitle(startChapter)}. ${reason}`}
       />
       {placed > 0 && (
         <Entrance order={1}>

@@ -14,18 +14,27 @@ interface Props {
   readonly selectedChoice: string;
   /** Defined once the question is graded. */
   readonly correctChoice?: string;
+  /** Moves the keyboard focus to the first choice on mount. */
+  readonly autoFocus?: boolean;
   readonly onSelect: (choice: Markup) => void;
 }
 
 const MARK_SIZE = 24;
 
-export function Choices({ choices, selectedChoice, correctChoice, onSelect }: Props): ReactElement {
+export function Choices({
+  choices,
+  selectedChoice,
+  correctChoice,
+  autoFocus,
+  onSelect,
+}: Props): ReactElement {
   const styles = useStyles();
   const firstChoice = useRef<View>(null);
   const isGraded = correctChoice !== undefined;
 
-  // The Next button that had the keyboard focus has just unmounted.
-  useEffect(() => firstChoice.current?.focus(), []);
+  useEffect(() => {
+    if (autoFocus) firstChoice.current?.focus();
+  }, [autoFocus]);
 
   return (
     <View role="radiogroup" aria-label="Choices" style={styles.group}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import type { Question } from "../../domain/models/course";
 import { getHelpUsage, MAX_HINTS, type SessionItem } from "../../domain/practice/session";
 import { speakMarkup } from "../../domain/typeset/speech";
+import { Formula } from "../math/Formula";
 import { MathText } from "../math/MathText";
 import { announce } from "../ui/announce";
 import { AppText } from "../ui/AppText";
@@ -29,7 +30,8 @@ function describeCredit(item: SessionItem): string {
 
 /** The help used so far, and a button for each kind of help with its cost. */
 export function Help({ question, item, onChange, onAskTutor, onWorkItOut }: Props): ReactElement {
-  const { hintsShown, stepsShown } = item;
+  const { hintsShown, stepsShown, workLines } = item;
+  const lastLine = workLines[workLines.length - 1];
   const { hintsUsed, usedSteps } = getHelpUsage(item);
   const isHintFree = hintsUsed > 0 || usedSteps;
   const stepsCost = usedSteps ? "No cost" : "¼ credit";
@@ -58,6 +60,11 @@ export function Help({ question, item, onChange, onAskTutor, onWorkItOut }: Prop
           <WorkedSteps steps={question.steps} />
         </Reveal>
       )}
+      {lastLine ? (
+        <Banner tone="neutral" icon="edit-3" title="Your last line">
+          <Formula source={lastLine} size="medium" align="left" />
+        </Banner>
+      ) : null}
       <View style={styles.buttons}>
         <HelpButton
           icon="sun"

@@ -70,6 +70,7 @@ export function QuestionScreen({ header, help, feedback, ...options }: Props): R
             choices={question.choices}
             selectedChoice={result?.answer ?? form.choice}
             correctChoice={result && question.answer}
+            autoFocus
             onSelect={form.selectChoice}
           />
         )}

@@ -54,6 +54,8 @@ export function useAnswerForm({ question, savedAnswer, onSubmit }: AnswerFormOpt
 
   const submitAnswer = (): void => {
     if (startTime.current === undefined) return;
+    // The field has rejected part of the input, and displays the reason itself.
+    if (entry.getState().exceededLimit) return;
     const answer = question.choices ? choice : entry.getText();
     const checkResult = checkQuestion(question, answer);
     if ("message" in checkResult) return setErrorMessage(checkResult.message);

@@ -1,32 +1,38 @@
-import { useEffect, useEffectEvent, useRef, useSyncExternalStore } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { AppState } from "react-native";
 
-const CHECK_EVERY_MS = 100;
+const POLL_INTERVAL_MS = 100;
 
-function watchAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener("change", onChange);
-  return () => subscription.remove();
+interface CountdownHandlers {
+  readonly onSecond: (secondsLeft: number) => void;
+  /** The app left the foreground, and the countdown has stopped. */
+  readonly onInterrupt: () => void;
 }
 
-function isAway(): boolean {
-  return AppState.currentState === "background" || AppState.currentState === "inactive";
-}
-
-/** Counts down from its first `seconds` and reports each new second. It pauses in the background. */
-export function useCountdown(seconds: number, onSecond: (secondsLeft: number) => void): void {
-  const away = useSyncExternalStore(watchAppState, isAway);
-  const left = useRef(seconds);
-  const report = useEffectEvent(onSecond);
+/** Counts down from the value that `seconds` has on mount. */
+export function useCountdown(seconds: number, { onSecond, onInterrupt }: CountdownHandlers): void {
+  const [initialSeconds] = useState(seconds);
+  const reportSecond = useEffectEvent(onSecond);
+  const reportInterrupt = useEffectEvent(onInterrupt);
 
   useEffect(() => {
-    if (away) return undefined;
     // Measured against a deadline, because a busy phone fires timers late.
-    const deadline = performance.now() / 1000 + left.current;
-    const timer = setInterval(() => {
-      const shown = Math.ceil(left.current);
-      left.current = Math.max(0, deadline - performance.now() / 1000);
-      if (Math.ceil(left.current) < shown) report(Math.ceil(left.current));
-    }, CHECK_EVERY_MS);
-    return () => clearInterval(timer);
-  }, [away]);
+    const deadline = performance.now() + initialSeconds * 1000;
+    let reportedSeconds = initialSeconds;
+    const interval = setInterval(() => {
+      const secondsLeft = Math.max(0, Math.ceil((deadline - performance.now()) / 1000));
+      if (secondsLeft < reportedSeconds) reportSecond(secondsLeft);
+      reportedSeconds = secondsLeft;
+    }, POLL_INTERVAL_MS);
+
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state === "active") return;
+      clearInterval(interval);
+      reportInterrupt();
+    });
+    return () => {
+      clearInterval(interval);
+      subscription.remove();
+    };
+  }, [initialSeconds]);
 }

@@ -5,7 +5,7 @@ import type { QuestionSource } from "../../domain/learning/question-source";
 import { timedBest } from "../../domain/learning/scores";
 import { planSet, type SetRequest } from "../../domain/learning/set-plan";
 import type { Question } from "../../domain/models/course";
-import { likelyMistake } from "../../domain/practice/likely-mistake";
+import { findLikelyMistake } from "../../domain/practice/likely-mistake";
 import {
   getCurrentItem,
   getHelpUsage,
@@ -103,7 +103,7 @@ export function usePracticeSet(request: SetRequest, stored?: PracticeSession): P
     const { answer, correct } = submission;
     const { mode, testKind } = session.plan;
     const { mastery, state } = skills[skillId];
-    const mistake = likelyMistake(question, submission);
+    const mistake = findLikelyMistake(question, submission, item.workLines);
 
     setIsSaving(true);
     updateItem({

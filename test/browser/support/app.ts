@@ -51,23 +51,35 @@ export async function navigateToDrill(page: Page) {
 
 export async function getVisibleQuestion(page: Page): Promise<Question> {
   const card = page.getByTestId(QUESTION_TEST_ID).filter({ visible: true });
-  return questionById((await card.getAttribute("data-testid")).replace(QUESTION_TEST_ID, ""));
+  const testId = await card.getAttribute("data-testid");
+  const question = testId && questionById(testId.replace(QUESTION_TEST_ID, ""));
+  if (!question) throw new Error(`No question matches the test id ${testId}.`);
+  return question;
 }
 
 /** Returns an answer whose verdict is "incorrect", not "wrong-form" or "unreadable". */
 export function findWrongAnswer(question: Question): string {
   const offByOne = question.answer.replace(/\d+/, (digits) => String(Number(digits) + 1));
   const candidates = question.choices ?? [offByOne, ...WRONG_ANSWER_CANDIDATES];
-  return candidates.find((answer) => checkQuestion(question, answer).verdict === "incorrect");
+  const answer = candidates.find((text) => checkQuestion(question, text).verdict === "incorrect");
+  if (!answer) throw new Error(`No candidate is graded as incorrect for question ${question.id}.`);
+  return answer;
 }
 
-async function enterAnswer(page: Page, question: Question, answer: string, useKeypad: boolean) {
+/** A tall question collapses the keypad. `force` is needed because the input ignores pointers. */
+export const openKeypad = (page: Page) => getAnswerField(page).click({ force: true });
+
+export async function enterAnswer(
+  page: Page,
+  question: Question,
+  answer: string,
+  useKeypad = false,
+) {
   if (question.choices) {
     return page.getByRole("radio").nth(question.choices.indexOf(answer)).click();
   }
   if (!useKeypad) return getAnswerField(page).fill(answer);
-  // A tall question collapses the keypad, and a tap on the field opens it.
-  await getAnswerField(page).click({ force: true });
+  await openKeypad(page);
   const keypad = page.getByRole("group", { name: "Keypad" });
   for (const { label } of pressesFor(answer, question.extraKeys)) {
     await keypad.getByRole("button", { name: label, exact: true }).click();
