@@ -54,7 +54,7 @@ test("acceptance 10: buying monthly unlocks the chapter test, readiness detail a
   await getButton(page, /Foundations/).click();
   await getButton(page, /^Chapter 1 test/).click();
   await answerQuestions(page, 10);
-  await expect(getText(page, /^10 (of|\/) 10$/)).toBeVisible();
+  await expect(page.getByRole("img", { name: "10 of 10 right" })).toBeVisible();
 });
 
 test("acceptance 11: a skipped day spends the only freeze and keeps the streak", async ({
