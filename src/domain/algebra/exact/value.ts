@@ -20,11 +20,7 @@ function numberRatio(numerator: bigint | number, denominator: bigint | number): 
   return ratio(constant(new Fraction(numerator, denominator)));
 }
 
-/**
- * The exact, canonical value of an expression. Throws a `MathError` when it is undefined, not real
- * or too large.
- */
-export function valueOf(expr: Expr): Ratio {
+function computeValue(expr: Expr): Ratio {
   switch (expr.kind) {
     case "number":
       return ratio(constant(expr.value));
@@ -53,6 +49,21 @@ export function valueOf(expr: Expr): Ratio {
     case "plusMinus":
       throw new MathError("ambiguous", "“±” stands for two values, and one is needed here.");
   }
+}
+
+/** Trees are immutable, and successive lines of a solution share most of their subtrees. */
+const valueCache = new WeakMap<Expr, Ratio>();
+
+/**
+ * The exact, canonical value of an expression. Throws a `MathError` when it is undefined, not real
+ * or too large.
+ */
+export function valueOf(expr: Expr): Ratio {
+  const cached = valueCache.get(expr);
+  if (cached) return cached;
+  const value = computeValue(expr);
+  valueCache.set(expr, value);
+  return value;
 }
 
 /** Whether two expressions are equal wherever both are defined. */

@@ -73,7 +73,7 @@ function joinMonomials(left: Monomial, right: Monomial): Monomial {
   };
 }
 
-export function invertFactor(factor: Factor): Factor {
+function invertFactor(factor: Factor): Factor {
   return { ...factor, exponent: factor.exponent.neg() };
 }
 

@@ -11,7 +11,6 @@ import {
   writeFactor,
   writeMonomial,
   writeTerm,
-  type Factor,
   type Monomial,
 } from "./monomial";
 import { isNegated, isOne, unsigned, writerFor } from "./read";

@@ -21,8 +21,8 @@ export function cannotFinish(): MathError {
 }
 
 /** A line is stored as `text` with two markers around each highlight, and must parse again. */
-function assertLineFits(text: string, highlightCount: number): void {
-  if (text.length + 2 * highlightCount > LIMITS.characters) throw tooLarge();
+function isLineTooLong(text: string, highlightCount: number): boolean {
+  return text.length + 2 * highlightCount > LIMITS.characters;
 }
 
 /** Advances `tracks` in parallel, one step for each stage. A shorter track stays at its last stage. */
@@ -54,10 +54,20 @@ function deadEndStep(line: MathNode, rule: string, { verdict, reason }: DeadEnd)
   return { rule, reason: wordReasons([reason]), before: line, after: phrase(verdict), changed: [] };
 }
 
-/** Drops each step that changes only the tree and not the text, which starts as `startText`. */
-function dropUnchangedSteps(steps: readonly Step[], startText: string): Step[] {
-  const texts = [startText, ...steps.map(({ after }) => print(after))];
-  return steps.filter((_, index) => texts[index] !== texts[index + 1]);
+/**
+ * Drops each of `substeps` that does not change the text, which starts as `startText`. Returns none
+ * if a line is too long to be parsed again.
+ */
+function selectSubsteps(substeps: readonly Step[], startText: string): Step[] {
+  const selected: Step[] = [];
+  let previousText = startText;
+  for (const substep of substeps) {
+    const text = print(substep.after);
+    if (isLineTooLong(text, substep.changed.length)) return [];
+    if (text !== previousText) selected.push(substep);
+    previousText = text;
+  }
+  return selected;
 }
 
 function buildSteps(
@@ -75,7 +85,7 @@ function buildSteps(
   }
   const steps = buildParallelSteps(line, rule, shown);
   if (steps.length > 1 || smaller.every(([, stages]) => stages.length === 1)) return steps;
-  const substeps = dropUnchangedSteps(buildParallelSteps(line, rule, smaller), lineText);
+  const substeps = selectSubsteps(buildParallelSteps(line, rule, smaller), lineText);
   return substeps.length > 1 ? steps.map((step) => ({ ...step, substeps })) : steps;
 }
 
@@ -108,7 +118,7 @@ export function applyRules(
       // A rewrite that changes only the tree, and not the text, is no step for a reader.
       if (text === answerText) continue;
       if (earlierTexts.includes(text)) throw cannotFinish();
-      assertLineFits(text, step.changed.length);
+      if (isLineTooLong(text, step.changed.length)) throw tooLarge();
       earlierTexts.push(answerText);
       answerText = text;
       steps.push(steps.length === 0 ? withStartingPlace(step, first) : step);
@@ -133,7 +143,7 @@ export function appendStep<Answer extends MathNode>(
   const text = print(after);
   if (text === print(answer)) return { steps, answer: after };
   const changed = isExpr(after) ? [after] : [];
-  assertLineFits(text, changed.length);
+  if (isLineTooLong(text, changed.length)) throw tooLarge();
   return {
     steps: [...steps, { rule, reason: wordReasons([reason]), before: answer, after, changed }],
     answer: after,

@@ -24,7 +24,7 @@ export interface DeadEnd {
   readonly reason: Reason;
 }
 
-export type NodeOf<Kind extends Expr["kind"]> = Extract<Expr, { kind: Kind }>;
+type NodeOf<Kind extends Expr["kind"]> = Extract<Expr, { kind: Kind }>;
 
 /** `term` is the node itself or, for a product or quotient, the node with its minus sign. */
 type Apply<Node> = (node: Node, term: Expr) => Rewrite | DeadEnd | undefined;

@@ -5,7 +5,7 @@ import { power, product, rational } from "../../syntax/build";
 import type { Expr } from "../../syntax/nodes";
 import { print } from "../../syntax/print";
 import { writeTerm } from "../monomial";
-import { wholeIn, writerFor } from "../read";
+import { contains, wholeIn, writerFor } from "../read";
 import * as say from "../wording/factoring";
 
 interface RepeatedFactor {
@@ -30,6 +30,7 @@ function writeRepeated({ base, multiplicity }: RepeatedFactor): Expr {
 }
 
 function collectFactors(_: Expr, term: Expr): Rewrite | undefined {
+  if (!contains(term, "sum")) return undefined;
   const sums: RepeatedFactor[] = [];
   const singles: RepeatedFactor[] = [];
   let hasRepeat = false;

@@ -56,11 +56,8 @@ export const expandGroups = earlyRule("simplify", "sum", (node) =>
 
 /** Only where it helps: 144 − x² factors well as it stands. */
 export const standardOrder = createFactoringRule("standard-order", ({ node, terms, write }) => {
-  if (
-    isQuadraticInForm(terms) ||
-    findPairing(terms) ||
-    node.terms.some((term) => contains(term, "sum"))
-  )
+  const canHelp = terms.length === 3 ? !isQuadraticInForm(terms) : terms[0]?.coefficient.lt(0);
+  if (!canHelp || findPairing(terms) || node.terms.some((term) => contains(term, "sum")))
     return undefined;
   const sorted = sortedTerms(fromTerms(terms));
   const losesLeadingMinus = terms[0]?.coefficient.lt(0) && sorted[0]?.coefficient.gt(0);

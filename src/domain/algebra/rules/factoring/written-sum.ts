@@ -1,4 +1,5 @@
-import { fingerprint, type Term } from "../../exact/polynomial";
+import { leadingCommonFactor } from "../../exact/division";
+import { fingerprint, termDegree, UNIT, type Term } from "../../exact/polynomial";
 import { termToExpr } from "../../exact/to-expression";
 import { polynomialOf, valueOf } from "../../exact/value";
 import { earlyRule, type Rewrite, type Rule } from "../../steps/rule";
@@ -14,6 +15,8 @@ import { contains, rationalRoot, readAll, writerFor } from "../read";
 export interface WrittenSum {
   readonly node: Sum;
   readonly terms: readonly Term[];
+  /** True for a linear sum with no common factor, on which no factoring rule needs to be tried. */
+  readonly isIrreducible: boolean;
   /** Writes terms as a sum, with the parentheses back in place of their letters. */
   readonly write: (...terms: Term[]) => Expr;
 }
@@ -21,6 +24,12 @@ export interface WrittenSum {
 function parseTerm(expr: Expr): Term | undefined {
   const [term, otherTerm] = polynomialOf(expr)?.values() ?? [];
   return otherTerm ? undefined : term;
+}
+
+function isPrimitiveLinear(terms: readonly Term[]): boolean {
+  if (terms.some((term) => termDegree(term) > 1)) return false;
+  const { coefficient, powers } = leadingCommonFactor(terms);
+  return powers.length === 0 && coefficient.equals(UNIT);
 }
 
 function parseSum(node: Sum): WrittenSum | undefined {
@@ -40,7 +49,7 @@ function parseSum(node: Sum): WrittenSum | undefined {
     const written = sum(parts.map((part) => termToExpr(part, writeNumber)));
     return groups.size > 0 ? substitute(written, groups) : written;
   };
-  return terms && { node, terms, write };
+  return terms && { node, terms, write, isIrreducible: isPrimitiveLinear(terms) };
 }
 
 /** Every method is tried on the same sum, which is read once for all of them. */
@@ -58,7 +67,7 @@ export function createFactoringRule(
 ): Rule {
   return earlyRule(name, "sum", (node) => {
     const written = readSum(node);
-    return written && apply(written);
+    return written && !written.isIrreducible ? apply(written) : undefined;
   });
 }
 
