@@ -1,6 +1,7 @@
 import type { AnswerKey, CheckResult, Verdict } from "../../models/answer";
 import { MathError, tryMath } from "../errors";
 import { parse, refuseLongText } from "../syntax/parse";
+import { restoreExactCoefficients } from "./coefficients";
 import { grade } from "./grade";
 import { otherReadings } from "./readings";
 import { tidyAnswer } from "./tidy";
@@ -23,7 +24,7 @@ function checkAgainst(answer: string, key: AnswerKey, typed: string): CheckResul
       if (!isList && node.kind === "list" && DECIMAL_COMMA.test(text)) {
         throw new MathError("ambiguous", "That comma is unclear. Use a point for a decimal.");
       }
-      return grade(node, expected, key);
+      return grade(restoreExactCoefficients(node, expected), expected, key);
     });
 
   return orUnreadable(() => {

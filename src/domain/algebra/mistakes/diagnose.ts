@@ -45,7 +45,7 @@ function* generateCandidateGroups(input: DiagnosisInput): Generator<readonly Can
     ];
     searched.push(source);
   }
-  // Last, because negated roots more often come from reading factors than from the formula.
+  // Last, because nothing in `written` shows that the formula was used.
   if (!showsFormula) yield searched.flatMap((source) => listFormulaCandidates(source, written));
 }
 

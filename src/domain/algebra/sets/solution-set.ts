@@ -1,6 +1,7 @@
 import { MathError } from "../errors";
-import type { Surd } from "../exact/surds";
+import { signOf, type Surd } from "../exact/surds";
 import { polynomialToExpr } from "../exact/to-expression";
+import { surdOf } from "../exact/value";
 import { negation, sum } from "../syntax/build";
 import type { Expr, List, MathNode, Relation } from "../syntax/nodes";
 import {
@@ -27,6 +28,14 @@ import { possibleZeros } from "./zeros";
 export function signCases(node: MathNode): MathNode[] {
   if (!someNode(node, (part) => part.kind === "plusMinus")) return [node];
   return [0, 1].map((at) => mapExpressions(node, (expr) => signChoices(expr)[at] ?? expr));
+}
+
+/** Whether `node` takes an even root of a negative number. */
+export function hasNonRealValue(node: MathNode): boolean {
+  return someNode(node, (part) => {
+    const radicand = part.kind === "root" && part.index !== 3 ? surdOf(part.radicand) : undefined;
+    return radicand !== undefined && signOf(radicand) < 0;
+  });
 }
 
 export function holdsAt(statement: MathNode, letter: string, value: Surd): boolean {
@@ -71,6 +80,7 @@ export function solutionSet(statement: MathNode, letter: string): RealSet {
   if (statement.kind === "list") return listSet(statement, letter);
   if (statement.kind === "relation") {
     const cases = signCases(statement);
+    if (hasNonRealValue(statement)) return NO_NUMBERS;
     return setWhere(boundariesOf(statement, letter), (value) =>
       cases.some((signCase) => holdsAt(signCase, letter, value)),
     );

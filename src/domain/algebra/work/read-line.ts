@@ -33,7 +33,9 @@ const UNIT =
 
 const DECORATIONS: readonly (readonly [RegExp, string])[] = [
   [/[✓✔✅☑"“”`$\ufe0f]|[\ud83c-\ud83e][\udc00-\udfff]/g, " "],
+  [/(=[^=]*[\w)])(?: {2,}|\t+)(?=[\w(][^=]*=)(?!or\b|and\b)/gi, "$1, "],
   [/\s+/g, " "],
+  [/(\d) ?x ?(?=10 ?\^)/gi, "$1×"],
   [/^ ?(?:step|line) ?\d+ ?[.:)]? /i, ""],
   [/\((?=[^()]*\b(?!sqrt|cbrt)[a-z]{5})[^()]*\)|\((?:add|sub|foil|true)\b[^()]*\)/gi, ""],
   [/\?=|=\?|≟|[≈~]=?/g, "="],
@@ -49,6 +51,8 @@ const QUANTITIES: readonly (readonly [RegExp, string])[] = [
   [/\by[- ]?int(?:ercept)? ?(?:[=:]|is)? ?(?=[-\d])/gi, "y="],
   [/\bslope ?(?:[=:]|is|(?=[-\d]))/gi, "m="],
   [/\bdiscriminant ?(?:[=:]|is|(?=[-\d]))|[Δ∆] ?=/gi, "D="],
+  [/^(?:one|1) (?:real )?(?:solution|root)$/i, "1"],
+  [/^(?:two|2) (?:real )?(?:solution|root)s$/i, "2"],
   [/\brise\b|[Δ∆]y/gi, "(y_2-y_1)"],
   [/\brun\b|[Δ∆]x/gi, "(x_2-x_1)"],
   [/\b([xy])([12]) ?- ?\1([12])\b/gi, "$1_$2-$1_$3"],

@@ -5,7 +5,7 @@ import { rationalOf } from "../../exact/value";
 import { decimalPlaces } from "../../exact/integers";
 import type { Expr } from "../../syntax/nodes";
 
-const PLACES_THAT_COUNT = 4;
+export const PLACES_THAT_COUNT = 4;
 /** Below this, four places hold too few digits to tell two answers apart. */
 const SMALLEST_TO_ROUND = constant(new Fraction(1, 100));
 

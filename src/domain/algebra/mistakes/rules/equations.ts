@@ -63,6 +63,18 @@ function removeTermFromOneSide(relation: Relation, written: MathNode): Relation[
     );
 }
 
+/** 5x = 2x + 15 → 3x = 2x + 15 */
+function subtractFromOppositeSide(relation: Relation, written: MathNode): Relation[] {
+  const hasVariablesOnBothSides = (line: MathNode): boolean =>
+    line.kind === "relation" && !line.sides.some(isConstant);
+  if (![relation, written].every(hasVariablesOnBothSides)) return [];
+  return listMovableTerms(relation, written).map(({ sideIndex, term, remainder }) =>
+    replaceSide(relation, sideIndex, sum([remainder, term]), (other) =>
+      sum([other, negation(term)]),
+    ),
+  );
+}
+
 /**
  * Removes the coefficient from each side that is a single term, and replaces the other sides with
  * the result of `undo`. A negative coefficient yields both directions of an inequality.
@@ -139,6 +151,7 @@ export const EQUATION_RULES: RuleTable<RelationRule> = [
   ["drop-negative-coefficient", dropCoefficientSign],
   ["move-term-keep-sign", moveTermKeepingSign],
   ["change-one-side-only", removeTermFromOneSide],
+  ["change-one-side-only", subtractFromOppositeSide],
   ["multiply-instead-of-divide", (relation) => undoCoefficient(relation, isMultiplier, multiply)],
   ["divide-instead-of-multiply", (relation) => undoCoefficient(relation, isDivisor, multiply)],
   ["subtract-coefficient", subtractCoefficient],

@@ -1,5 +1,6 @@
 import type Fraction from "fraction.js";
 import { rationalOf } from "../../exact/value";
+import { subtractSides } from "../../solvers/equations/sides";
 import {
   getDiscriminant,
   getQuadratic,
@@ -85,14 +86,22 @@ function createFormulaRule(listRoots: (quadratic: Quadratic) => Expr[]): Relatio
   return (relation) => {
     const [name, otherName] = variablesOf(relation);
     if (!name || otherName || relation.comparators.join() !== "=") return [];
-    const quadratic = getQuadratic(sum([relation.sides[0], negation(relation.sides[1])]), name);
-    return quadratic ? listRoots(quadratic).map((roots) => equation(variable(name), roots)) : [];
+    const quadratic = getQuadratic(subtractSides(relation), name);
+    if (!quadratic || quadratic.b.equals(0)) return [];
+    return listRoots(quadratic).map((roots) => equation(variable(name), roots));
   };
 }
 
 const keepSignOfB = createFormulaRule((quadratic) => [
   buildFormula(quadratic.b, getDiscriminant(quadratic), quadratic.a.mul(2)),
 ]);
+
+/** x² − x − 12 = 0 → x = −4 or x = 3. Rational roots come from factors, not from the formula. */
+function negateRationalRoots(relation: Relation, written: MathNode): MathNode[] {
+  const listsRationals =
+    written.kind === "list" && !someNode(written, ({ kind }) => kind === "root");
+  return listsRationals ? keepSignOfB(relation, written) : [];
+}
 
 const flipDiscriminantSign = createFormulaRule((quadratic) =>
   listFaultyDiscriminants(quadratic).map((discriminant) =>
@@ -112,6 +121,7 @@ const misplaceDenominator = createFormulaRule((quadratic) => {
 
 export const QUADRATIC_RULES: RuleTable<RelationRule> = [
   ["root-sign-copied", copyRootSigns],
+  ["root-sign-copied", negateRationalRoots],
   ["zero-product-without-zero", splitNonzeroProduct],
   ["complete-square-one-side", completeSquareOnOneSide],
 ];

@@ -1,11 +1,12 @@
 import { uniqBy } from "es-toolkit";
 import { lcm } from "../../exact/integers";
-import { rationalOf } from "../../exact/value";
+import { rationalOf, valueOf } from "../../exact/value";
+import { allLinks } from "../../sets/equivalence";
 import { differenceOf, linksOf } from "../../sets/links";
 import { power, product, quotient, rational, sum } from "../../syntax/build";
 import type { Expr, MathNode, Relation } from "../../syntax/nodes";
 import { print } from "../../syntax/print";
-import { termsOf, variablesOf } from "../../syntax/traverse";
+import { signChoices, termsOf, variablesOf } from "../../syntax/traverse";
 import type { RelationRule, RuleTable } from "./rule";
 import { mapSides } from "./sides";
 import { isConstant, joinFactors, splitFactors } from "./terms";
@@ -28,10 +29,18 @@ function scalePartially(relation: Relation, multiplier: Expr, skippable: Expr[])
   );
 }
 
-/** 2x + 4 = 10 → x + 4 = 5 */
-function divideSomeTerms(relation: Relation): Relation[] {
+function hasOnlyIntegers(line: MathNode): boolean {
+  return allLinks(line)
+    .flatMap(({ left, right }) => [left, right].flatMap(signChoices))
+    .every((side) =>
+      [...valueOf(side).top.values()].every(({ coefficient }) => coefficient.d === 1n),
+    );
+}
+
+/** 2x + 4 = 10 → x + 4 = 5. A division that leaves fractions counts only if `written` has some. */
+function divideSomeTerms(relation: Relation, written: MathNode): Relation[] {
   const terms = relation.sides.flatMap(termsOf);
-  return terms.flatMap((term) => {
+  const results = terms.flatMap((term) => {
     const factors = splitFactors(term);
     const top = factors.top.filter(isConstant);
     if (isConstant(term) || factors.bottom.length > 0 || top.length === 0) return [];
@@ -39,6 +48,7 @@ function divideSomeTerms(relation: Relation): Relation[] {
     const reciprocal = quotient(rational(1), joinFactors({ ...factors, top }));
     return scalePartially(relation, reciprocal, otherTerms);
   });
+  return results.length > 0 && hasOnlyIntegers(written) ? results.filter(hasOnlyIntegers) : results;
 }
 
 /** The written denominators of `term`. A decimal coefficient counts as a power of ten. */

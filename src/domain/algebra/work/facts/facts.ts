@@ -39,8 +39,8 @@ export function createScope(values: Readonly<Record<string, Expr | undefined>>):
 }
 
 /** The points of an engine answer, written either as "(1, 2), (3, 4)" or as "x=1, y=2". */
-export function listPoints(answer: MathNode | undefined): Point[] {
-  const items = answer ? itemsOf(answer) : [];
+export function listPoints(answer: MathNode): Point[] {
+  const items = itemsOf(answer);
   const assigned = items.flatMap((item) => (item.kind === "relation" ? [item.sides[1]] : []));
   const tuples = items.flatMap((item) => (item.kind === "tuple" ? [item.items] : []));
   return [assigned, ...tuples].flatMap(([x, y]): Point[] => (x && y ? [[x, y]] : []));

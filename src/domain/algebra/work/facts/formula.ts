@@ -1,12 +1,17 @@
 import { sideOpposite } from "../../checking/shapes/equations";
 import { allLinks, sameFormula } from "../../sets/equivalence";
 import type { Link } from "../../sets/links";
+import { holds } from "../../sets/truth";
 import type { ProblemOf } from "../../solvers/problem";
-import { power, rational } from "../../syntax/build";
+import { equation, power, rational } from "../../syntax/build";
 import type { MathNode } from "../../syntax/nodes";
-import { print } from "../../syntax/print";
-import { expressionsIn, variablesOf } from "../../syntax/traverse";
-import { isFullySimplified, splitChain, substituteLine } from "../judges/statements";
+import { expressionsIn, signChoices, variablesOf } from "../../syntax/traverse";
+import {
+  isEqualityChain,
+  isFullySimplified,
+  splitChain,
+  substituteLine,
+} from "../judges/statements";
 import type { Facts } from "./facts";
 
 /** Rewrites r = ±√A as r² = A. */
@@ -17,10 +22,10 @@ function removeSquareRoot(link: Link): Link {
 }
 
 /** The facts of a formula, or of an inequality in two variables, to be solved for one variable. */
-export function getFormulaFacts(problem: ProblemOf<"solve">, answer?: MathNode): Facts {
+export function getFormulaFacts(problem: ProblemOf<"solve">, answer: MathNode): Facts {
   const { statement, unknown, values = new Map() } = problem;
   const given = substituteLine(statement, values);
-  const expected = (answer ? allLinks(answer) : []).map(({ right }) => right);
+  const expected = allLinks(answer).flatMap(({ right }) => signChoices(right));
   const isAnswer = (item: MathNode): boolean =>
     splitChain(item)
       .flatMap(allLinks)
@@ -30,14 +35,24 @@ export function getFormulaFacts(problem: ProblemOf<"solve">, answer?: MathNode):
           isFullySimplified(value) ||
           expected.some((own) => expressionsIn(value).length <= expressionsIn(own).length),
       );
+  const isSatisfiedByAnswer = ({ left, comparator, right }: Link): boolean => {
+    const claim = equation(left, right);
+    return (
+      comparator === "=" &&
+      isEqualityChain(given) &&
+      !holds(claim) &&
+      expected.some((value) => holds(claim, new Map([[unknown, value]])))
+    );
+  };
   return {
     variables: variablesOf(statement),
     unknown,
     givens: [given],
     scopes: [(name) => values.get(name)],
-    values: expected.filter((value) => !print(value).includes("±")),
+    values: isEqualityChain(given) ? expected : [],
     goals: [isAnswer],
     isConsequence: (link) =>
+      isSatisfiedByAnswer(link) ||
       allLinks(given).some((own) =>
         sameFormula(removeSquareRoot(own), removeSquareRoot(link), unknown),
       ),

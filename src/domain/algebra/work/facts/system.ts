@@ -4,6 +4,7 @@ import { listSystemCandidates } from "../../mistakes/rules/systems";
 import { isConstant } from "../../mistakes/rules/terms";
 import { allLinks } from "../../sets/equivalence";
 import { differenceOf, type Link } from "../../sets/links";
+import { hasNonRealValue } from "../../sets/solution-set";
 import { isCombinationOf } from "../../sets/span";
 import { holds } from "../../sets/truth";
 import type { Point, ProblemOf, Values } from "../../solvers/problem";
@@ -24,7 +25,7 @@ function createCoordinateGoal(name: string): Goal {
   };
 }
 
-export function getSystemFacts({ equations }: ProblemOf<"system">, answer?: MathNode): Facts {
+export function getSystemFacts({ equations }: ProblemOf<"system">, answer: MathNode): Facts {
   const system = list(equations, "and");
   const variables = variablesOf(system).sort();
   const rows = allLinks(system).map((link) => differenceOf(link).top);
@@ -33,15 +34,16 @@ export function getSystemFacts({ equations }: ProblemOf<"system">, answer?: Math
     new Map(variables.map((name, index) => [name, point[index] ?? point[0]]));
 
   const isDependent = rows.slice(1).every((row) => isCombinationOf(row, rows.slice(0, 1)));
-  const phrases: Phrase[] = answer?.kind === "phrase" ? [answer.phrase] : [];
+  const phrases: Phrase[] = answer.kind === "phrase" ? [answer.phrase] : [];
   if (isCombinationOf(ONE, rows)) phrases.push("no solution");
   else if (isDependent) phrases.push("infinitely many solutions");
 
   const isConsequence = (link: Link): boolean => {
     if (link.comparator !== "=") return false;
+    const claim = relation(link.left, "=", link.right);
+    if (hasNonRealValue(claim)) return phrases.includes("no solution");
     const { top } = differenceOf(link);
     if (top.size === 0) return isDependent;
-    const claim = relation(link.left, "=", link.right);
     return isCombinationOf(top, rows) || points.some((point) => holds(claim, toValues(point)));
   };
   const pointGoals =

@@ -1,9 +1,12 @@
-import { equals } from "../../exact/polynomial";
+import { tryMath } from "../../errors";
+import { divideExactly } from "../../exact/division";
+import { degree, equals, ZERO } from "../../exact/polynomial";
 import type { Surd } from "../../exact/surds";
 import { rationalOf } from "../../exact/value";
 import type { MistakeId } from "../../mistakes/catalog";
 import { isConstant, isSum, splitFactors } from "../../mistakes/rules/terms";
 import { allLinks } from "../../sets/equivalence";
+import { differenceOf } from "../../sets/links";
 import { contains, edgesOf, finiteMembers, sameSet, type RealSet } from "../../sets/real-set";
 import { boundariesOf, holdsAt } from "../../sets/solution-set";
 import { possibleZeros } from "../../sets/zeros";
@@ -30,6 +33,24 @@ export function findUncovered(solutions: RealSet, cases: readonly RealSet[]): Su
   return edgesOf(solutions)
     .filter((edge) => !cases.some((set) => sameSet(set, edge)))
     .flatMap(({ cuts }) => cuts);
+}
+
+/**
+ * Whether `statement`, whose solutions `set` are some of those of `problem`, is a branch of it. A
+ * nonlinear branch must be a factor: x² + 1 = 0 can be one, but (x − 7)² = 0 is not one of x² = 49.
+ */
+export function isCaseOf(
+  statement: MathNode,
+  set: RealSet,
+  problem: MathNode,
+  unknown: string,
+): boolean {
+  const [factor, whole] = [statement, problem].map((node) => {
+    const [link, otherLink] = allLinks(node);
+    const outcome = tryMath(() => (link && !otherLink ? differenceOf(link).top : ZERO));
+    return outcome.ok && degree(outcome.value, unknown) > 1 ? outcome.value : undefined;
+  });
+  return factor && whole ? divideExactly(whole, factor) !== undefined : set.cuts.length > 0;
 }
 
 function hasVariableOutsideSquare(node: MathNode): boolean {

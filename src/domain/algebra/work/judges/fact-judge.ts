@@ -1,6 +1,7 @@
 import { samePhrase } from "../../checking/grade";
 import { MathError, tryMath } from "../../errors";
 import { sameValue, valueOf } from "../../exact/value";
+import { tooLarge } from "../../limits";
 import type { MistakeId } from "../../mistakes/catalog";
 import { diagnoseLine } from "../../mistakes/diagnose";
 import { isConstant } from "../../mistakes/rules/terms";
@@ -37,6 +38,7 @@ function isIdentity({ left, comparator, right }: Link): boolean {
 
 function isUndefined(expr: Expr): boolean {
   const outcome = tryMath(() => valueOf(expr));
+  if (!outcome.ok && outcome.fault === "too-large") throw tooLarge();
   return !outcome.ok && outcome.fault === "undefined";
 }
 
@@ -118,9 +120,11 @@ export class FactJudge implements Judge {
     );
   }
 
-  /** `claim`, followed for a point by an equation for each wrong coordinate. */
+  /** `claim` and what it may stand for: a value of the unknown, or the coordinates of a point. */
   private listInterpretations(claim: MathNode): MathNode[] {
-    if (claim.kind !== "tuple") return [claim];
+    const { unknown } = this.facts;
+    if (isExpr(claim) && unknown && !isConstant(claim)) return [equation(variable(unknown), claim)];
+    if (claim.kind !== "tuple") return [claim, ...(isConstant(claim) ? getEqualSides(claim) : [])];
     const coordinates = this.facts.variables.flatMap((name, index) =>
       claim.items.slice(index, index + 1).map((value) => equation(variable(name), value)),
     );
@@ -176,8 +180,13 @@ export class FactJudge implements Judge {
     const otherLinks = links.filter((link) => !this.facts.isConsequence(link));
     if (!otherLinks.every(isIdentity)) return undefined;
     if (otherLinks.length < links.length || reading !== item) return "correct";
-    if (!isBareComparison(reading))
-      return links.every(({ left }) => isValue(left)) ? "correct" : "note";
-    return this.isAfterCalculation || this.isFinished() ? "note" : undefined;
+    if (isBareComparison(reading) && sides.length > 0) {
+      return this.isAfterCalculation || this.isFinished() ? "note" : undefined;
+    }
+    const [written] = sides;
+    if (written && isValue(written)) return "correct";
+    // "(4 − 1)/(8 − 2) = 3/6" is true, but as a slope it is a known mistake rather than side work.
+    const problemCandidates = written?.kind === "quotient" ? this.facts.listCandidates?.([]) : [];
+    return written && diagnoseLine({ written, problemCandidates }) ? undefined : "note";
   }
 }

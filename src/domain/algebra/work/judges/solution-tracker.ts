@@ -1,8 +1,5 @@
 import { MathError, tryMath } from "../../errors";
-import { divideExactly } from "../../exact/division";
-import { degree } from "../../exact/polynomial";
 import { allLinks } from "../../sets/equivalence";
-import { differenceOf } from "../../sets/links";
 import {
   edgesOf,
   finiteMembers,
@@ -16,8 +13,8 @@ import {
 import { excludedValues, holdsAt, signCases, solutionSet } from "../../sets/solution-set";
 import { relation } from "../../syntax/build";
 import type { MathNode } from "../../syntax/nodes";
-import { itemsOf, someNode } from "../../syntax/traverse";
-import { diagnoseLostSolution, findUncovered, listCandidateRoots } from "./cases";
+import { itemsOf } from "../../syntax/traverse";
+import { diagnoseLostSolution, findUncovered, isCaseOf, listCandidateRoots } from "./cases";
 import { isSolvedForm, isSquareOf } from "./equation-lines";
 import { MESSAGES, type Omission } from "./judge";
 
@@ -58,7 +55,12 @@ export class SolutionTracker {
     const set = this.findSolutions(statement);
     const coverage = set && this.classify(statement, set);
     if (!set || !coverage) return false;
-    const isSolved = isSolvedForm(statement, this.unknown);
+    // In "2x = 4, x = 2" the last item restates the whole line.
+    const isSolved = [statement, ...itemsOf(statement).slice(1).slice(-1)].some(
+      (part) =>
+        isSolvedForm(part, this.unknown) &&
+        (part === statement || sameSet(solutionSet(part, this.unknown), set)),
+    );
     const entry = { line, statement, set, coverage, isSolved };
     this.entries.push(entry);
     if (coverage === "case" || coverage === "boundary") this.cases.push(entry);
@@ -148,7 +150,7 @@ export class SolutionTracker {
     if (itemsOf(statement).some(({ kind }) => kind === "tuple")) return undefined;
     const outcome = tryMath(() => solutionSet(statement, this.unknown));
     if (outcome.ok) return outcome.value;
-    if (outcome.fault === "not-real" || outcome.fault === "undefined") return NO_NUMBERS;
+    if (outcome.fault === "undefined") return NO_NUMBERS;
     if (statement.kind === "phrase") return undefined;
     const members = finiteMembers(this.problem.set) ?? [];
     const keepsSolution = members.some((member) =>
@@ -170,7 +172,7 @@ export class SolutionTracker {
     const candidates = setOf(listCandidateRoots(this.problem.statement, this.unknown));
     if (!isSubset(set, union([this.complete.set, candidates]))) return undefined;
     if (isSubset(solutions, set)) return "superset";
-    return set.cuts.length > 0 || this.isFactor(statement) ? "case" : undefined;
+    return isCaseOf(statement, set, this.problem.statement, this.unknown) ? "case" : undefined;
   }
 
   /** Whether `set` solves one part of a compound inequality, or one side of an absolute value. */
@@ -181,14 +183,5 @@ export class SolutionTracker {
         solutionSet(relation(left, comparator, right), this.unknown),
       );
     return [...edgesOf(this.problem.set), ...parts].some((part) => sameSet(part, set));
-  }
-
-  /** Whether the unsolvable `statement` sets a factor of the problem to zero, as x² + 1 = 0 may. */
-  private isFactor(statement: MathNode): boolean {
-    if (someNode(statement, ({ kind }) => kind === "root" || kind === "plusMinus")) return false;
-    const [whole, factor] = [this.problem.statement, statement].map(
-      (node) => allLinks(node).map((link) => differenceOf(link).top)[0],
-    );
-    return !!whole && !!factor && degree(factor) > 0 && !!divideExactly(whole, factor);
   }
 }

@@ -1,6 +1,6 @@
 import { isPlainNumber } from "../../checking/shapes/numbers";
 import { simplifiedFault } from "../../checking/shapes/simplified";
-import { MathError } from "../../errors";
+import { MathError, tryMath } from "../../errors";
 import type { Values } from "../../solvers/problem";
 import { equation } from "../../syntax/build";
 import { isExpr, type Expr, type MathNode, type Relation } from "../../syntax/nodes";
@@ -45,7 +45,8 @@ export function isTruthRemark(node: MathNode): boolean {
 }
 
 export function isFullySimplified(expr: Expr): boolean {
-  return signChoices(expr).every((choice) => !simplifiedFault(choice));
+  const outcome = tryMath(() => signChoices(expr).every((choice) => !simplifiedFault(choice)));
+  return outcome.ok && outcome.value;
 }
 
 /** Returns `node` itself when `values` has none of its variables. */
