@@ -1,7 +1,7 @@
 import { SKILLS } from "../domain/models/outline";
 import { searchSkills } from "./search";
 
-const found = (query) => searchSkills(query).map(({ id }) => id);
+const findSkillIds = (query) => searchSkills(query).map(({ id }) => id);
 
 test.each([
   ["PEMDAS", "number-operations"],
@@ -19,19 +19,25 @@ test.each([
   ["absolute vlaue", "compound-inequalities"],
   ["y-intercept", "graphing-lines"],
   ["Y‑intercepts", "graphing-lines"],
+  ["y=mx+b", "graphing-lines"],
+  ["f(x)", "functions"],
+  ["rise over run", "slope"],
+  ["point slope", "writing-lines"],
+  ["system of equations", "systems-substitution"],
+  ["graphing inequalities", "inequality-systems"],
   ["FOIL", "polynomial-operations"],
   ["quadradic formula", "solving-quadratics"],
 ])("%s leads to %s", (query, skillId) => {
-  expect(found(query)[0]).toBe(skillId);
+  expect(findSkillIds(query)[0]).toBe(skillId);
 });
 
 test("every skill is found first by its own title", () => {
-  expect(SKILLS.map(({ title }) => found(title)[0])).toEqual(SKILLS.map(({ id }) => id));
+  expect(SKILLS.map(({ title }) => findSkillIds(title)[0])).toEqual(SKILLS.map(({ id }) => id));
 });
 
 test.each(["", "  ", "?!", "the", "photosynthesis", "constructor", "z".repeat(10_000)])(
   "query %# finds nothing",
   (query) => {
-    expect(found(query)).toEqual([]);
+    expect(findSkillIds(query)).toEqual([]);
   },
 );

@@ -13,15 +13,32 @@ const FIELD_WEIGHTS = { title: 6, keywords: 6, summary: 2, lesson: 1 };
 
 type Entry = Record<keyof typeof FIELD_WEIGHTS, string> & { id: SkillId };
 
-const LONGEST_QUERY = 120;
-const MOST_MATCHES = 6;
+const MAX_QUERY_LENGTH = 120;
+const MAX_RESULTS = 6;
+/** Ranks the skill with the keyword "point-slope form" above the one titled "Slope". */
+const PHRASE_BOOST = 3;
 /** A skill that only mentions a word in passing is left out when another one teaches it. */
-const SHARE_OF_BEST_SCORE = 0.25;
-const FILLER = "a an and are by do does for how i in is it me my of on the to what why with";
+const MIN_RELATIVE_SCORE = 0.25;
+const STOP_WORDS = "a an and are by do does for how i in is it me my of on the to what why with";
 
 let index: MiniSearch<Entry> | undefined;
 
-function entryOf({ id, summary, keywords, lesson }: SkillContent): Entry {
+function tokenize(text: string): string[] {
+  return (
+    text
+      .toLowerCase()
+      .replace(/[.'’]/g, "")
+      .match(/[a-z\d]+/g) ?? []
+  );
+}
+
+/** Whether a keyword of the skill contains all of `words`, adjacent and in order. */
+function hasKeywordPhrase(skillId: unknown, words: readonly string[]): boolean {
+  const keywords = SKILL_CONTENTS.find(({ id }) => id === skillId)?.keywords ?? [];
+  return keywords.some((keyword) => tokenize(keyword).join(" ").includes(words.join(" ")));
+}
+
+function buildEntry({ id, summary, keywords, lesson }: SkillContent): Entry {
   return {
     id,
     title: skillOutline(id).title,
@@ -32,15 +49,11 @@ function entryOf({ id, summary, keywords, lesson }: SkillContent): Entry {
 }
 
 function buildIndex(): MiniSearch<Entry> {
-  const filler = new Set(FILLER.split(" "));
+  const stopWords = new Set(STOP_WORDS.split(" "));
   const built = new MiniSearch<Entry>({
     fields: Object.keys(FIELD_WEIGHTS),
-    tokenize: (text) =>
-      text
-        .toLowerCase()
-        .replace(/[.'’]/g, "")
-        .split(/[^a-z\d]+/),
-    processTerm: (term) => (filler.has(term) ? null : term.replace(/(...[^s])s$/, "$1")),
+    tokenize,
+    processTerm: (term) => (stopWords.has(term) ? null : term.replace(/(...[^s])s$/, "$1")),
     searchOptions: {
       boost: FIELD_WEIGHTS,
       prefix: (term) => term.length > 1,
@@ -50,17 +63,20 @@ function buildIndex(): MiniSearch<Entry> {
       weights: { prefix: 0.5, fuzzy: 0.1 },
     },
   });
-  built.addAll(SKILL_CONTENTS.map(entryOf));
+  built.addAll(SKILL_CONTENTS.map(buildEntry));
   return built;
 }
 
-/** The skills that teach the words of a worksheet, best first. Typos and part-words are fine. */
+/** The skills that match `query`, by descending score. Terms match by prefix and with typos. */
 export function searchSkills(query: string): SkillMatch[] {
   index ??= buildIndex();
-  const results = index.search(query.trim().slice(0, LONGEST_QUERY)).slice(0, MOST_MATCHES);
-  const leastScore = (results[0]?.score ?? 0) * SHARE_OF_BEST_SCORE;
+  const words = tokenize(query.trim().slice(0, MAX_QUERY_LENGTH));
+  const boostDocument = (skillId: unknown): number =>
+    words.length > 1 && hasKeywordPhrase(skillId, words) ? PHRASE_BOOST : 1;
+  const results = index.search(words.join(" "), { boostDocument }).slice(0, MAX_RESULTS);
+  const minScore = (results[0]?.score ?? 0) * MIN_RELATIVE_SCORE;
   return results
-    .filter(({ score }) => score >= leastScore)
+    .filter(({ score }) => score >= minScore)
     .flatMap((result) => SKILL_CONTENTS.filter(({ id }) => id === result.id))
     .map(({ id, summary }) => ({ ...skillOutline(id), summary }));
 }

@@ -23,7 +23,7 @@ export const lesson: Lesson = {
       body: `A **product** is the result of multiplying, and a **quotient** is the result of dividing.
         Lose 4 points three times and you are down 12:
         $3(-4)=-12$
-        Multiplying by a negative gives the opposite of that. This is why a negative times a negative is positive:
+        Multiplying by a negative gives the opposite of that. This is why **a negative times a negative is positive**:
         $(-3)(-4)=12$
         **Same signs** give a positive. **Different signs** give a negative. Dividing follows the same rule, but adding does not.`,
     },

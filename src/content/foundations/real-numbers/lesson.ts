@@ -32,7 +32,7 @@ export const lesson: Lesson = {
     },
     {
       name: "rationalizing",
-      title: "Multiplying and dividing roots",
+      title: "Multiplying roots and rationalizing a denominator",
       body: `To **multiply roots**, multiply the numbers under them: $sqrt(2)*sqrt(5)=sqrt(10)$. A root times itself loses its root sign: $sqrt(3)*sqrt(3)=3$.
         That is how you **rationalize a denominator**, which means getting the root out of the bottom of a fraction. Multiply the top and bottom by that root. You are multiplying by $1$, so the value stays the same.
         Let’s simplify:

@@ -18,7 +18,7 @@ export const lesson: Lesson = {
     },
     {
       name: "slope-intercept",
-      title: "What m and b do",
+      title: "Slope-intercept form: what m and b do",
       body: `This is **slope-intercept form**:
         $y=mx+b$
         When $x$ is $0$, only $b$ is left. So **b** is the **y-intercept**, where the line crosses the $y$-axis. Each step right adds another $m$, so **m** is the slope.

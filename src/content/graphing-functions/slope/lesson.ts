@@ -23,7 +23,7 @@ export const lesson: Lesson = {
     },
     {
       name: "four-kinds",
-      title: "Positive, negative, zero or undefined",
+      title: "Four kinds of slope",
       body: `Walk along a line from left to right. Uphill is a **positive slope**. Downhill is a **negative slope**, because going down is a negative rise.
         A flat, **horizontal** line has no rise, so its slope is **zero**.
         A **vertical** line has no run. You can’t divide by $0$, so its slope is **undefined**.`,

@@ -4,9 +4,9 @@ export const lesson: Lesson = {
   cards: [
     {
       name: "balance",
-      title: "An equation is a balance",
+      title: "Keep both sides in balance",
       body: `An **equation** says that two sides are equal. Its **solution** is the number that makes it true.
-        Think of a balance. Change just one side and it tips. Do the same thing to **both sides** and it stays level.
+        Think of a balance. Change just one side and it tips. Do the **same thing to both sides** and it stays level.
         This balance shows $2x+3=9$. Try to get one box alone.`,
       playground: { kind: "balance", left: { boxes: 2, units: 3 }, right: { boxes: 0, units: 9 } },
     },

@@ -31,7 +31,7 @@ export const lesson: Lesson = {
     },
     {
       name: "substitution",
-      title: "Swap a letter for what it equals",
+      title: "Substitution: swap a letter for what it equals",
       body: `The first equation says that $y$ and $2x+1$ are the same number. So you can **plug in** $2x+1$ for $y$ in the other equation. That is the **substitution method**, and it leaves only one letter to solve for.
         Once you have $x$, go back and find $y$.
         $y=2x+1, 3x+y=11$`,

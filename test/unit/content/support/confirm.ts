@@ -1,15 +1,16 @@
 import { existsSync } from "node:fs";
 import { join } from "node:path";
+import { memoize } from "es-toolkit";
 import { checkQuestion } from "../../../../src/domain/algebra/checking/check-question";
 import { readProblem } from "../../../../src/domain/algebra/reading/read-problem";
 import { solve } from "../../../../src/domain/algebra/solvers/solve";
 import { print } from "../../../../src/domain/algebra/syntax/print";
 import { formulasIn, numbersIn, sameMath, valueAt } from "./reading";
 
-function solverFor({ skillId, template }) {
-  const file = join(__dirname, "../solvers", `${skillId}.ts`);
-  return existsSync(file) ? jest.requireActual(file).solvers[template.split(".")[1]] : undefined;
-}
+const loadSolvers = memoize((skillId) => {
+  const filePath = join(__dirname, "../solvers", `${skillId}.ts`);
+  return existsSync(filePath) ? jest.requireActual(filePath).solvers : {};
+});
 
 /** All of the problem's math is printed in the stem, so the engine solves what the student sees. */
 function stemShowsProblem({ stem, problem }) {
@@ -53,7 +54,7 @@ function engineFaults(question) {
 export function keyFaults(question) {
   const { stem, choices, figure, problem } = question;
   const faults = problem ? engineFaults(question) : [];
-  const solver = solverFor(question);
+  const solver = loadSolvers(question.skillId)[question.template.split(".")[1]];
   if (solver) {
     const shown = { stem, formulas: formulasIn(stem), numbers: numbersIn(stem), choices, figure };
     const finding = solver(shown);

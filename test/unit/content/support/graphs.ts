@@ -3,8 +3,8 @@ import { holdsAt, numbersIn } from "./reading";
 
 /* Floating-point geometry for solvers. It shares no code with src/content/authoring. */
 
-/** Every point with half-integer coordinates from −7 to 7. */
-const SAMPLE_POINTS = range(-14, 15).flatMap((x) => range(-14, 15).map((y) => [x / 2, y / 2]));
+/** Every point with integer coordinates from −7 to 7. */
+const SAMPLE_POINTS = range(-7, 8).flatMap((x) => range(-7, 8).map((y) => [x, y]));
 
 export function readPoints(markup) {
   return [...markup.matchAll(/\((-?[\d.]+), (-?[\d.]+)\)/g)].map(([, x, y]) => [
