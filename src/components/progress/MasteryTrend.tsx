@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "../../constants/theme";
 import type { ChartPoint } from "../../domain/learning/weeks";
 import { formatShortDate } from "../../domain/learning/wording";
 import { formatCount } from "../../domain/words";
@@ -26,7 +27,7 @@ function describePoint({ weekStart, mastery, questions }: ChartPoint): string {
 export function MasteryTrend({ points }: { readonly points: readonly ChartPoint[] }): ReactElement {
   const { largeText } = useTheme();
   const [isListView, setIsListView] = useState(largeText);
-  const lines = points.map(describePoint);
+  const description = `Mastery chart. ${points.map(describePoint).join(". ")}.`;
   const bars = points.map(({ weekStart, mastery }) => ({
     label: formatShortDate(weekStart).replace(" ", "\n"),
     value: mastery,
@@ -35,15 +36,20 @@ export function MasteryTrend({ points }: { readonly points: readonly ChartPoint[
     <Card>
       <AppText color="muted">{describeTrend(points)}</AppText>
       {isListView ? (
-        <View role="list">
-          {lines.map((line) => (
-            <AppText key={line} role="listitem" variant="caption">
-              {line}
-            </AppText>
+        <View role="list" style={styles.list}>
+          {points.map(({ weekStart, mastery, questions }) => (
+            <View key={weekStart} accessible role="listitem">
+              <AppText variant="strong">
+                {formatShortDate(weekStart)}: mastery {mastery}
+              </AppText>
+              <AppText variant="caption" color="muted">
+                {formatCount(questions, "question")} that week
+              </AppText>
+            </View>
           ))}
         </View>
       ) : (
-        <BarChart bars={bars} description={`Mastery chart. ${lines.join(". ")}.`} />
+        <BarChart bars={bars} description={description} />
       )}
       <Button
         variant="text"
@@ -54,3 +60,5 @@ export function MasteryTrend({ points }: { readonly points: readonly ChartPoint[
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ list: { gap: SPACE.sm } });

@@ -71,7 +71,7 @@ const useStyles = themedStyles(({ colors, largeText, fontScale }) => ({
   row: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "center",
+    alignItems: largeText ? "flex-start" : "center",
     columnGap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
     paddingVertical: 10,

@@ -1,6 +1,6 @@
 /**
- * A browser makes PDFs through its print dialog. There expo-print prints the app itself, so the
- * page is printed from a frame of its own, in which no script can run.
+ * Opens the browser's print dialog. On the web expo-print ignores `html` and prints the current
+ * page, so this prints from a sandboxed iframe with scripts disabled.
  */
 export async function sharePdf(html: string): Promise<void> {
   const frame = Object.assign(document.createElement("iframe"), { hidden: true, srcdoc: html });
