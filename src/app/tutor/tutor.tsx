@@ -40,7 +40,8 @@ export default function Tutor({ navigation, route }: ScreenProps<"Tutor">): Reac
   const { exchanges, newestAskId } = conversation;
   const lastExchange = exchanges[exchanges.length - 1];
   const isAvailable = isOnline && tutorAsks > 0;
-  const isEmpty = conversation.isLoaded && !lastExchange && !attachment && !isPending && !failure;
+  const isEmpty =
+    conversation.isLoaded && !lastExchange && !attachment && failure?.reason !== "crisis";
 
   const sendText = async (message: string): Promise<void> => {
     const result = await sendQuery(

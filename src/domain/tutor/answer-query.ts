@@ -1,12 +1,12 @@
-import memoizeOne from "memoize-one";
 import type { Refusal } from "../algebra/errors";
+import type { SkillId } from "../models/course";
 import type { TutorQuery, TutorReply } from "../models/tutor";
 import type { Random } from "../random";
 import { buildConceptReply } from "./concept-reply";
 import { answerFollowUp, restoreWalkthrough } from "./follow-up";
 import { isConceptQuestion, parseFollowUp } from "./intent";
-import { createLessonSearch } from "./lesson-search";
-import { listTeachingCards, type CourseLibrary } from "./library";
+import { searchLessons } from "./lesson-search";
+import type { CourseLibrary } from "./library";
 import { parseMessage, splitStatedAnswer, type ParsedMessage } from "./parse-message";
 import { buildQuestionReply } from "./question-reply";
 import { declineWith, type TutorResult } from "./result";
@@ -22,9 +22,7 @@ export interface TutorContext {
   readonly random: Random;
 }
 
-const getLessonSearch = memoizeOne((library: CourseLibrary) =>
-  createLessonSearch(listTeachingCards(library)),
-);
+const MIN_WORD_PROBLEM_WORD_COUNT = 15;
 
 export function answerProblem({ walkthrough, work }: ParsedMessage): TutorResult {
   if (walkthrough.steps.length === 0) {
@@ -70,19 +68,27 @@ function answerConcept(
   { library, random }: TutorContext,
 ): TutorResult | undefined {
   if (!text.trim() || !isConceptQuestion(text)) return undefined;
-  const match = getLessonSearch(library)(text).find(({ isOnTopic }) => isOnTopic);
+  const match = searchLessons(library, text).find(({ isOnTopic }) => isOnTopic);
   return match && { reply: buildConceptReply(match, library, random) };
+}
+
+function findNearestSkill(text: string, library: CourseLibrary): SkillId | undefined {
+  // A word problem's narrative matches lessons by accident.
+  if (text.split(/\s+/).length >= MIN_WORD_PROBLEM_WORD_COUNT) return "linear-word-problems";
+  return searchLessons(library, text.replace(/\b[a-z]\b/gi, ""))[0]?.skill.id;
 }
 
 function declineUnparsed(text: string, failure: Refusal, library: CourseLibrary): TutorResult {
   const hasMath = /[\d=<>^+]/.test(text);
   if (failure.fault === "empty" || (hasMath && failure.fault !== "unsupported"))
     return declineWith(failure.message);
-  const [nearest] = hasMath ? getLessonSearch(library)(text) : [];
   const message = hasMath
     ? "I'm not sure enough about that one to teach it. If you can write it as an equation, type that and I'll take it from there."
     : "I can only help with Algebra I. Type a problem from your homework, or ask about an idea, like “what is slope?”";
-  return { ...declineWith(message, nearest?.skill.id), isUnparsed: true };
+  return {
+    ...declineWith(message, hasMath ? findNearestSkill(text, library) : undefined),
+    isUnparsed: true,
+  };
 }
 
 /** The tutor's entry point. It is pure, and uses only the algebra engine and the lessons. */

@@ -1,3 +1,4 @@
+import { describeProblem } from "../algebra/solvers/describe";
 import { listOtherMethods } from "../algebra/solvers/other-methods";
 import type { TutorReply, TutorTopic } from "../models/tutor";
 import type { Random } from "../random";
@@ -6,7 +7,7 @@ import type { CourseLibrary } from "./library";
 import { buildTranslationWalkthrough } from "./model-translation";
 import { declineWith, type TutorResult } from "./result";
 import { findSimilarProblem } from "./similar-problem";
-import { buildStepExplanation } from "./step-explanation";
+import { explainStep } from "./step-explanation";
 import {
   buildQuestionWalkthrough,
   buildTextWalkthrough,
@@ -31,7 +32,12 @@ function buildBaseWalkthrough(
 function selectMethod(walkthrough: Walkthrough, methodIndex: number): Walkthrough | undefined {
   const solution = walkthrough.solution && listOtherMethods(walkthrough.solution)[methodIndex];
   const topic = { ...walkthrough.topic, methodIndex, startLine: undefined };
-  return solution && { ...replaceSolution(walkthrough, solution), topic };
+  if (!solution) return undefined;
+  return {
+    ...replaceSolution(walkthrough, solution),
+    understood: describeProblem(solution.problem),
+    topic,
+  };
 }
 
 /** Rebuilds the walkthrough that an earlier reply showed. */
@@ -68,7 +74,7 @@ function showAnotherMethod(walkthrough: Walkthrough): TutorResult {
   return { reply: buildWalkthroughReply(next, "Here is another way. It reaches the same answer.") };
 }
 
-export interface FollowUpContext {
+interface FollowUpContext {
   /** The latest reply whose steps the student may refer to. */
   readonly previous: TutorReply;
   readonly library: CourseLibrary;
@@ -92,14 +98,12 @@ export function answerFollowUp(
         reply: buildWalkthroughReply(findSimilarProblem(walkthrough, library, random), opening),
       };
     }
-    case "explain-step": {
-      const similar = findSimilarProblem(walkthrough, library, random);
-      return buildStepExplanation(
-        followUp.stepNumber ?? previous.steps.length,
+    case "explain-step":
+      return explainStep(followUp.stepNumber ?? previous.steps.length, {
         previous,
         walkthrough,
-        similar,
-      );
-    }
+        library,
+        random,
+      });
   }
 }

@@ -1,19 +1,19 @@
+import memoizeOne from "memoize-one";
 import MiniSearch, { type SearchResult } from "minisearch";
 import { stemmer } from "stemmer";
 import { proseOf, readMarkup } from "../typeset/markup";
-import type { SkillCard } from "./library";
+import { listTeachingCards, type CourseLibrary, type SkillCard } from "./library";
 
 export interface LessonMatch extends SkillCard {
   /** The query is about this card, as opposed to sharing an incidental word with it. */
   readonly isOnTopic: boolean;
 }
 
-/** Returns the cards that match `query`, best first. */
-export type LessonSearch = (query: string) => LessonMatch[];
-
 const FIELD_WEIGHTS = { title: 3, definedTerms: 3, skill: 2, body: 1 };
 /** An on-topic card matches more than this fraction of the query's terms. */
 const MIN_TERM_COVERAGE = 0.5;
+/** A lesson's first card introduces its topic, so it wins a query that only names the topic. */
+const FIRST_CARD_BOOST = 1.25;
 const MIN_FUZZY_TERM_LENGTH = 6;
 
 const STOP_WORDS = new Set(
@@ -59,22 +59,29 @@ function isOnTopic({ queryTerms, match }: SearchResult, query: string): boolean 
   return matchesKeyField && queryTerms.filter(isWord).length > termCount * MIN_TERM_COVERAGE;
 }
 
-export function createLessonSearch(cards: readonly SkillCard[]): LessonSearch {
+const getIndex = memoizeOne((library: CourseLibrary) => {
+  const cards = listTeachingCards(library);
   const index = new MiniSearch({
     fields: Object.keys(FIELD_WEIGHTS),
     tokenize,
     processTerm: (word) => stemmer(word),
     searchOptions: {
       boost: FIELD_WEIGHTS,
+      boostDocument: (id: number) =>
+        cards[id]?.skill === cards[id - 1]?.skill ? 1 : FIRST_CARD_BOOST,
       fuzzy: (term) => term.length >= MIN_FUZZY_TERM_LENGTH && 1,
       weights: { fuzzy: 0.3, prefix: 0 },
     },
   });
   index.addAll(cards.map((card, id) => ({ id, ...extractFields(card) })));
+  return { cards, index };
+});
 
-  return (query) =>
-    index.search(query).flatMap((result) => {
-      const card = cards[result.id as number];
-      return card ? [{ ...card, isOnTopic: isOnTopic(result, query) }] : [];
-    });
+/** Returns the lesson cards that match `query`, best first. */
+export function searchLessons(library: CourseLibrary, query: string): LessonMatch[] {
+  const { cards, index } = getIndex(library);
+  return index.search(query).flatMap((result) => {
+    const card = cards[result.id as number];
+    return card ? [{ ...card, isOnTopic: isOnTopic(result, query) }] : [];
+  });
 }

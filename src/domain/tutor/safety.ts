@@ -18,8 +18,10 @@ const SELF_HARM = new RegExp(
 );
 
 export function mentionsSelfHarm(text: string): boolean {
+  // After a number, "kms" is kilometers.
+  const withoutDistances = text.replace(/\d ?kms\b/gi, "");
   return SELF_HARM.test(
-    text
+    withoutDistances
       .toLowerCase()
       .replace(/['’]/g, "")
       .replace(/[^a-z]+/g, " "),

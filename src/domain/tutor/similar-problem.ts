@@ -6,6 +6,7 @@ import type { CourseLibrary } from "./library";
 import { buildQuestionWalkthrough, buildTextWalkthrough, type Walkthrough } from "./walkthrough";
 
 const MAX_CANDIDATE_COUNT = 150;
+const QUESTION_DRAW_COUNT = 4;
 const MAX_OFFSET = 6;
 /** An integer above 1 that is not an exponent, a subscript or part of a longer numeral. */
 const REPLACEABLE_INTEGER = /(^|[^\d.,^_]|\D,)([2-9]|[1-9]\d+)(?!\d|[.,]\d{3}|\.\d)/g;
@@ -25,8 +26,10 @@ function getSignature({ steps, answer }: Walkthrough): string {
 
 function findNumericVariant(original: Walkthrough, random: Random): Walkthrough | undefined {
   const text = original.solution ? original.understood : original.topic.problemText;
-  if (!text) return undefined;
-  const signature = getSignature(original);
+  // Solved again, because `original` may show only the steps after the student's own work.
+  const reference = buildTextWalkthrough(text ?? "");
+  if (!text || !reference.ok) return undefined;
+  const signature = getSignature(reference.value);
   for (let count = 0; count < MAX_CANDIDATE_COUNT; count += 1) {
     const variantText = perturbIntegers(text, random);
     const variant = buildTextWalkthrough(variantText);
@@ -60,5 +63,10 @@ export function findSimilarProblem(
   const variant = question ? undefined : findNumericVariant(original, random);
   if (variant) return variant;
   const templateId = question?.template ?? pickTemplateId(skillId, library, random);
-  return buildQuestionWalkthrough(library.makeQuestion(templateId, random.seed()));
+  const drawn = Array.from({ length: QUESTION_DRAW_COUNT }, () =>
+    library.makeQuestion(templateId, random.seed()),
+  );
+  return buildQuestionWalkthrough(
+    random.pick(preferring(drawn, ({ answer }) => answer !== original.answer)),
+  );
 }

@@ -1,9 +1,14 @@
 import { stepMarkup, type Step } from "../algebra/steps/step";
 import type { TutorReply } from "../models/tutor";
-import { formula } from "../typeset/markup";
+import type { Random } from "../random";
+import { formula, proseOf } from "../typeset/markup";
 import { buildWholeProblemCheck } from "./check-question";
+import { buildConceptReply } from "./concept-reply";
+import { searchLessons } from "./lesson-search";
+import { listTeachingCards, type CourseLibrary } from "./library";
 import { findPrinciple } from "./principles";
 import { declineWith, type TutorResult } from "./result";
+import { findSimilarProblem } from "./similar-problem";
 import type { Walkthrough } from "./walkthrough";
 
 /** Matches by suffix, because `displayed` may start with a principle. */
@@ -13,35 +18,58 @@ function findEngineStep(walkthrough: Walkthrough, displayed: string): Step | und
     .find((step) => displayed.endsWith(stepMarkup(step)));
 }
 
-/** Explains step `stepNumber` (1-based) of `previous`, and poses `similar` as the check. */
-export function buildStepExplanation(
-  stepNumber: number,
-  previous: TutorReply,
-  walkthrough: Walkthrough,
-  similar: Walkthrough,
-): TutorResult {
+interface StepContext {
+  readonly previous: TutorReply;
+  readonly walkthrough: Walkthrough;
+  readonly library: CourseLibrary;
+  readonly random: Random;
+}
+
+/** For a step without an engine rule: the card of the problem's lesson that best matches it. */
+function explainFromLesson(
+  displayed: string,
+  { walkthrough, library, random }: StepContext,
+): TutorReply | undefined {
   const { topic } = walkthrough;
-  const displayed = [...previous.steps, ...previous.ending][stepNumber - 1];
-  if (!displayed) return declineWith(`There is no step ${stepNumber}. Which step do you mean?`);
+  const cards = [...searchLessons(library, proseOf(displayed)), ...listTeachingCards(library)];
+  const card = cards.find(({ skill }) => skill.id === topic.skillId);
+  return (
+    card && {
+      ...buildConceptReply(card, library, random),
+      kind: "step-explanation",
+      opening: "Here is the idea behind that step.",
+      topic,
+    }
+  );
+}
+
+function explainFromRule(
+  displayed: string,
+  { walkthrough, library, random }: StepContext,
+): TutorReply | undefined {
   const step = findEngineStep(walkthrough, displayed);
   const principle = findPrinciple(step);
-  if (!step || !principle) {
-    return declineWith(
-      "I can't add anything to that step, but the lesson explains the idea behind it.",
-      topic.skillId,
-    );
-  }
+  if (!step || !principle) return undefined;
   return {
-    reply: {
-      kind: "step-explanation",
-      understood: `Why step ${stepNumber} works`,
-      steps: [
-        `Before this step we had:\n${formula(step.before)}`,
-        principle,
-        ...(step.substeps ?? [step]).map(stepMarkup),
-      ],
-      ...buildWholeProblemCheck(similar),
-      topic,
-    },
+    kind: "step-explanation",
+    understood: "**Why that step works**",
+    steps: [
+      `Before that step we had:\n${formula(step.before)}`,
+      principle,
+      ...(step.substeps ?? [step]).map(stepMarkup),
+    ],
+    ...buildWholeProblemCheck(findSimilarProblem(walkthrough, library, random)),
+    topic: walkthrough.topic,
   };
+}
+
+/** Explains the step of the previous reply that has the 1-based `stepNumber`. */
+export function explainStep(stepNumber: number, context: StepContext): TutorResult {
+  const { steps, ending } = context.previous;
+  const displayed = [...steps, ...ending][stepNumber - 1];
+  const reply =
+    displayed && (explainFromRule(displayed, context) ?? explainFromLesson(displayed, context));
+  return reply
+    ? { reply }
+    : declineWith(`I can't find step ${stepNumber}. Which step do you mean?`);
 }

@@ -1,0 +1,60 @@
+import { print } from "../algebra/syntax/print";
+import { parseWordProblem } from "./parse-word-problem";
+import { solveWordProblem } from "./solve-word-problem";
+import { buildAnswerExpression, describeSetup } from "./wording";
+
+function solveText(text) {
+  const problem = parseWordProblem(text);
+  const solution = problem && solveWordProblem(problem);
+  return solution?.answers
+    .flat()
+    .map((value) => print(buildAnswerExpression(value, problem.decimalPlaces)));
+}
+
+test.each([
+  ["Nine less than four times a number is 31. Find the number.", ["10"]],
+  ["Twice the sum of a number and 6 is 40.", ["14"]],
+  ["7) THE SUM OF A NUMBER AND NEGATIVE FORTY-ONE IS −2", ["39"]],
+  ["One number is 13 more than another. Their sum is 71. Find the numbers.", ["42", "29"]],
+  ["The sum of three consecutive odd integers is 159. Find the integers.", ["51", "53", "55"]],
+  ["what is 35% of 140", ["49"]],
+  ["18 is what percent of 240?", ["7.5"]],
+  ["A price increased from $64 to $80. Find the percent increase.", ["25"]],
+  [
+    "The length of a rectangle is 7 more than its width. Its perimeter is 66 cm. Find its dimensions.",
+    ["20", "13"],
+  ],
+  ["The length of a rectangle is 2 more than the width. The area is 143. Find the width.", ["11"]],
+  [
+    "A triangular flag has an area of 91 square inches and a base of 14 inches. Find its height.",
+    ["13"],
+  ],
+  ["Two angles of a triangle measure 38 and 77 degrees. Find the third angle.", ["65"]],
+  ["Find the simple interest on $1,800 at 3.5% for 18 months.", ["94.5"]],
+  ["10 is what percent of 70? Round to the nearest tenth.", ["14.3"]],
+])("solves %j", (text, expected) => {
+  expect(solveText(text)).toEqual(expected);
+});
+
+test.each([
+  ["an unused number", "A rectangle is 8 feet long and 5 feet wide, with 3 gates. Find its area."],
+  [
+    "an unparsed word that changes the question",
+    "A rectangle is 8 feet long and 5 feet wide. Find half its area.",
+  ],
+  ["mixed units", "A rectangle is 8 feet long and 5 inches wide. Find its area."],
+  ["two possible parses", "The sum of a number and 6 divided by 2 is 10."],
+  ["too few equations", "The sum of two numbers is 20. Find the numbers."],
+  ["no solution in its domain", "The sum of two consecutive integers is 20. Find the integers."],
+  ["a negative length", "The perimeter of a rectangle is 10 and its length is 9. Find the width."],
+])("declines a problem with %s", (_description, text) => {
+  expect(solveText(text)).toBeUndefined();
+});
+
+test("the set-up quotes the words that each equation translates", () => {
+  const problem = parseWordProblem("Nine less than a number is 31. Find the number.");
+  expect(describeSetup(problem)).toEqual([
+    "Start with names. Write $n$ for the number.",
+    "Turn the words “Nine less than a number is 31” into symbols.\n$n-9=31$",
+  ]);
+});
