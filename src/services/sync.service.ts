@@ -72,9 +72,9 @@ export class SyncService {
     // The Learner is first, because its `resetCount` decides what the other steps may write.
     await syncLearner(session);
     await this.record.records.importAttempts(local);
-    await pullEntitlement(session);
     if (isFirstSyncToday) await retryRejectedAttempts(session);
     await uploadQueue(session);
+    await pullEntitlement(session);
     await pullAttempts(session);
     await Promise.all([
       reconcileUsage(session),

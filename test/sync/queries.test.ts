@@ -27,6 +27,19 @@ describe("a day of 20 answers and one tutor ask", () => {
   });
 });
 
+test("a screen gaining focus syncs at most once a minute", async () => {
+  const device = await launchConnectedDevice();
+  await device.sync();
+  const requestCount = device.proxy.exchanges.length;
+
+  await device.services.sync.runIfStale();
+  expect(device.proxy.exchanges).toHaveLength(requestCount);
+
+  device.clockOffsetMs = 60_000;
+  await device.services.sync.runIfStale();
+  expect(device.proxy.exchanges.length).toBeGreaterThan(requestCount);
+});
+
 // The emulator runs a query without its index. Production rejects it.
 test("the declared indexes are exactly those that the queries require", async () => {
   const device = await launchConnectedDevice();

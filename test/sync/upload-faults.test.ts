@@ -39,6 +39,20 @@ test("fault 5: of 2,000 queued attempts, 1,999 upload and the invalid one is kep
   expect((await device.launch()).snapshot).toMatchObject({ pendingCount: 0, rejectedCount: 1 });
 }, 180_000);
 
+test("a valid attempt that the server denied is uploaded at the next launch", async () => {
+  const attempts = await device.recordAttempts(2);
+  device.proxy.selectFault = (request) => isAttemptUpload(request) && { status: 403, body: "{}" };
+  await device.sync();
+  expect(device.snapshot.rejectedCount).toBe(2);
+  device.proxy.selectFault = undefined;
+
+  await device.launch();
+  await device.sync();
+
+  expect(await readAttemptIds(device.uid)).toEqual(getSortedIds(attempts));
+  expect(device.snapshot.rejectedCount).toBe(0);
+});
+
 test.each([200, 400, 403, 511])(
   "fault 6: a captive portal that responds %i leaves the queue intact",
   async (status) => {

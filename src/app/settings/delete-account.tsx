@@ -20,7 +20,9 @@ export default function DeleteAccount({ navigation }: ScreenProps<"DeleteAccount
   const hasPassword = Boolean(useRecordField("user")?.email);
   const { tier } = useAllowances();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const { runAction, isBusy, error } = useAccountAction();
+  const { runAction, isBusy, error } = useAccountAction({
+    "wrong-password": "That password isn't right. Nothing was deleted.",
+  });
   const form = useForm({
     resolver: valibotResolver(passwordFormSchema),
     defaultValues: { password: "" },

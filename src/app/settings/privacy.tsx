@@ -45,7 +45,7 @@ const PRIVACY: LegalText = {
       heading: "Removing your data",
       paragraphs: [
         "Reset progress, in Settings, clears your answers, mastery, reviews and streak.",
-        "Delete account removes all your records from our server and this device, and your sign-in too. A note holding only your random id stays for a few hours, so that another device can't bring anything back. Sign out on any other device to clear its copy.",
+        "Delete account removes all your records from our server and this device, and your sign-in too. Your random id alone stays for a few hours, so that another device can't bring anything back, and may remain in the server's error logs. Sign out on any other device to clear its copy.",
       ],
     },
   ],

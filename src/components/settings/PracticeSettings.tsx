@@ -1,7 +1,10 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { MIN_TARGET, SPACE } from "../../constants/theme";
 import { GRADE_LEVELS, type Learner } from "../../domain/models/learner";
 import { TIMED_SECONDS, type Settings } from "../../domain/models/settings";
 import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Pills } from "../ui/Pills";
 import { SwitchRow } from "./SwitchRow";
@@ -13,12 +16,9 @@ interface Props {
   readonly onGradeChange: (gradeLevel: Learner["gradeLevel"]) => void;
 }
 
-const GRADES = [
-  ...GRADE_LEVELS.map((value) => ({ value, label: `${value}th` })),
-  { value: null, label: "Not set" },
-];
+const GRADE_OPTIONS = GRADE_LEVELS.map((value) => ({ value, label: `${value}th` }));
 
-const LENGTHS = TIMED_SECONDS.map((value) => ({
+const DURATION_OPTIONS = TIMED_SECONDS.map((value) => ({
   value,
   label: value <= 60 ? `${value} s` : `${value / 60} min`,
 }));
@@ -31,12 +31,31 @@ export function PracticeSettings({
 }: Props): ReactElement {
   return (
     <Card>
-      <AppText variant="strong">Grade level</AppText>
-      <Pills label="Grade level" options={GRADES} value={gradeLevel} onChange={onGradeChange} />
+      <View style={styles.gradeHeader}>
+        <AppText variant="strong">Grade level</AppText>
+        {gradeLevel === null ? (
+          <AppText variant="caption" color="muted">
+            Optional
+          </AppText>
+        ) : (
+          <Button
+            label="Clear"
+            aria-label="Clear grade level"
+            variant="text"
+            onPress={() => onGradeChange(null)}
+          />
+        )}
+      </View>
+      <Pills
+        label="Grade level"
+        options={GRADE_OPTIONS}
+        value={gradeLevel}
+        onChange={onGradeChange}
+      />
       <AppText variant="strong">Timed practice length</AppText>
       <Pills
         label="Timed practice length"
-        options={LENGTHS}
+        options={DURATION_OPTIONS}
         value={settings.timedSeconds}
         onChange={(timedSeconds) => onSettingsChange({ timedSeconds })}
       />
@@ -48,3 +67,15 @@ export function PracticeSettings({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  gradeHeader: {
+    minHeight: MIN_TARGET,
+    marginVertical: -SPACE.sm,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
+});

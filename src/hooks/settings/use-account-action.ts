@@ -3,7 +3,9 @@ import type { AccountService } from "../../services/account.service";
 import { getFailureReason, type FailureReason } from "../../services/backend";
 import { useServices } from "../services-context";
 
-const MESSAGES: Readonly<Record<FailureReason, string>> = {
+type FailureMessages = Readonly<Record<FailureReason, string>>;
+
+const MESSAGES: FailureMessages = {
   unreachable: "We can't reach the server. Check your connection and try again.",
   refused: "That didn't work. Try again in a moment.",
   "signed-out": "Your sign-in has run out. Sign in again from Settings, then try once more.",
@@ -24,7 +26,8 @@ interface AccountAction {
   readonly clearError: () => void;
 }
 
-export function useAccountAction(): AccountAction {
+export function useAccountAction(messageOverrides?: Partial<FailureMessages>): AccountAction {
+  const messages = { ...MESSAGES, ...messageOverrides };
   const { account } = useServices();
   const isRunning = useRef(false);
   const [isBusy, setIsBusy] = useState(false);
@@ -37,7 +40,7 @@ export function useAccountAction(): AccountAction {
     setError(undefined);
     const message = await action(account).then(
       () => undefined,
-      (cause: unknown) => MESSAGES[getFailureReason(cause) ?? "refused"],
+      (cause: unknown) => messages[getFailureReason(cause) ?? "refused"],
     );
     isRunning.current = false;
     setIsBusy(false);

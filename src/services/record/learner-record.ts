@@ -80,9 +80,14 @@ export class LearnerRecord {
       learner: { ...profile.learner, startChapter: 1 },
     }));
     await this.log.clear();
+    await this.clearSyncState();
+    await this.drafts.clear();
+  }
+
+  /** Clears what a reset on any device makes obsolete. */
+  async clearSyncState(): Promise<void> {
     await this.rejectedAttempts.update(() => []);
     await this.summaryDigests.update(() => ({}));
-    await this.drafts.clear();
   }
 
   /** Copies the journal's latest count to the profile. `load` repeats it in case of a kill. */

@@ -32,6 +32,8 @@ export const profileSchema = v.object({
   dirtyFields: v.array(learnerFieldSchema),
   resetCount: v.number(),
   resetAt: v.number(),
+  /** The device time at which the last upload that emptied the queue started. */
+  queueDrainedAt: v.number(),
   /** The server has no documents with a `resetCount` below this. */
   purgedResetCount: v.number(),
   /** The last `reportDueAt` read from the server. */
@@ -59,6 +61,7 @@ export const NEW_PROFILE: Profile = {
   dirtyFields: [],
   resetCount: 0,
   resetAt: 0,
+  queueDrainedAt: 0,
   purgedResetCount: 0,
   reportDueAt: null,
   requiredReportAt: null,

@@ -1,7 +1,7 @@
 import type { Attempt } from "../../domain/models/attempt";
 import type { Session } from "../session.service";
 
-/** An attempt's `order` exceeds its `at` by less than this unless some device's clock is wrong. */
+/** Allows for routine clock corrections. */
 const CLOCK_TOLERANCE_MS = 60_000;
 
 /**
@@ -16,9 +16,10 @@ export async function carryOverAttempts(
   const requestedAt = clock.now();
   // The offset includes the request's latency, which errs toward keeping an attempt.
   const clockOffset = (await remote.readServerTime()) - requestedAt;
-  const { resetAt, resetCount } = local.profile.get();
+  const { resetAt, resetCount, queueDrainedAt } = local.profile.get();
+  // An `at` before `queueDrainedAt` means that the clock moved back, so the true time is unknown.
   const retained = staleAttempts.filter(
-    ({ at, order }) => at + clockOffset >= resetAt || order - at > CLOCK_TOLERANCE_MS,
+    ({ at }) => at + clockOffset >= resetAt || at < queueDrainedAt - CLOCK_TOLERANCE_MS,
   );
   // The server may hold the immutable original, so the copy needs a new, deterministic id.
   await local.log.enqueueAttempts(

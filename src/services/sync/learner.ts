@@ -42,8 +42,8 @@ export async function syncLearner(session: Session): Promise<void> {
   const remoteLearner = await readOrCreateLearner(session);
   await local.profile.update((profile) => mergeRemoteLearner(profile, remoteLearner));
   if (remoteLearner.resetCount !== previousResetCount) {
+    await local.clearSyncState();
     await local.log.load();
-    await local.summaryDigests.update(() => ({}));
   }
 
   const { learner, dirtyFields } = local.profile.get();

@@ -1,3 +1,4 @@
+import { isEqual } from "es-toolkit/predicate";
 import type { Device } from "../device";
 import type { Observable } from "../observable";
 import type { RecordSnapshot } from "../record.service";
@@ -40,7 +41,7 @@ export function scheduleSync(
       snapshot.status !== previous.status ||
       snapshot.isStorageCorrupt !== previous.isStorageCorrupt;
     const hasLocalChanges =
-      snapshot.pendingCount > previous.pendingCount || snapshot.learner !== previous.learner;
+      snapshot.pendingCount > previous.pendingCount || !isEqual(snapshot.learner, previous.learner);
     if (needsPull) setTimer("run", SYNC_START_DELAY_MS);
     // An existing timer is kept, so that new answers do not shorten a back-off.
     else if (hasLocalChanges && timer === undefined) setTimer("upload", UPLOAD_DELAY_MS);

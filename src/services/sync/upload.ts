@@ -10,12 +10,14 @@ import { markReportRequired, requestReport } from "./report-request";
 /** Uploads until the queue is empty. An attempt is dequeued only after the server has responded. */
 export async function uploadQueue(session: Session): Promise<void> {
   const { log } = session.local;
+  const startedAt = session.clock.now();
   for (let upload = await log.getNextUpload(); upload; upload = await log.getNextUpload()) {
     const days = upload.attempts.map(({ day }) => day);
     await markReportRequired(session, days);
     for (const batch of chunk(upload.attempts, BATCH_SIZE)) await uploadBatch(session, batch);
     await upload.markUploaded();
   }
+  await session.local.patchProfile({ queueDrainedAt: startedAt });
   await requestReport(session);
 }
 
