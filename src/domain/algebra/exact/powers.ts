@@ -1,7 +1,17 @@
 import Fraction from "fraction.js";
 import { MathError } from "../errors";
 import { primeFactors } from "./integers";
-import { constant, fingerprint, ONE, scale, symbol, ZERO, type Polynomial } from "./polynomial";
+import {
+  constant,
+  fingerprint,
+  fromTerms,
+  ONE,
+  raise,
+  scale,
+  symbol,
+  ZERO,
+  type Polynomial,
+} from "./polynomial";
 import {
   divideRatios,
   multiplyRatios,
@@ -73,7 +83,25 @@ function positiveNumberPower(base: Fraction, exponent: Polynomial): Ratio {
   return divideRatios(wholeNumberPower(base.n), wholeNumberPower(base.d));
 }
 
-function fractionalPower(base: Ratio, exponent: Fraction): Ratio {
+/** Splits √(x⁴y²z³) into x²|y|z outside the root and z inside, if `radicand` is such a monomial. */
+function extractSquares(radicand: Ratio): { outside: Ratio; inside: Ratio } | undefined {
+  const [term, otherTerm] = ratioAsPolynomial(radicand)?.values() ?? [];
+  if (!term || otherTerm || term.powers.every(([, exponent]) => exponent < 2)) return undefined;
+  const oddPowers = term.powers.filter(([, exponent]) => exponent % 2 === 1);
+  const extracted = term.powers.map(([name, exponent]) => {
+    const half = Math.floor(exponent / 2);
+    // The root is real only where the base of a sole odd power is not negative.
+    const isNonNegative = exponent % 2 === 1 && oddPowers.length === 1 && term.coefficient.gt(0);
+    if (half % 2 === 0 || isNonNegative) return ratio(raise(symbol(name), half));
+    return absolutePolynomial(raise(symbol(name), half));
+  });
+  return {
+    outside: extracted.reduce(multiplyRatios),
+    inside: ratio(fromTerms([{ ...term, powers: oddPowers.map(([name]) => [name, 1]) }])),
+  };
+}
+
+function raiseToFraction(base: Ratio, exponent: Fraction): Ratio {
   const number = ratioAsRational(base);
   if (number?.n === 0n) return raiseRatio(ratio(ZERO), Number(exponent.s));
   const isNegative = base.bottom === ONE && isSurd(base.top) && signOf(base.top) < 0;
@@ -81,10 +109,15 @@ function fractionalPower(base: Ratio, exponent: Fraction): Ratio {
     if (exponent.d % 2n === 0n) {
       throw new MathError("not-real", "The square root of a negative number is not a real number.");
     }
-    const size = fractionalPower(negateRatio(base), exponent);
+    const size = raiseToFraction(negateRatio(base), exponent);
     return exponent.n % 2n === 0n ? size : negateRatio(size);
   }
   if (number) return positiveNumberPower(number, constant(exponent));
+  const squares = exponent.d === 2n && extractSquares(base);
+  if (squares) {
+    const outside = raiseRatio(squares.outside, Number(exponent.s * exponent.n));
+    return multiplyRatios(outside, raiseToFraction(squares.inside, exponent));
+  }
   const lead = firstCoefficient(base.top).abs();
   const scaled = ratio(scale(base.top, lead.inverse()), base.bottom);
   const whole = exponent.floor();
@@ -98,7 +131,7 @@ function fractionalPower(base: Ratio, exponent: Fraction): Ratio {
 export function powerRatio(base: Ratio, exponent: Ratio): Ratio {
   const times = ratioAsRational(exponent);
   if (times)
-    return times.d === 1n ? raiseRatio(base, times.valueOf()) : fractionalPower(base, times);
+    return times.d === 1n ? raiseRatio(base, times.valueOf()) : raiseToFraction(base, times);
   const number = ratioAsRational(base);
   const polynomial = ratioAsPolynomial(exponent);
   return number?.gt(0) && polynomial

@@ -23,6 +23,9 @@ test.each([
   ["4^x", "2^(2x)"],
   ["800(1-0.15)^x", "800(0.85)^x"],
   ["sqrt(4x)", "2x^(1/2)"],
+  ["sqrt(x^2)", "|x|"],
+  ["sqrt(18x^3y^4)", "3xy^2sqrt(2x)"],
+  ["(4x^6)^(-1/2)", "1/(2|x^3|)"],
   ["|1-sqrt(2)|", "sqrt(2)-1"],
 ])("%s equals %s", (left, right) => {
   expect(sameValue(read(left), read(right))).toBe(true);
@@ -33,6 +36,8 @@ test.each([
   ["sqrt(2)", "1.4142135623730951"],
   ["|x|", "x"],
   ["sqrt(x^2)", "x"],
+  ["sqrt(-x^3)", "xsqrt(-x)"],
+  ["sqrt(x^3y)", "xsqrt(xy)"],
   ["2*3^x", "6^x"],
 ])("%s differs from %s", (left, right) => {
   expect(sameValue(read(left), read(right))).toBe(false);

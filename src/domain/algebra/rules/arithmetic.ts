@@ -3,6 +3,7 @@ import { surdOf } from "../exact/value";
 import { rule } from "../steps/rule";
 import { decimal, negation, product, quotient, rational, sum } from "../syntax/build";
 import {
+  contains,
   decimalIn,
   hasDecimal,
   isOne,
@@ -63,8 +64,8 @@ export const multiplyByZero = rule("multiply", "product", ({ factors }, term) =>
 
 /** Whole numbers and decimals, two at a time. A fraction joins in only beside a decimal. */
 export const multiplyNumbers = rule("multiply", "product", (node, term) => {
-  const [first, second] = readAll(node.factors, hasDecimal(node) ? numberIn : decimalIn) ?? [];
-  if (!first || !second) return undefined;
+  const [first, second] = readAll(node.factors, numberIn) ?? [];
+  if (!first || !second || (contains(node, "quotient") && !hasDecimal(node))) return undefined;
   const pair = signedLike(term, product(node.factors.slice(0, 2), node.style));
   const result = signedLike(term, writerFor(node)(first.mul(second)));
   const rest = node.factors.slice(2);

@@ -102,8 +102,8 @@ export const addUnlikeFractions = rule("common-denominator", "sum", (node) => {
 
 /** Beside a decimal, fractions become decimals. If one would never end, it goes the other way. */
 export const matchNumberForms = rule("match-number-forms", "sum", (node) => {
-  const values = hasDecimal(node) && contains(node, "quotient") && readAll(node.terms, numberIn);
-  if (!values) return undefined;
+  const values = readAll(node.terms, numberIn);
+  if (!values || !hasDecimal(node) || !contains(node, "quotient")) return undefined;
   const isDecimal = values.every(({ d }) => decimalPlaces(d) !== undefined);
   const pairs: [Expr, Expr][] = [];
   const terms = node.terms.map((term) => {

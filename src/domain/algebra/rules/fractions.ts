@@ -129,8 +129,8 @@ function getCancellation(top: bigint, bottom: bigint): Pairs {
 
 /** 4/9 · 15/8 becomes 1/3 · 5/2, which keeps the products small. */
 export const cancelBeforeMultiplying = rule("cancel-across", "product", (node) => {
-  const [left, right, extra] = (!hasDecimal(node) && readAll(node.factors, numberIn)) || [];
-  if (!left || !right || extra) return undefined;
+  const [left, right, extra] = readAll(node.factors, numberIn) ?? [];
+  if (!left || !right || extra || hasDecimal(node)) return undefined;
   const leftDivisor = gcd(left.n, right.d);
   const rightDivisor = gcd(right.n, left.d);
   if (leftDivisor === 1n && rightDivisor === 1n) return undefined;
