@@ -17,6 +17,7 @@ const { ink, muted, line, accent, accentTint } = LIGHT.colors;
 
 const STYLE = `
   @page { margin: 40px 0; }
+  html { color-scheme: only light; background: white; }
   body { margin: 0; padding: 0 40px; font: 12px/1.4 -apple-system, Roboto, Arial, sans-serif; color: ${ink}; }
   header { margin-bottom: 24px; text-align: center; }
   header p { margin: 4px; }
