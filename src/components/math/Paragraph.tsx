@@ -2,7 +2,11 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { TextVariant } from "../../constants/theme";
 import type { Span } from "../../domain/typeset/markup";
-import { chunkParagraph, MATH_TO_PROSE_RATIO } from "../../domain/typeset/paragraph";
+import {
+  chunkParagraph,
+  MATH_TO_PROSE_RATIO,
+  preventHyphenBreaks,
+} from "../../domain/typeset/paragraph";
 import { speakSpans } from "../../domain/typeset/speech";
 import { AppText } from "../ui/AppText";
 import { useTheme } from "../ui/theme";
@@ -22,8 +26,10 @@ interface Props extends MathColors {
 }
 
 export function Paragraph(props: Props): ReactElement {
-  const { spans, variant, color, center } = props;
-  if (!spans.every((span) => span.kind === "text")) return <MixedParagraph {...props} />;
+  const { variant, color, center } = props;
+  const spans = preventHyphenBreaks(props.spans);
+  if (!spans.every((span) => span.kind === "text"))
+    return <MixedParagraph {...props} spans={spans} />;
   return (
     <AppText variant={variant} color={color} center={center}>
       {spans.map(({ text, bold }, index) =>

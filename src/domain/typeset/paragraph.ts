@@ -40,3 +40,12 @@ export function chunkParagraph(spans: readonly Span[], width: number): Chunk[] {
   }
   return chunks;
 }
+
+/** Adds a word joiner after the hyphen of terms such as "x-intercept", so that no line ends in "x-". */
+export function preventHyphenBreaks(spans: readonly Span[]): Span[] {
+  return spans.map((span) =>
+    span.kind === "text"
+      ? { ...span, text: span.text.replace(/\b[xy]-(?=[a-z])/g, "$&\u2060") }
+      : span,
+  );
+}

@@ -8,7 +8,7 @@ import { glyphOf } from "./font/glyphs";
 import { DISPLAY, layoutCells } from "./layout";
 import { readMarkup } from "./markup";
 import { getStructureDepth } from "./notation";
-import { chunkParagraph } from "./paragraph";
+import { chunkParagraph, preventHyphenBreaks } from "./paragraph";
 import { readNotation } from "./read";
 import { typesetDisplay, typesetInline } from "./typeset";
 
@@ -60,6 +60,11 @@ describe("structures", () => {
   test("each marked run gets one highlight", () => {
     expect(typeset("3x+5⟦-5⟧=20⟦-5⟧").highlights).toHaveLength(2);
   });
+});
+
+test("only the hyphen after a variable is kept from breaking", () => {
+  const [{ text }] = preventHyphenBreaks(readMarkup("y-axis, twenty-one")[0]);
+  expect(text).toBe("y-\u2060axis, twenty-one");
 });
 
 test("a formula in prose wraps together with its punctuation", () => {
