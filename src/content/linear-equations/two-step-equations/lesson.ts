@@ -4,7 +4,7 @@ export const lesson: Lesson = {
   cards: [
     {
       name: "balance",
-      title: "Keep both sides in balance",
+      title: "Do the same to both sides",
       body: `An **equation** says that two sides are equal. Its **solution** is the number that makes it true.
         Think of a balance. Change just one side and it tips. Do the **same thing to both sides** and it stays level.
         This balance shows $2x+3=9$. Try to get one box alone.`,
