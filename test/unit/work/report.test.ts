@@ -75,6 +75,7 @@ describe.each(["2x+3=7", "2(x+3)", "x+y=7, x-y=3"])("in work on %s", (problem) =
 
 test.each([
   ["y=2", /no “y”/],
+  ["2x=", /missing after “=”/],
   ["5x", /both sides/],
   ["no idea", /isn't math/],
 ])("refuses the line %s with its cause", (text, message) => {

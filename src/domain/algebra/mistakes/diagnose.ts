@@ -1,13 +1,21 @@
 import type { MathNode } from "../syntax/nodes";
-import { expressionsIn, someNode } from "../syntax/traverse";
+import { expressionsIn, someNode, termsOf } from "../syntax/traverse";
 import { listCandidates, listFormulaCandidates, listRepairs } from "./candidates";
 import type { MistakeId } from "./catalog";
 import { createMatcher } from "./match";
 import type { Candidate } from "./rules/rule";
 
 /** Candidates grow with the square of a line's size, so these limits bound the search time. */
-export const MAX_LINE_NODES = 60;
-const MAX_TOTAL_NODES = 240;
+const MAX_LINE_NODES = 50;
+const MAX_SUM_TERMS = 9;
+const MAX_TOTAL_NODES = 150;
+
+export function isSearchable(line: MathNode): boolean {
+  const nodes = expressionsIn(line);
+  return (
+    nodes.length <= MAX_LINE_NODES && nodes.every((node) => termsOf(node).length <= MAX_SUM_TERMS)
+  );
+}
 
 export interface DiagnosisInput {
   readonly written: MathNode;
@@ -34,9 +42,8 @@ function* generateCandidateGroups(input: DiagnosisInput): Generator<readonly Can
   const searched: MathNode[] = [];
   let nodeCount = 0;
   for (const source of sources) {
-    const size = expressionsIn(source).length;
-    if (size > MAX_LINE_NODES) continue;
-    nodeCount += size;
+    if (!isSearchable(source)) continue;
+    nodeCount += expressionsIn(source).length;
     if (nodeCount > MAX_TOTAL_NODES) break;
     yield [
       ...listCandidates(source, written),
@@ -54,7 +61,7 @@ function* generateCandidateGroups(input: DiagnosisInput): Generator<readonly Can
  * match side by side wins over one that needs further correct moves.
  */
 export function diagnoseLine(input: DiagnosisInput): MistakeId | undefined {
-  if (expressionsIn(input.written).length > MAX_LINE_NODES) return undefined;
+  if (!isSearchable(input.written)) return undefined;
   const match = createMatcher(input.written);
   for (const candidates of generateCandidateGroups(input)) {
     let fallbackId: MistakeId | undefined;

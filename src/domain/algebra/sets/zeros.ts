@@ -8,14 +8,15 @@ import {
   scale,
   subtract,
   symbolsOf,
+  ZERO,
   type Polynomial,
 } from "../exact/polynomial";
 import { isSurd, reciprocal, signOf, squareRoot, type Surd } from "../exact/surds";
 import { polynomialOf, valueOf } from "../exact/value";
-import { factorize } from "../factoring/factorize";
 import { negation, variable } from "../syntax/build";
 import type { Expr } from "../syntax/nodes";
 import { expressionsIn, replaceExpr, variablesOf } from "../syntax/traverse";
+import { findRealFactor } from "./real-factor";
 
 const MAX_ABSOLUTE_VALUES = 4;
 const MAX_FACTORED_DEGREE = 5;
@@ -26,12 +27,11 @@ function createUnsupportedError(): MathError {
 }
 
 function findZerosByFactoring(polynomial: Polynomial, name: string): Surd[] {
-  if (polynomial.size > 1 && degree(polynomial) > MAX_FACTORED_DEGREE)
-    throw createUnsupportedError();
-  return factorize(polynomial).factors.flatMap(({ polynomial: factor }) => {
-    if (degree(factor) > 2) throw createUnsupportedError();
-    return findPolynomialZeros(factor, name);
-  });
+  if (polynomial.size === 1) return [ZERO];
+  const factor = degree(polynomial) <= MAX_FACTORED_DEGREE && findRealFactor(polynomial, name);
+  const cofactor = factor && divideExactly(polynomial, factor);
+  if (!factor || !cofactor) throw createUnsupportedError();
+  return [factor, cofactor].flatMap((part) => findPolynomialZeros(part, name));
 }
 
 function findPolynomialZeros(polynomial: Polynomial, letter: string): Surd[] {

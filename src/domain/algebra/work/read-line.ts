@@ -87,7 +87,7 @@ function completeContinuation(text: string, previous: MathNode | undefined): str
 }
 
 function readSegment(segment: string, context: LineContext, previous?: MathNode): MathNode[] {
-  const text = segment.replace(/^[ ,]+|[ ,.!=]+$/g, "");
+  const text = segment.replace(context.isExpression ? /^[ ,]+|[ ,.!=]+$/g : /^[ ,]+|[ ,.!]+$/g, "");
   const claim = text.replace(LEAD_IN, "");
   const words = readPhrase(text) ?? readPhrase(claim.replace(/^[a-z]? ?(?:=|is |∈) ?/i, ""));
   if (words) return [phrase(words)];

@@ -1,7 +1,7 @@
 import { tryMath } from "../errors";
 import { polynomialToExpr } from "../exact/to-expression";
 import { polynomialOf } from "../exact/value";
-import { MAX_LINE_NODES } from "../mistakes/diagnose";
+import { isSearchable } from "../mistakes/diagnose";
 import { listMovableTerms } from "../mistakes/rules/equations";
 import { mapSides, replaceSide } from "../mistakes/rules/sides";
 import { isConstant } from "../mistakes/rules/terms";
@@ -62,7 +62,7 @@ function* generateWithDuplicates(
 ): Generator<MathNode> {
   yield* lines;
   for (const line of lines) {
-    if (expressionsIn(line).length > MAX_LINE_NODES) continue;
+    if (!isSearchable(line)) continue;
     const problem = toProblem(line, unknown);
     const solution = problem && solve(problem);
     if (solution?.ok) yield* listStepLines(solution.value.steps);
