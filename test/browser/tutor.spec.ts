@@ -50,7 +50,7 @@ test.describe("homework help", () => {
 
   test("keypad input is previewed before an ask is spent", async ({ page }) => {
     await getButton(page, "Show math keypad").click();
-    for (const label of ["2", "x", "equals", "8"]) await getButton(page, label).click();
+    for (const label of ["2", "x", "Equals", "8"]) await getButton(page, label).click();
     await expect(page.getByTestId("tutor-preview")).toContainText("Solve");
     await expect(getText(page, "2 of 2 asks left")).toBeVisible();
   });
