@@ -5,6 +5,7 @@ import { SetHeader } from "../../components/practice/SetHeader";
 import { Verdict } from "../../components/practice/Verdict";
 import { AppText } from "../../components/ui/AppText";
 import { Button } from "../../components/ui/Button";
+import { DetailHeader } from "../../components/ui/DetailHeader";
 import { Screen } from "../../components/ui/Screen";
 import { getSkill } from "../../content/catalog";
 import { useLesson } from "../../hooks/lesson/use-lesson";
@@ -17,12 +18,16 @@ export default function Lesson({ navigation, route }: ScreenProps<"Lesson">): Re
   const skill = getSkill(skillId);
   const lesson = useLesson(skill);
   const savedAnswer = useSavedAnswer("lesson");
-  if (!lesson || !savedAnswer.loaded) return <Screen />;
+  if (!lesson || !savedAnswer.loaded) {
+    return (
+      <Screen header={<DetailHeader label="Lesson" title={skill.title} tone={skill.chapterId} />} />
+    );
+  }
 
-  const { card, index, stepsShown, result, turnTo, revealStep, submit } = lesson;
+  const { card, index, stepsShown, result, openCard, revealStep, submitAnswer } = lesson;
   const { question } = card;
   const total = skill.lessonCards.length;
-  const previous = { label: "Previous", onPress: () => turnTo(index - 1) };
+  const previous = { label: "Previous", onPress: () => openCard(index - 1) };
   const header = (
     <SetHeader
       label={`Lesson · ${index + 1} of ${total}`}
@@ -42,7 +47,7 @@ export default function Lesson({ navigation, route }: ScreenProps<"Lesson">): Re
         stepsShown={stepsShown}
         previous={index > 0 ? previous : undefined}
         onRevealStep={revealStep}
-        onNext={() => turnTo(index + 1)}
+        onNext={() => openCard(index + 1)}
       />
     );
   }
@@ -57,7 +62,7 @@ export default function Lesson({ navigation, route }: ScreenProps<"Lesson">): Re
       header={header}
       question={question}
       savedAnswer={savedAnswer}
-      onSubmit={submit}
+      onSubmit={submitAnswer}
       help={
         <>
           <AppText variant="caption" color="muted" center>

@@ -6,13 +6,13 @@ import { useSettings } from "../../hooks/use-record";
 import Welcome from "../onboarding/welcome";
 import { Deferred, type DeferredName } from "./deferred";
 import type { RootParams, TabParams } from "./routes";
+import { StackScene } from "./stack-scene";
 import { Tabs } from "./tabs";
 
 const Stack = createNativeStackNavigator<RootParams>();
 
 const DEFERRED: readonly (readonly [Exclude<DeferredName, keyof TabParams>, title: string])[] = [
   ["Placement", "Placement test"],
-  ["Skill", "Skill"],
   ["Lesson", "Lesson"],
   ["Practice", "Practice"],
   ["Tutor", "Tutor"],
@@ -36,21 +36,24 @@ export function RootStack(): ReactElement {
     <Stack.Navigator
       initialRouteName={hasStarted ? "Tabs" : "Welcome"}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children, navigation }) => (
-        <ErrorBoundary
-          fallbackRender={({ resetErrorBoundary }) => (
-            <Recovery
-              onRetry={resetErrorBoundary}
-              onBack={navigation.canGoBack() ? navigation.goBack : undefined}
-            />
-          )}
-        >
-          {children}
-        </ErrorBoundary>
+      screenLayout={({ children, navigation, options }) => (
+        <StackScene freezeOnBlur={options.freezeOnBlur}>
+          <ErrorBoundary
+            fallbackRender={({ resetErrorBoundary }) => (
+              <Recovery
+                onRetry={resetErrorBoundary}
+                onBack={navigation.canGoBack() ? navigation.goBack : undefined}
+              />
+            )}
+          >
+            {children}
+          </ErrorBoundary>
+        </StackScene>
       )}
     >
       <Stack.Screen name="Tabs" component={Tabs} options={{ freezeOnBlur: true }} />
       <Stack.Screen name="Welcome" component={Welcome} options={{ animation: "fade" }} />
+      <Stack.Screen name="Skill" component={Deferred} options={{ freezeOnBlur: true }} />
       {DEFERRED.map(([name, title]) => (
         <Stack.Screen key={name} name={name} component={Deferred} options={{ title }} />
       ))}

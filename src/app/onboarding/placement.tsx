@@ -17,7 +17,7 @@ export default function Placement({ navigation }: ScreenProps<"Placement">): Rea
   const placement = usePlacement();
   const savedAnswer = useSavedAnswer("placement");
   const { skills } = useProgress();
-  useSavedNotice(placement.stage === "asking" && placement.answered > 0);
+  useSavedNotice(placement.stage === "asking" && placement.answeredCount > 0);
   if (placement.stage === "loading" || !savedAnswer.loaded) return <Screen />;
 
   if (placement.stage === "done") {
@@ -32,21 +32,21 @@ export default function Placement({ navigation }: ScreenProps<"Placement">): Rea
     );
   }
 
-  const { question, answered, submit, skip } = placement;
+  const { question, answeredCount, submitAnswer, skipQuestion } = placement;
   return (
     <QuestionScreen
       header={
         <SetHeader
           label="Placement test"
-          title={`Question ${answered + 1}`}
-          done={answered}
+          title={`Question ${answeredCount + 1}`}
+          done={answeredCount}
           total={PLACEMENT_LENGTH}
-          right={<Button label="Skip" variant="tinted" onSolid compact onPress={skip} />}
+          right={<Button label="Skip" variant="tinted" onSolid compact onPress={skipQuestion} />}
         />
       }
       question={question}
       savedAnswer={savedAnswer}
-      onSubmit={submit}
+      onSubmit={submitAnswer}
       help={
         <AppText variant="caption" color="muted" center>
           {`Up to ${PLACEMENT_LENGTH} questions, and no grade. Skip any that you haven't learned yet.`}

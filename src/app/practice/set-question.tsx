@@ -4,7 +4,10 @@ import { FormulaSheet } from "../../components/practice/FormulaSheet";
 import { QuestionScreen } from "../../components/practice/QuestionScreen";
 import { SetHeader } from "../../components/practice/SetHeader";
 import { Verdict } from "../../components/practice/Verdict";
-import { describeMasteryChange } from "../../components/practice/verdict-wording";
+import {
+  describeMasteryChange,
+  describeStreakChange,
+} from "../../components/practice/verdict-wording";
 import { getSetHeading } from "../../components/practice/wording";
 import { AppText } from "../../components/ui/AppText";
 import { IconButton } from "../../components/ui/IconButton";
@@ -29,7 +32,8 @@ export function SetQuestion({ set, current, savedAnswer }: SetQuestionProps): Re
   const { request, session, answers, updateItem, submitAnswer, showNextQuestion } = set;
   const { question, item, feedback } = current;
   const { id: skillId, title: skillTitle, chapterId } = skillOutline(question.skillId);
-  const skill = useProgress().skills[skillId];
+  const progress = useProgress();
+  const skill = progress.skills[skillId];
   const remainingCount = useRemaining().practice;
   const { label, tone } = getSetHeading(request);
   const position = session.items.length;
@@ -95,6 +99,7 @@ export function SetQuestion({ set, current, savedAnswer }: SetQuestionProps): Re
               correct={feedback.correct}
               note={
                 describeMasteryChange(skill, feedback) ??
+                describeStreakChange(progress) ??
                 (request.set === "drill" ? undefined : skillTitle)
               }
               mastery={{ skill, from: feedback.masteryBefore }}

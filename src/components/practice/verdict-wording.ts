@@ -1,4 +1,6 @@
 import type { Tone } from "../../constants/theme";
+import type { Progress } from "../../domain/learning/progress";
+import { STREAK_GOAL } from "../../domain/learning/streak";
 import type { Question } from "../../domain/models/course";
 import type { SkillProgress } from "../../domain/models/progress";
 import type { ItemResult } from "../../domain/practice/session";
@@ -26,6 +28,12 @@ export function describeMasteryChange(
 ): string | undefined {
   if (skill.state === "mastered" && !result.masteredBefore) return "You mastered this skill!";
   return skill.state === "learning" && skill.everPassed ? describeMasteryGoal(skill) : undefined;
+}
+
+/** Undefined unless the latest answer is the one that met today's streak goal. */
+export function describeStreakChange({ questionsToday, streak }: Progress): string | undefined {
+  if (questionsToday !== STREAK_GOAL) return undefined;
+  return `That's ${STREAK_GOAL} today: day ${streak.current} of your streak.`;
 }
 
 export function describeRightAnswer({ answer, choices }: Question): Markup {

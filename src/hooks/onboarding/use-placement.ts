@@ -22,9 +22,9 @@ type Placement =
   | {
       readonly stage: "asking";
       readonly question: Question;
-      readonly answered: number;
-      readonly submit: (submission: Submission) => void;
-      readonly skip: () => void;
+      readonly answeredCount: number;
+      readonly submitAnswer: (submission: Submission) => void;
+      readonly skipQuestion: () => void;
     }
   | { readonly stage: "done"; readonly result: PlacementResult };
 
@@ -34,19 +34,19 @@ export function usePlacement(): Placement {
   const { loaded, value, save, clear } = useDraft("placement", placementSchema);
   const [result, setResult] = useState<PlacementResult>();
   const current = value && nextPlacementQuestion(value.results, value.seed, catalog);
-  const unstarted = loaded && !current && !result;
+  const needsSeed = loaded && !current && !result;
 
   useEffect(() => {
-    if (unstarted) save({ seed: createSeed(), results: [] });
-  }, [unstarted, save]);
+    if (needsSeed) save({ seed: createSeed(), results: [] });
+  }, [needsSeed, save]);
 
   if (result) return { stage: "done", result };
   if (!value || !current) return { stage: "loading" };
   const { question, skillIds } = current;
 
-  const finish = (results: readonly boolean[]): void => {
+  const finishTest = (results: readonly boolean[]): void => {
     const placed = placementResult(results);
-    // A retaken placement never moves her back.
+    // A retaken placement never lowers `startChapter`.
     const startChapter =
       placed.startChapter > learner.startChapter ? placed.startChapter : learner.startChapter;
     setResult({ ...placed, startChapter });
@@ -55,8 +55,8 @@ export function usePlacement(): Placement {
     void record.updateLearner({ startChapter }).then(() => sync.run());
   };
 
-  const submit = (submission: Submission): void => {
-    void record.recordAttempt({
+  const submitAnswer = async (submission: Submission): Promise<void> => {
+    await record.recordAttempt({
       ...submission,
       questionId: question.id,
       skillId: question.skillId,
@@ -67,14 +67,14 @@ export function usePlacement(): Placement {
     });
     const results = [...value.results, submission.correct];
     if (nextPlacementQuestion(results, value.seed, catalog)) save({ ...value, results });
-    else finish(results);
+    else finishTest(results);
   };
 
   return {
     stage: "asking",
     question,
-    answered: value.results.length,
-    submit,
-    skip: () => submit(SKIPPED),
+    answeredCount: value.results.length,
+    submitAnswer,
+    skipQuestion: () => submitAnswer(SKIPPED),
   };
 }

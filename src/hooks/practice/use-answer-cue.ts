@@ -6,7 +6,7 @@ import { useSettings } from "../use-record";
 
 /** Kept for the life of the app, so that leaving a screen does not cut a sound off. */
 const loadSounds = once(() => {
-  // A phone silenced for class stays silent, and her music keeps playing.
+  // Respects the silent switch, and does not interrupt other audio.
   void setAudioModeAsync({ playsInSilentMode: false, interruptionMode: "mixWithOthers" });
   return {
     correct: createAudioPlayer(require("../../assets/sounds/correct.wav")),

@@ -81,7 +81,9 @@ export async function enterAnswer(
   if (!useKeypad) return getAnswerField(page).fill(answer);
   await openKeypad(page);
   const keypad = page.getByRole("group", { name: "Keypad" });
-  for (const { label } of pressesFor(answer, question.extraKeys)) {
+  const keys = pressesFor(answer, question.extraKeys);
+  if (!keys) throw new Error(`The keypad of question ${question.id} cannot enter ${answer}.`);
+  for (const { label } of keys) {
     await keypad.getByRole("button", { name: label, exact: true }).click();
   }
 }
