@@ -110,17 +110,21 @@ const missingCoordinate: Template = {
   },
 };
 
+/** Whether the correct, inverted, mixed-order and added setups give four different values. */
+function hasDistinctSetupValues(x1: number, y1: number, x2: number, y2: number): boolean {
+  const [rise, run] = [y2 - y1, x2 - x1];
+  return new Set([rise / run, run / rise, -rise / run, (y2 + y1) / (x2 + x1)]).size === 4;
+}
+
 const spotSlopeError: Template = {
   name: "spot-slope-error",
   difficulty: 3,
   form: "choice",
   mistakes: ["slope-run-over-rise", "slope-mixed-order", "slope-adds-coordinates"],
   make(random) {
-    // A slope of ±1 or a line through the origin would let a wrong setup give the right slope.
     const [x1, y1, x2, y2] = random.until(
       () => [random.int(1, 5), random.int(1, 12), random.int(6, 10), random.int(1, 12)] as const,
-      ([a, b, c, d]) =>
-        new Set([a, b, c, d]).size === 4 && Math.abs(d - b) !== c - a && a * d !== b * c,
+      (coordinates) => new Set(coordinates).size === 4 && hasDistinctSetupValues(...coordinates),
     );
     const correct = formatSlopeQuotient([x1, y1], [x2, y2]);
     const setups = [
