@@ -16,7 +16,7 @@ const PREMIUM_EXPIRES_AT = Date.parse("2026-04-09T12:00Z");
 /** Creates at least one document in every collection, and an attempt with each optional field. */
 async function createSyncedLearner(db: Firestore): Promise<ConnectedDevice> {
   const device = await launchConnectedDevice();
-  device.clockOffsetMs = NOW - Date.now();
+  device.clockOffsetMs = NOW - device.services.clock.now();
   const { record } = device.services;
   await record.updateSettings({ hasStarted: true, timedSeconds: 120, sound: false });
   const exam = { date: "2026-06-01", chapterIds: [1 as const] };

@@ -1,5 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { setImmediate } from "node:timers/promises";
+import { setHours } from "date-fns/setHours";
+import { startOfTomorrow } from "date-fns/startOfTomorrow";
 import type { Attempt } from "../../src/domain/models/attempt";
 import type { Backend } from "../../src/services/backend";
 import { observable } from "../../src/services/observable";
@@ -12,6 +14,9 @@ export interface DeviceOptions {
   /** Without one, loading the backend fails. */
   readonly backend?: Backend;
 }
+
+/** Simulated clocks start at noon tomorrow, so that no run crosses midnight by accident. */
+const BASE_CLOCK_OFFSET_MS = setHours(startOfTomorrow(), 12).getTime() - Date.now();
 
 const subscribeToNothing = () => (): void => undefined;
 
@@ -98,7 +103,10 @@ export class SimulatedDevice {
         newId: () => randomBytes(6).toString("hex"),
         timezone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
       },
-      clock: { now: () => Date.now() + this.clockOffsetMs, onJump: subscribeToNothing },
+      clock: {
+        now: () => Date.now() + BASE_CLOCK_OFFSET_MS + this.clockOffsetMs,
+        onJump: subscribeToNothing,
+      },
       loadBackend: async () => {
         if (!this.options.backend) throw new Error("options.backend is not set.");
         return this.options.backend;

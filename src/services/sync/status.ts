@@ -27,7 +27,7 @@ function getDetail(state: SyncState): string {
   if (state.rejectedCount > 0) {
     return "The server turned this down. We'll try again when you reopen the app.";
   }
-  return "Your work is on this device and online.";
+  return state.isStorageFull ? "Your work is online." : "Your work is on this device and online.";
 }
 
 export function describeSync(state: SyncState): SyncStatus {
