@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 /** Template tag: an arbitrary string with a sample of each interpolated arbitrary filled in. */
-function generateText(strings, ...arbitraries) {
+export function generateText(strings, ...arbitraries) {
   return fc.tuple(...arbitraries).map((values) => String.raw(strings, ...values));
 }
 

@@ -60,6 +60,7 @@ const TERMS: Respellings = [
   [/\bcomplet\w+ (?:the )?squ\w+/gi, "completingthesquare"],
   [/\bqua\w+ form[ua]\w+/gi, "quadraticformula"],
   [/\b(?:axis|line) of sym\w+/gi, "axis"],
+  [/\ba_\(?(\d+|n)\)?(?= (?:for|of|in)\b)/gi, "$1th term"],
   [/\bfirst term\b/gi, "firstterm"],
   [/\bzero[- ]product\b|\bprime factori[sz]ation/gi, "factoring"],
   [/\b(distributive|factoring|squareroots) property/gi, "$1"],

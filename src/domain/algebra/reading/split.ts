@@ -63,10 +63,10 @@ function isMathLetters(run: string, context: TokenContext): boolean {
   const isKnown = isKnownWord(word);
   if (isKnown && run.length > 2) return false;
   const { before, after, previous } = context;
-  if (touchesOperator(context) || /(?:\d|\) ?)$/.test(before) || /^ ?[)\]]/.test(after))
-    return true;
+  if (touchesOperator(context) || /[\d)]$/.test(before) || /^ ?[)\]]/.test(after)) return true;
   if (isKnown) return false;
-  if (/^ ?(?:\(|-\S)/.test(after) && run.length === 2) return true;
+  if (run.length === 2 && (/\/ ?\d+ ?\) $/.test(before) || /^ ?(?:\(|-\S)/.test(after)))
+    return true;
   const isInUse = (letter: string): boolean => previous?.text.includes(letter) ?? false;
   const isAlphabetical = "abcdefghijklmnopqrstuvwxyz".includes(word);
   return previous?.kind === "math" && (isAlphabetical || [...run].every(isInUse));

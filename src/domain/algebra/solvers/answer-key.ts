@@ -13,8 +13,9 @@ function getExpressionForm(answer: MathNode): AnswerForm {
 
 function getStatementForm(answer: MathNode): AnswerForm {
   if (getRelations(answer).some(({ comparators }) => comparators[0] !== "=")) return "inequality";
-  if (variablesOf(answer).length > 1) return "isolated";
-  return "roots";
+  if (variablesOf(answer).length <= 1) return "roots";
+  // Of the forms for formulas, only "inequality" compares statements that have several parts.
+  return answer.kind === "list" ? "inequality" : "isolated";
 }
 
 function getAnswerForm({ problem, answer }: Solution): AnswerForm {

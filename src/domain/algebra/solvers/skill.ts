@@ -10,12 +10,6 @@ import type { Problem, ProblemOf } from "./problem";
 import { findPattern } from "./sequences/pattern";
 import { listSystemMethods } from "./systems/system";
 
-/** A problem whose math is undefined or too large still has a skill, so a refusal counts as false. */
-function testSafely(predicate: () => unknown): boolean {
-  const outcome = tryMath(predicate);
-  return outcome.ok && !!outcome.value;
-}
-
 function hasKind(node: MathNode, kind: Expr["kind"]): boolean {
   return someNode(node, (part) => part.kind === kind);
 }
@@ -53,8 +47,7 @@ function getStatementSkill({ statement, unknown }: ProblemOf<"solve">): SkillId 
     sides.every(({ kind }) => kind === "quotient") || isInDenominator(statement, unknown);
   if (hasOtherVariables || isProportion) return "formulas-proportions";
   if (isVariableInside(statement, "root", unknown)) return "real-numbers";
-  if (testSafely(() => classifyStatement(statement, unknown) === "polynomial"))
-    return "solving-quadratics";
+  if (classifyStatement(statement, unknown) === "polynomial") return "solving-quadratics";
   const [term, otherTerm] = sides.flatMap((side) => getTermsWith(side, unknown));
   const isTwoStep =
     term &&
@@ -67,11 +60,10 @@ function getStatementSkill({ statement, unknown }: ProblemOf<"solve">): SkillId 
 function getGraphSkill(graph: Relation): SkillId {
   if (isInequality(graph)) return "inequality-systems";
   if (hasKind(graph, "absolute")) return "functions";
-  return testSafely(() => findParabola(graph)) ? "quadratic-graphs" : "graphing-lines";
+  return findParabola(graph) ? "quadratic-graphs" : "graphing-lines";
 }
 
-/** The course skill whose lesson teaches `problem`. */
-export function getProblemSkill(problem: Problem): SkillId {
+function classifyProblem(problem: Problem): SkillId {
   switch (problem.task) {
     case "simplify":
       return getExpressionSkill(problem.expr);
@@ -92,10 +84,8 @@ export function getProblemSkill(problem: Problem): SkillId {
       return statement.kind === "list" ? "systems-substitution" : "graphing-lines";
     }
     case "system": {
-      const isElimination = testSafely(
-        () => (problem.method ?? listSystemMethods(problem.equations)[0]) === "elimination",
-      );
-      return isElimination ? "systems-elimination" : "systems-substitution";
+      const method = problem.method ?? listSystemMethods(problem.equations)[0];
+      return method === "elimination" ? "systems-elimination" : "systems-substitution";
     }
     case "slope-between":
       return "slope";
@@ -104,7 +94,7 @@ export function getProblemSkill(problem: Problem): SkillId {
     case "function-value":
       return "functions";
     case "sequence":
-      return testSafely(() => findPattern(problem.terms)?.kind === "geometric")
+      return findPattern(problem.terms)?.kind === "geometric"
         ? "exponential-models"
         : "writing-lines";
     case "solution-count":
@@ -119,4 +109,10 @@ export function getProblemSkill(problem: Problem): SkillId {
     default:
       return getGraphSkill(problem.equation);
   }
+}
+
+/** The course skill whose lesson teaches `problem`. Math with no value maps to arithmetic. */
+export function getProblemSkill(problem: Problem): SkillId {
+  const outcome = tryMath(() => classifyProblem(problem));
+  return outcome.ok ? outcome.value : "number-operations";
 }

@@ -40,6 +40,8 @@ export class StepWriter {
   readonly isScratch: boolean;
   line: MathNode;
   private reasonPrefix = "";
+  /** Caches the text of the latest result, which the next step is compared with. */
+  private printed?: { readonly line: MathNode; readonly text: string };
 
   constructor(line: MathNode, writeNumber = getNumberWriter(line), isScratch = false) {
     this.line = line;
@@ -58,12 +60,14 @@ export class StepWriter {
       throw createUnsupportedError("That takes too many steps to show.");
     }
     const text = print(after);
-    if (text === print(this.line)) return after;
+    if (text === (this.printed?.line === this.line ? this.printed.text : print(this.line)))
+      return after;
     // A stored line has two marks around each highlight and must stay within the parser's limit.
     if (text.length + 2 * changed.length > LIMITS.characters) throw tooLarge();
     const step = { rule, reason: this.reasonPrefix + reason, before: this.line, after, changed };
     this.steps.push(substeps.length > 1 ? { ...step, substeps } : step);
     this.reasonPrefix = "";
+    this.printed = { line: after, text };
     this.line = after;
     return after;
   }

@@ -1,14 +1,10 @@
 import { formula, type Markup } from "../../typeset/markup";
+import { unsigned } from "../rules/read";
 import { listInWords } from "../steps/reason";
-import type { Expr } from "../syntax/nodes";
 import { expressionsIn, variablesOf } from "../syntax/traverse";
 import { substituteValues } from "./equations/sides";
 import type { Statement, Values } from "./problem";
 import type { StepWriter } from "./step-writer";
-
-function removeSign(expr: Expr): Expr {
-  return expr.kind === "negation" ? expr.operand : expr;
-}
 
 /** "$3$ for $x$ and $2$ for $y$", for the variables of `values` that occur in `line`. */
 export function describeValues(line: Statement, values: Values): Markup {
@@ -26,7 +22,7 @@ export function writeSubstitution<Line extends Statement>(
 ): Line {
   const after = substituteValues(line, values);
   // `substitute` copies a negation to bracket it, so nodes are matched by their operands.
-  const inserted = [...values.values()].map(removeSign);
-  const changed = expressionsIn(after).filter((expr) => inserted.includes(removeSign(expr)));
+  const inserted = [...values.values()].map(unsigned);
+  const changed = expressionsIn(after).filter((expr) => inserted.includes(unsigned(expr)));
   return writer.writeStep({ rule: "substitute", reason }, after, changed);
 }

@@ -1,13 +1,11 @@
 import { formula, type Markup } from "../../typeset/markup";
-import { surdOf } from "../exact/value";
-import { holds } from "../sets/truth";
 import type { Worked } from "../steps/step";
 import { phrase } from "../syntax/build";
 import type { MathNode } from "../syntax/nodes";
-import { getSides } from "./equations/sides";
+import { decideTruth } from "./equations/truth";
 import type { ProblemOf } from "./problem";
 import { simplifyLine } from "./simplify";
-import { createUnsupportedError, StepWriter } from "./step-writer";
+import { StepWriter } from "./step-writer";
 import { writeSubstitution } from "./substitution";
 
 function describeTest(line: MathNode): Markup {
@@ -21,11 +19,11 @@ function describeTest(line: MathNode): Markup {
 /** Decides whether `values` satisfy `statement`. The answer is the phrase "yes" or "no". */
 export function verifySolution({ statement, values }: ProblemOf<"verify">): Worked {
   const writer = new StepWriter(statement);
-  const { steps, answer } = simplifyLine(writeSubstitution(writer, statement, values));
-  // `holds` cannot order values outside the exact number type, such as π or cube roots.
-  if (!getSides(answer).every(surdOf)) throw createUnsupportedError();
+  const line = writeSubstitution(writer, statement, values);
+  const { steps, answer } = simplifyLine(line);
+
   writer.copySteps(steps);
-  const verdict = phrase(holds(statement, values) ? "yes" : "no");
+  const verdict = phrase(decideTruth(line) ? "yes" : "no");
   writer.writeStep({ rule: "compare-sides", reason: describeTest(answer) }, verdict);
   return writer.getResult();
 }

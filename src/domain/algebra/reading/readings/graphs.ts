@@ -1,4 +1,4 @@
-import { isZero } from "../../solvers/equations/terms";
+import { isZero } from "../../rules/read";
 import type { Problem, ProblemOf } from "../../solvers/problem";
 import type { Relation } from "../../syntax/nodes";
 import { variablesOf } from "../../syntax/traverse";

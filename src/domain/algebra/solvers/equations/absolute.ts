@@ -1,8 +1,9 @@
 import { signOf } from "../../exact/surds";
-import { surdOf } from "../../exact/value";
+import { sameValue, surdOf } from "../../exact/value";
+import { opposite } from "../../rules/read";
 import { REVERSED } from "../../sets/links";
 import { allowsSign } from "../../sets/truth";
-import { equation, phrase, relation } from "../../syntax/build";
+import { equation, phrase, rational, relation } from "../../syntax/build";
 import type { Comparator, Expr, List, Relation } from "../../syntax/nodes";
 import type { Statement } from "../problem";
 import { createUnsupportedError, type StepWriter } from "../step-writer";
@@ -10,14 +11,13 @@ import * as wording from "./case-wording";
 import { rejectExtraneous } from "./extraneous";
 import { isolatePart } from "./isolate-part";
 import { hasVariable, type Solver } from "./sides";
-import { negateTerm } from "./terms";
 
 export function buildDisjunction(first: Relation, second: Relation): List {
   return { kind: "list", items: [first, second], joiner: "or" };
 }
 
 function removeBars(inside: Expr, comparator: Comparator, bound: Expr): Statement {
-  const low = negateTerm(bound);
+  const low = opposite(bound);
   if (comparator === "=") return buildDisjunction(equation(inside, bound), equation(inside, low));
   if (comparator === "!=") throw createUnsupportedError();
   if (comparator === "<" || comparator === "<=") {
@@ -49,6 +49,10 @@ export function solveAbsolute(
   const inside = bars.operand;
   const number = surdOf(bound);
   if (!number && !hasVariable(bound, unknown)) throw createUnsupportedError();
+  if (comparator === "=" && [inside, opposite(inside)].some((value) => sameValue(value, bound))) {
+    const condition = relation(bound, ">=", rational(0));
+    return solve(writer, writer.writeStep(wording.explainSameMagnitude(bound), condition), unknown);
+  }
   const sign = number ? signOf(number) : 1;
   if (sign > 0) {
     const cases = removeBars(inside, comparator, bound);

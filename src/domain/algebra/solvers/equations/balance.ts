@@ -1,8 +1,10 @@
 import { valueOf } from "../../exact/value";
+import { decimalIn, opposite } from "../../rules/read";
+import type { Step } from "../../steps/step";
 import { product, quotient, rational, sum } from "../../syntax/build";
 import type { Expr } from "../../syntax/nodes";
 import { print } from "../../syntax/print";
-import { termsOf, variablesOf } from "../../syntax/traverse";
+import { childrenOf, termsOf, variablesOf } from "../../syntax/traverse";
 import type { Statement } from "../problem";
 import { simplifyLine } from "../simplify";
 import { createUnsupportedError, type StepWriter, type Explanation } from "../step-writer";
@@ -17,7 +19,6 @@ import {
 import {
   addTerm,
   invertParts,
-  negateTerm,
   getTermParts,
   buildProduct,
   writeTerm,
@@ -41,6 +42,18 @@ function getNewTerms(before: Statement, after: Statement): Expr[] {
   return getSides(after)
     .flatMap(termsOf)
     .filter((term) => !kept.includes(term));
+}
+
+/** The smaller steps from `pending` to `after`. One operation on two numbers has none. */
+function listArithmeticSteps(
+  pending: Statement,
+  after: Statement,
+  unknown: string,
+): readonly Step[] {
+  const [value, otherValue] = getSides(pending).filter((side) => !hasVariable(side, unknown));
+  if (value && !otherValue && childrenOf(value).every(decimalIn)) return [];
+  const { steps, answer } = simplifyLine(pending);
+  return print(answer) === print(after) ? steps : [];
 }
 
 /** True for x = (−3)/8 and x = −3/8, where no arithmetic is left to do. */
@@ -95,11 +108,16 @@ export function applyOperation<Line extends Statement>(
     );
   }
   writeOperation(pending);
-  const { steps, answer } = simplifyLine(pending);
+
   const results = getSides(after).filter(isValue);
   const explanation = wording.explainWorkOut(getSides(pending).filter(isValue), results);
-  const substeps = print(answer) === print(after) ? steps : [];
-  return writer.writeStep(explanation, after, results, substeps);
+
+  return writer.writeStep(
+    explanation,
+    after,
+    results,
+    listArithmeticSteps(pending, after, unknown),
+  );
 }
 
 function isSameButForOrder(left: Expr, right: Expr): boolean {
@@ -125,7 +143,7 @@ export function removeTerm<Line extends Statement>(
   purpose: wording.Purpose,
   unknown?: string,
 ): Line {
-  const inverse = negateTerm(term);
+  const inverse = opposite(term);
   const unsimplified = (side: Expr): Expr => sum([...termsOf(side), inverse]);
   const result = (side: Expr): Expr => {
     const total = addTerm(side, inverse, writer.writeNumber);

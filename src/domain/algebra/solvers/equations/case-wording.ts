@@ -1,4 +1,5 @@
 import { formula, type Markup } from "../../../typeset/markup";
+import { isZero } from "../../rules/read";
 import type { Comparator, Expr, MathNode, Phrase, Relation } from "../../syntax/nodes";
 import type { Statement } from "../problem";
 import type { Explanation } from "../step-writer";
@@ -6,7 +7,8 @@ import { isInequality } from "./sides";
 
 export const NEVER_NEGATIVE = "An absolute value can't equal a negative number.";
 export const NO_ZERO_DENOMINATOR = "A value that makes a denominator $0$ is not a solution.";
-export const SQUARING_ADDS = "Squaring can bring in values that are not solutions.";
+export const ROOT_NEVER_NEGATIVE =
+  "Squaring can bring in extra values, and a square root is never negative.";
 
 const COMPARED: Readonly<Record<Comparator, string>> = {
   "=": "equal to",
@@ -32,6 +34,13 @@ export function explainEqualDistances(): Explanation {
   return {
     rule: "remove-bars",
     reason: "Two numbers with the same absolute value are either equal or opposites.",
+  };
+}
+
+export function explainSameMagnitude(bound: Expr): Explanation {
+  return {
+    rule: "remove-bars",
+    reason: `The two sides are always the same distance from $0$, so they are equal whenever ${formula(bound)} is not negative.`,
   };
 }
 

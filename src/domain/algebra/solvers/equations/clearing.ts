@@ -1,5 +1,6 @@
 import Fraction from "fraction.js";
 import { decimalPlaces, gcd, lcm } from "../../exact/integers";
+import { unsigned, opposite } from "../../rules/read";
 import { equation, negation, product, quotient, rational, sum } from "../../syntax/build";
 import type { Expr, MathNode, Relation } from "../../syntax/nodes";
 import { print } from "../../syntax/print";
@@ -8,7 +9,7 @@ import type { Statement } from "../problem";
 import type { StepWriter, Explanation } from "../step-writer";
 import { applyOperation } from "./balance";
 import { hasVariable, getSides } from "./sides";
-import { buildProduct, getNonzeroTerms, getTermParts, negateTerm, writeTerm } from "./terms";
+import { buildProduct, getNonzeroTerms, getTermParts, writeTerm } from "./terms";
 import * as wording from "./wording";
 
 export function hasFraction(node: MathNode): boolean {
@@ -92,11 +93,11 @@ export function clearDenominators<Line extends Statement>(writer: StepWriter, li
 }
 
 function splitFraction(side: Expr): [top: Expr, bottom: Expr] | undefined {
-  const unsigned = side.kind === "negation" ? side.operand : side;
-  if (unsigned.kind !== "quotient" || unsigned.style !== "bar") return undefined;
-  const { numerator, denominator } = unsigned;
+  const magnitude = unsigned(side);
+  if (magnitude.kind !== "quotient" || magnitude.style !== "bar") return undefined;
+  const { numerator, denominator } = magnitude;
   if (hasFraction(numerator) || hasFraction(denominator)) return undefined;
-  return [unsigned === side ? numerator : negateTerm(numerator), denominator];
+  return [magnitude === side ? numerator : opposite(numerator), denominator];
 }
 
 /** Cross-multiplies an equation that is one fraction equal to another. */
@@ -107,6 +108,7 @@ export function crossMultiply(
 ): Relation | undefined {
   const [left, right] = line.sides.map(splitFraction);
   if (!left || !right || line.comparators.join() !== "=") return undefined;
+  if (print(left[1]) === print(right[1])) return undefined;
   const [down, up] = [buildProduct(left[0], right[1]), buildProduct(left[1], right[0])];
   const after = hasVariable(down, unknown) ? equation(down, up) : equation(up, down);
   return writer.writeStep(wording.explainCrossMultiply(), after, after.sides);

@@ -1,5 +1,6 @@
 import { ratio } from "../../exact/ratio";
 import type { Surd } from "../../exact/surds";
+import { rationalOf } from "../../exact/value";
 import { linksOf } from "../../sets/links";
 import { intersection, union, type RealSet } from "../../sets/real-set";
 import { solutionSet } from "../../sets/solution-set";
@@ -36,12 +37,23 @@ function hasSameParts(left: MathNode, right: MathNode): boolean {
   return a === b;
 }
 
+/** Whether `results` are different solved equations, whose union needs no further step. */
+function areDistinctRoots(results: readonly MathNode[]): boolean {
+  const roots = results.map(
+    (result) =>
+      result.kind === "relation" &&
+      result.comparators[0] === "=" &&
+      rationalOf(result.sides[1])?.toFraction(),
+  );
+  return roots.every(Boolean) && new Set(roots).size === results.length;
+}
+
 /** Solves each part of an "and" or an "or" in its place on the line, then puts them together. */
 export function solveParts(writer: StepWriter, start: List, unknown: string, solve: Solver): void {
   const { joiner } = start;
   const parts: MathNode[] = getRelations(start);
   const remarks: string[] = [];
-  const sets = getRelations(start).map((part, index) => {
+  const results = getRelations(start).map((part, index) => {
     const replacePart = (item: MathNode): MathNode => {
       if (item.kind === "list" && item.joiner !== joiner) throw createUnsupportedError();
       return list(
@@ -60,8 +72,11 @@ export function solveParts(writer: StepWriter, start: List, unknown: string, sol
     parts[index] = last?.after ?? part;
     if (scratch.line.kind === "phrase")
       remarks.push(wording.explainPartIs(last?.after ?? part, scratch.line.phrase));
-    return solutionSet(scratch.line, unknown);
+    return scratch.line;
   });
+  if (joiner === "or" && areDistinctRoots(results)) return;
+
+  const sets = results.map((result) => solutionSet(result, unknown));
 
   const answer = writeSet(writer, (joiner === "or" ? union : intersection)(sets), unknown);
   if (hasSameParts(writer.line, answer)) return;

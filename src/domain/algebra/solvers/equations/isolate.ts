@@ -3,56 +3,17 @@ import type { Expr, Relation } from "../../syntax/nodes";
 import { print } from "../../syntax/print";
 import { termsOf } from "../../syntax/traverse";
 import type { Statement } from "../problem";
-import { simplifyExpression, simplifyLine } from "../simplify";
 import { createUnsupportedError, type StepWriter } from "../step-writer";
 import { removeCoefficient, removeTerm } from "./balance";
 import { mapSides, hasVariable, getSides, mirrorRelation } from "./sides";
 import { getCore, getTermParts, getTermsWith, writeTerm } from "./terms";
 import * as wording from "./wording";
 
-/** One multiplier and one divisor at most, around a core shown as □: 3□, (2/3)□, □/(−4), πr²□. */
-const PLAIN_TERM =
-  /^-?\(?(?:[\d.]+(?:\/\d+\))?)?(?:[^\d()*+/×÷%^-]|\^\d|_\d|\([^\d()]+\))+\)?(?:\/(?:[\w.]+|\(-[\d.]+\)))?$/;
-
-/** Whether the moves can start on a side as it stands. Simplifying x/4 or 3(x − 2)² would not help. */
-function isReadyToIsolate(side: Expr, unknown: string): boolean {
-  const [term, another] = getTermsWith(side, unknown);
-  const others = termsOf(side).filter((item) => item !== term);
-  if (another || others.some((item) => item.kind === "sum" || "bracketed" in item)) return false;
-  if (term) {
-    const core = getCore(term, unknown);
-    const { coefficient, factors, divisors } = getTermParts(term);
-    const isPadded =
-      coefficient.equals(1) && factors.length + divisors.length === 1 && term !== core;
-    if (!core || core.kind === "sum" || coefficient.n === 0n || isPadded) return false;
-    if (!PLAIN_TERM.test(print(term).replace(print(core), "□"))) return false;
-    if ("bracketed" in term || others.some((item) => print(item) === "0")) return false;
-  }
-  return simplifyExpression(sum(others)).steps.length === 0;
-}
-
-export function simplifySides<Line extends Statement>(writer: StepWriter, line: Line): Line {
-  const { steps, answer } = simplifyLine(line);
-  writer.copySteps(steps);
-  return answer as Line;
-}
-
-/** Removes brackets and combines like terms, if there is need. */
-export function prepareSides<Line extends Statement>(
-  writer: StepWriter,
-  line: Line,
-  unknown: string,
-): Line {
-  return getSides(line).every((side) => isReadyToIsolate(side, unknown))
-    ? line
-    : simplifySides(writer, line);
-}
-
 export function swapSides(writer: StepWriter, line: Relation, unknown: string): Relation {
   return writer.writeStep(wording.explainSwapSides(line, unknown), mirrorRelation(line));
 }
 
-/** Brings the unknown's terms to the left, by way of the side that keeps them positive. */
+/** Moves the unknown's terms to the left, collecting them where their coefficient is positive. */
 function gatherUnknownTerms(writer: StepWriter, start: Relation, unknown: string): Relation {
   const [left = [], right = []] = start.sides.map((side) => getTermsWith(side, unknown));
   const [leftTerm] = left;
@@ -98,8 +59,8 @@ function factorOut<Line extends Statement>(
 }
 
 /**
- * Gets the part of a tidy line that holds the unknown by itself: x, or |x − 1|, or (x + 2)². The
- * parts of a chain or an "or" move together, so they must hold the unknown in the same way.
+ * Isolates the part of a prepared line that contains `unknown`: x, or |x − 1|, or (x + 2)². The
+ * parts of a chain or an "or" are solved together, so they must contain it in the same way.
  */
 export function isolate<Line extends Statement>(
   writer: StepWriter,

@@ -1,12 +1,13 @@
-import { holds } from "../../sets/truth";
 import { phrase } from "../../syntax/build";
 import { termsOf, variablesOf } from "../../syntax/traverse";
 import type { Statement } from "../problem";
 import { createUnsupportedError, type StepWriter } from "../step-writer";
 import { clearDenominators, crossMultiply, hasFraction, hasNestedFraction } from "./clearing";
-import { isolate, prepareSides } from "./isolate";
+import { isolate } from "./isolate";
+import { prepareSides } from "./prepare";
 import { isInequality, isSolved, hasVariable, getSides } from "./sides";
 import { getCore, getTermParts } from "./terms";
+import { decideTruth } from "./truth";
 import * as wording from "./wording";
 
 /** A lone fraction, as in (2/3)x + 4 = 10, is quicker to undo than to clear. */
@@ -38,8 +39,7 @@ function hasDecimalsToGather(line: Statement, unknown: string): boolean {
 
 /** With the unknown gone, the line is true for every value or for none. */
 function concludeWithoutUnknown(writer: StepWriter, line: Statement, unknown: string): void {
-  const isTrue = holds(line);
-  if (!isTrue && variablesOf(line).length > 0) throw createUnsupportedError();
+  const isTrue = decideTruth(line);
   const answer = phrase(isTrue ? "all real numbers" : "no solution");
   writer.writeStep(wording.explainUnknownCancels(line, unknown, isTrue), answer);
 }

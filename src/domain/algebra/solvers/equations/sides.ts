@@ -6,7 +6,7 @@ import { mapExpressions, someNode, substitute } from "../../syntax/traverse";
 import type { Statement, Values } from "../problem";
 import type { StepWriter } from "../step-writer";
 
-/** Solves a statement on a board. Solvers that split a problem up are handed one for the parts. */
+/** Passed to solvers that split a statement into parts, which avoids an import cycle. */
 export type Solver = (writer: StepWriter, statement: Statement, unknown: string) => void;
 
 export function hasVariable(node: MathNode, letter: string): boolean {

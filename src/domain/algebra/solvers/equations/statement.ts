@@ -3,7 +3,7 @@ import { isOpaqueSymbol } from "../../exact/powers";
 import { signOf } from "../../exact/surds";
 import { surdOf, valueOf } from "../../exact/value";
 import { differenceOf, linksOf } from "../../sets/links";
-import { equation, phrase, power, rational } from "../../syntax/build";
+import { equation, phrase, power, rational, relation } from "../../syntax/build";
 import type { List, Relation } from "../../syntax/nodes";
 import { variablesOf } from "../../syntax/traverse";
 import type { QuadraticMethod, Statement } from "../problem";
@@ -36,7 +36,7 @@ function isLinear(line: Relation, unknown: string): boolean {
   });
 }
 
-/** The two cases of an absolute value or a square take the same moves, so they are made together. */
+/** The two cases of an absolute value or a square need the same operations, applied together. */
 function canSolveTogether(line: List, unknown: string): boolean {
   const parts = getRelations(line);
   const isAlike = ({ sides: [left, right, third] }: Relation): boolean =>
@@ -79,7 +79,12 @@ function solveRadical(writer: StepWriter, start: Relation, unknown: string): voi
     writer.writeStep(wording.explainSquareSides(), squared, squared.sides),
     unknown,
   );
-  rejectExtraneous(writer, start, unknown, wording.SQUARING_ADDS);
+  rejectExtraneous(
+    writer,
+    relation(other, ">=", rational(0)),
+    unknown,
+    wording.ROOT_NEVER_NEGATIVE,
+  );
 }
 
 export function classifyStatement(statement: Statement, unknown: string): StatementKind {
@@ -97,7 +102,7 @@ export function solveStatement(
   unknown: string,
   method?: QuadraticMethod,
 ): void {
-  // A side that is undefined or too large is refused before any move is made.
+  // A side that is undefined or too large is refused before the first step.
   for (const { sides } of getRelations(statement)) sides.forEach(valueOf);
   const kind = classifyStatement(statement, unknown);
   const hasOtherLetters = variablesOf(statement).some((letter) => letter !== unknown);
@@ -107,6 +112,10 @@ export function solveStatement(
   ) {
     throw createUnsupportedError();
   }
+
+  // The answer checker cannot order multiples of π, so it could not grade the result.
+  if (isInequality(statement) && !hasOtherLetters && hasVariable(statement, "π"))
+    throw createUnsupportedError();
 
   if (statement.kind === "list") {
     if (canSolveTogether(statement, unknown)) solveLinear(writer, statement, unknown);

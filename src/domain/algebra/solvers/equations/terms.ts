@@ -1,18 +1,22 @@
 import Fraction from "fraction.js";
+import { MathError } from "../../errors";
 import type { NumberWriter } from "../../exact/to-expression";
 import { rationalOf } from "../../exact/value";
+import { isZero } from "../../rules/read";
 import { negation, product, quotient, rational, sum } from "../../syntax/build";
 import type { Expr } from "../../syntax/nodes";
 import { print } from "../../syntax/print";
 import { termsOf } from "../../syntax/traverse";
 import { hasVariable } from "./sides";
 
-/** A term as its number and its other factors, which stay as the student wrote them. */
+/** coefficient · factors ÷ divisors, with the non-numeric parts kept as written. */
 export interface TermParts {
   readonly coefficient: Fraction;
   readonly factors: readonly Expr[];
   readonly divisors: readonly Expr[];
 }
+
+const ONE = new Fraction(1);
 
 function multiplyParts(left: TermParts, right: TermParts): TermParts {
   return {
@@ -23,6 +27,7 @@ function multiplyParts(left: TermParts, right: TermParts): TermParts {
 }
 
 export function invertParts({ coefficient, factors, divisors }: TermParts): TermParts {
+  if (coefficient.n === 0n) throw new MathError("undefined", "Dividing by zero is undefined.");
   return { coefficient: coefficient.inverse(), factors: divisors, divisors: factors };
 }
 
@@ -36,7 +41,7 @@ export function getTermParts(term: Expr): TermParts {
     return { ...parts, coefficient: parts.coefficient.neg() };
   }
   const value = (term.kind === "number" || term.kind === "mixed") && rationalOf(term);
-  return { coefficient: value || new Fraction(1), factors: value ? [] : [term], divisors: [] };
+  return { coefficient: value || ONE, factors: value ? [] : [term], divisors: [] };
 }
 
 function buildTermProduct(number: Expr, factors: readonly Expr[]): Expr {
@@ -57,10 +62,6 @@ export function writeTerm(parts: TermParts, writeNumber: NumberWriter): Expr {
   return quotient(top, buildTermProduct(rational(coefficient.d), divisors));
 }
 
-export function negateTerm(term: Expr): Expr {
-  return term.kind === "negation" ? term.operand : negation(term);
-}
-
 /** A product as it is first written down: 5x, 5(x + 1) or 5 · 3. */
 export function buildProduct(left: Expr, right: Expr): Expr {
   if (print(left) === "1") return right;
@@ -75,7 +76,7 @@ export function buildProduct(left: Expr, right: Expr): Expr {
   return product([...(left.kind === "product" ? left.factors : [left]), right]);
 }
 
-/** The one factor of a term that holds the unknown: the x of 3x, or the |x − 1| of 2|x − 1|. */
+/** The one factor of `term` that contains `unknown`: the x of 3x, or the |x − 1| of 2|x − 1|. */
 export function getCore(term: Expr, unknown: string): Expr | undefined {
   const { factors, divisors } = getTermParts(term);
   const [core, another] = factors.filter((factor) => hasVariable(factor, unknown));
@@ -84,10 +85,6 @@ export function getCore(term: Expr, unknown: string): Expr | undefined {
 
 export function getTermsWith(side: Expr, letter: string): Expr[] {
   return termsOf(side).filter((term) => hasVariable(term, letter));
-}
-
-export function isZero(expr: Expr): boolean {
-  return expr.kind === "number" && expr.value.n === 0n;
 }
 
 export function getNonzeroTerms(side: Expr): Expr[] {

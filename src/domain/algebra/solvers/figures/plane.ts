@@ -17,6 +17,8 @@ interface AnchoredPlot {
 }
 
 const MAX_LABEL_LENGTH = 14;
+/** In grid steps. */
+const MIN_LABEL_DISTANCE = 2;
 
 function toNumber(value: Fraction): number {
   return value.valueOf();
@@ -49,6 +51,18 @@ function plotPoint(point: Point): AnchoredPlot | undefined {
   };
 }
 
+/** Removes the label of each point that is too close to an earlier point for both labels to fit. */
+function removeCrowdedLabels(plots: readonly Plot[], [xStep, yStep]: Coordinates): Plot[] {
+  return plots.map((plot, index) => {
+    if (plot.kind !== "point") return plot;
+    const [x, y] = plot.at;
+    const isNear = (other: Plot): boolean =>
+      other.kind === "point" &&
+      Math.hypot((other.at[0] - x) / xStep, (other.at[1] - y) / yStep) < MIN_LABEL_DISTANCE;
+    return plots.slice(0, index).some(isNear) ? { kind: "point", at: plot.at } : plot;
+  });
+}
+
 /** Plots `graphs` and `points`. Undefined if any of them cannot be drawn. */
 export function buildPlane(
   graphs: readonly Relation[],
@@ -67,6 +81,9 @@ export function buildPlane(
     kind: "plane",
     x: { ...fitAxis(xValues, xStep), ...(!isDefault && { label: axes[0] }) },
     y: { ...fitAxis(yValues, yStep), ...(!isDefault && { label: axes[1] }) },
-    plots: parts.map(({ plot }) => plot),
+    plots: removeCrowdedLabels(
+      parts.map(({ plot }) => plot),
+      [xStep, yStep],
+    ),
   };
 }

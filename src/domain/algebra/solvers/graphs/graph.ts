@@ -56,7 +56,7 @@ function writeSymmetricCurve(writer: StepWriter, graph: Relation): void {
   if ("operand" in curve) writeCorner(writer, graph, curve);
   else writeVertex(writer, graph, curve);
   const { a, h, k } = curve;
-  const points = [-1, 0, 1].map((offset) =>
+  const points = [0, -1, 1].map((offset) =>
     buildPoint(writer, h.add(offset), k.add(a.mul(Math.abs(offset)))),
   );
   const inputs = [writer.writeNumber(h.sub(1)), writer.writeNumber(h.add(1))] as const;

@@ -1,4 +1,4 @@
-import { uniqBy } from "es-toolkit";
+import { uniqBy } from "es-toolkit/array";
 import type { Worked } from "../../steps/step";
 import { list, phrase, rational, tuple } from "../../syntax/build";
 import type { Relation, Tuple } from "../../syntax/nodes";

@@ -18,7 +18,7 @@ import * as wording from "./wording";
 /** Sets the output of a function to 0. An equation in one variable is returned unchanged. */
 function writeZeroEquation(writer: StepWriter, graph: Relation): Target {
   const [unknown, otherName] = variablesOf(graph);
-  if (unknown && !otherName) return { line: graph, unknown };
+  if (unknown && !otherName && !isSolved(graph, "y")) return { line: graph, unknown };
   const [input, output] = requireAxes(graph);
   const isOutputFirst = isSolved(graph, output) && variablesOf(graph)[0] === output;
   const oriented = isOutputFirst ? mirrorRelation(graph) : graph;

@@ -24,6 +24,7 @@ export const DEFAULT_AXES: Axes = ["x", "y"];
 /** x and y keep their usual axes. With other names, the isolated variable is the output. */
 export function findAxes(relation: Relation): Axes | undefined {
   const names = variablesOf(relation);
+  if (names.length === 0) return undefined;
   if (names.every((name) => DEFAULT_AXES.includes(name))) return DEFAULT_AXES;
   const isolated = relation.sides.find((side) => side.kind === "variable")?.name;
   const output = names.includes("y") ? "y" : isolated;

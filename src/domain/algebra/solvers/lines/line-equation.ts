@@ -1,4 +1,5 @@
 import { valueOf } from "../../exact/value";
+import { addedTerm, isZero, opposite } from "../../rules/read";
 import type { Worked } from "../../steps/step";
 import {
   equation,
@@ -13,8 +14,9 @@ import {
 } from "../../syntax/build";
 import type { Expr, MathNode, Relation } from "../../syntax/nodes";
 import { print } from "../../syntax/print";
+import { expressionsIn } from "../../syntax/traverse";
 import { divideByCommonFactor } from "../equations/clearing";
-import { getNonzeroTerms, isZero, negateTerm } from "../equations/terms";
+import { getNonzeroTerms } from "../equations/terms";
 import { writeValue } from "../equations/write-value";
 import type { LineFacts, LineForm, Point, ProblemOf } from "../problem";
 import { writeStandardOrder } from "../quadratics/standard-form";
@@ -43,8 +45,7 @@ function convertToForm(writer: StepWriter, line: Relation, form: LineForm): void
 }
 
 function writeFromIntercept(writer: StepWriter, slope: Expr, intercept: Expr): Relation {
-  const addend: Expr =
-    intercept.kind === "negation" ? { ...intercept, bracketed: true } : intercept;
+  const addend = addedTerm(intercept);
   const term = multiplyBySlope(slope, X);
   const rule = sum([term, addend]);
   const explanation = wording.explainSlopeInterceptForm(slope, intercept);
@@ -59,7 +60,7 @@ function writeFromPoint(writer: StepWriter, slope: Expr, point: Point): Relation
     equation(sum([Y, ...subtract(y)]), multiplyBySlope(slope, sum([X, ...subtract(x)])));
   const substituted = buildLine((value) => [negation(value)]);
   writer.writeStep(wording.explainPointSlopeForm(slope, point), substituted, [x, y]);
-  const simplified = buildLine((value) => getNonzeroTerms(value).map(negateTerm));
+  const simplified = buildLine((value) => getNonzeroTerms(value).map(opposite));
   return writer.writeStep(wording.explainSimplifySigns(point), simplified);
 }
 
@@ -121,7 +122,10 @@ function listGivens(facts: LineFacts): MathNode[] {
 }
 
 export function findLineEquation({ facts, form }: ProblemOf<"line">): Worked {
-  const writer = new StepWriter(list(listGivens(facts), ","));
+  const givens = list(listGivens(facts), ",");
+  // Throws for an undefined coordinate or slope, which some forms would copy without evaluating.
+  expressionsIn(givens).forEach(valueOf);
+  const writer = new StepWriter(givens);
   switch (facts.kind) {
     case "equation":
       convertToForm(writer, facts.equation, form);

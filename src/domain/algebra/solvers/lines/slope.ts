@@ -1,4 +1,5 @@
 import { valueOf } from "../../exact/value";
+import { isZero } from "../../rules/read";
 import type { Worked } from "../../steps/step";
 import {
   equation,
@@ -14,7 +15,7 @@ import {
 } from "../../syntax/build";
 import type { Expr, Relation } from "../../syntax/nodes";
 import { solveLinear } from "../equations/linear";
-import { getNonzeroTerms, isZero } from "../equations/terms";
+import { getNonzeroTerms } from "../equations/terms";
 import { writeValue } from "../equations/write-value";
 import type { Point } from "../problem";
 import { createUnsupportedError, StepWriter } from "../step-writer";

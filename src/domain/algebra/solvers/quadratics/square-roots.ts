@@ -1,5 +1,6 @@
 import { signOf } from "../../exact/surds";
 import { surdOf, valueOf } from "../../exact/value";
+import { opposite } from "../../rules/read";
 import {
   equation,
   phrase,
@@ -16,9 +17,10 @@ import { termsOf, variablesOf } from "../../syntax/traverse";
 import { buildDisjunction } from "../equations/absolute";
 import { removeTerm } from "../equations/balance";
 import { scaleTerms } from "../equations/clearing";
-import { isolate, simplifySides, swapSides, prepareSides } from "../equations/isolate";
+import { isolate, swapSides } from "../equations/isolate";
+import { simplifySides, prepareSides } from "../equations/prepare";
 import { hasVariable, type Solver } from "../equations/sides";
-import { getCore, negateTerm, getTermsWith } from "../equations/terms";
+import { getCore, getTermsWith } from "../equations/terms";
 import { writeValue } from "../equations/write-value";
 import { createUnsupportedError, type StepWriter } from "../step-writer";
 import { getQuadratic } from "./coefficients";
@@ -54,7 +56,7 @@ function takeSquareRoots(writer: StepWriter, line: Relation, unknown: string, so
     );
 
   const size = number ? writeValue(valueOf(root(value)), writer.writeNumber) : root(value);
-  const values = [size, negateTerm(size)] as const;
+  const values = [size, opposite(size)] as const;
   const cases = buildDisjunction(equation(base, values[0]), equation(base, values[1]));
   if (print(size) === print(root(value)))
     writer.writeStep(wording.explainTakeRoots(value), cases, values);

@@ -1,13 +1,15 @@
 import { degree } from "../../exact/polynomial";
 import { polynomialToExpr } from "../../exact/to-expression";
 import { polynomialOf } from "../../exact/value";
+import { opposite } from "../../rules/read";
 import { equation, rational, sum } from "../../syntax/build";
 import type { Expr, Relation } from "../../syntax/nodes";
 import { termsOf } from "../../syntax/traverse";
 import { applyOperation } from "../equations/balance";
 import { clearDenominators, divideByCommonFactor } from "../equations/clearing";
-import { simplifySides, swapSides } from "../equations/isolate";
-import { getNonzeroTerms, negateTerm } from "../equations/terms";
+import { swapSides } from "../equations/isolate";
+import { simplifySides } from "../equations/prepare";
+import { getNonzeroTerms } from "../equations/terms";
 import { createUnsupportedError, type StepWriter } from "../step-writer";
 import * as wording from "./wording";
 
@@ -27,7 +29,7 @@ export function setToZero(writer: StepWriter, start: Relation, unknown: string):
     const ordered = writeStandardOrder(writer, line.sides[0]);
     return writer.writeStep(wording.explainOrderTerms(), equation(ordered, rational(0)), [ordered]);
   }
-  const unsimplified = (side: Expr): Expr => sum([...termsOf(side), ...moved.map(negateTerm)]);
+  const unsimplified = (side: Expr): Expr => sum([...termsOf(side), ...moved.map(opposite)]);
   const result = (side: Expr): Expr => writeStandardOrder(writer, unsimplified(side));
   return applyOperation(writer, line, {
     explanation: wording.explainSetToZero(moved),

@@ -1,7 +1,8 @@
 import { formula, type Markup } from "../../../typeset/markup";
 import type { NumberWriter } from "../../exact/to-expression";
+import { isNegated } from "../../rules/read";
 import { listInWords } from "../../steps/reason";
-import { power, rational } from "../../syntax/build";
+import { power, rational, sum } from "../../syntax/build";
 import type { Expr } from "../../syntax/nodes";
 import type { Explanation } from "../step-writer";
 import type { Quadratic } from "./coefficients";
@@ -25,7 +26,8 @@ export function explainOrderTerms(): Explanation {
 }
 
 export function explainSetToZero(terms: readonly Expr[]): Explanation {
-  const operations = terms.map((term) =>
+  const groups = terms.some(isNegated) ? terms : [sum(terms)];
+  const operations = groups.map((term) =>
     term.kind === "negation"
       ? `add ${formula(term.operand)} to both sides`
       : `subtract ${formula(term)} from both sides`,

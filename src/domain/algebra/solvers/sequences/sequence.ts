@@ -11,7 +11,7 @@ import {
   variable,
 } from "../../syntax/build";
 import type { Expr, Relation } from "../../syntax/nodes";
-import { simplifySides } from "../equations/isolate";
+import { simplifySides } from "../equations/prepare";
 import { explainWorkOut } from "../equations/wording";
 import type { ProblemOf } from "../problem";
 import { createUnsupportedError, StepWriter } from "../step-writer";

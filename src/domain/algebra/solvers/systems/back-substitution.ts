@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit";
+import { last, sortBy } from "es-toolkit/array";
 import { valueOf } from "../../exact/value";
 import { equation, list, phrase, tuple, variable } from "../../syntax/build";
 import type { Expr, MathNode } from "../../syntax/nodes";
@@ -26,15 +26,15 @@ export function solveReducedEquation(writer: StepWriter, { line, unknown }: Targ
   const scratch = writer.createScratch(line);
   solveStatement(scratch, line, unknown);
   const result = scratch.line;
-  const last = scratch.steps.at(-1);
-  if (result.kind !== "phrase" || !last || hasVariable(last.before, unknown)) {
+  const lastStep = last(scratch.steps);
+  if (result.kind !== "phrase" || !lastStep || hasVariable(lastStep.before, unknown)) {
     writer.copySteps(scratch.steps);
     return getRelations(result).map(({ sides }) => sides[1]);
   }
   const isDependent = result.phrase === "all real numbers";
   writer.copySteps(scratch.steps.slice(0, -1));
   const answer = phrase(isDependent ? "infinitely many solutions" : "no solution");
-  writer.writeStep(wording.explainVariablesCancel(last.before, isDependent), answer);
+  writer.writeStep(wording.explainVariablesCancel(lastStep.before, isDependent), answer);
   return [];
 }
 

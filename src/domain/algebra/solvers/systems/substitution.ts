@@ -1,4 +1,4 @@
-import { minBy } from "es-toolkit";
+import { minBy } from "es-toolkit/array";
 import { asRational, coefficientOf, degree } from "../../exact/polynomial";
 import { polynomialOf } from "../../exact/value";
 import type { Relation } from "../../syntax/nodes";

@@ -1,0 +1,102 @@
+import { describeProblem } from "../solvers/describe";
+import { readProblem } from "./read-problem";
+
+function describeText(text) {
+  const problem = readProblem(text);
+  return problem.ok ? describeProblem(problem.value) : problem.fault;
+}
+
+const SPELLINGS = {
+  "Solve $2x-3=7$ for $x$.": [
+    "2x-3=7",
+    "SOLVE 2X − 3 = 7",
+    "slove 2x-3=7",
+    "Solve and check: 2x-3=7",
+    "12. 2x-3=7",
+    "(b) 2x-3=7",
+    "Question 22\n2x-3=7",
+    "find x 2x-3=7",
+    "If 2x - 3 = 7, what is x?",
+    "2x-3=7 x=?",
+    "hi! can u help me pleaseee 2x-3=7 😭",
+    "I was sick on Monday. 2x-3=7",
+    "\\(2x-3=7\\)",
+  ],
+  "Solve $x-3=7$ for $x$.": ["find x x-3=7", "X-3=7", "x minus 3 equals 7"],
+  "Solve $-x<=4$ for $x$.": ["−x ≤ 4", "Solve: $-x \\leq 4$"],
+  "Solve $3/4=x/12$ for $x$.": ["3:4=x:12", "\\frac{3}{4}=\\frac{x}{12}"],
+  "Solve $A=bh$ for $h$.": ["Solve for h: A=bh", "make h the subject of A = bh"],
+  "Solve $x^2=9$ for $x$ by factoring.": ["factor x²=9", "solve x**2=9 by factoring"],
+  "Simplify $sqrt(50)+x^2$.": ["√50+x²", "simplfy sqrt(50)+x^2", "what's √50 + x² = ?"],
+  "Factor $x^2-9$.": ["factorise x^2-9", "what are the factors of x² – 9"],
+  "Evaluate $at$ when $a=2$ and $t=3$.": [
+    "Evaluate at when a=2 and t=3",
+    "if a=2, t=3, what is at",
+  ],
+  "Evaluate $a+t$ when $a=2$ and $t=3$.": ["Evaluate a+t at a=2 and t=3"],
+  "Solve the system $x+y=5$ and $x-y=1$.": [
+    "x+y=5\r\nx-y=1",
+    "x + y = 5 x - y = 1",
+    "{x+y=5, x-y=1}",
+    "\\begin{cases} x+y=5 \\\\ x-y=1 \\end{cases}",
+  ],
+  "Find the slope of the line through $(1, 200)$ and $(3, 4)$.": [
+    "slope of (1,200) (3,4)",
+    "rate of change between A(1,200) and B(3,4)",
+  ],
+  "Write the equation of the line with slope $2$ and y-intercept $3$.": [
+    "m=2, b=3 write the equation",
+    "line with slope = 2 and y intercept (0,3)",
+  ],
+  "Find $f(3)$ when $f(x)=2x+1$.": ["f(x)=2x+1 f(3)", "f(x)=2x+1 when x=3"],
+  "Find the next term of the sequence $3, 7, 11$.": ["3, 7, 11, ...", "what comes next 3,7,11"],
+  "Find the 12th term of the sequence $3, 7, 11$.": [
+    "first term 3 and common difference 4, find the twelfth term",
+  ],
+  "Is $x=5$ a solution of $2x+3=7$?": ["2x+3=7, is it x=5?", "check whether 5 satisfies 2x+3=7"],
+};
+
+describe.each(Object.entries(SPELLINGS))("%s", (expected, texts) => {
+  test.each([expected, ...texts])("is read from %j", (text) => {
+    expect(describeText(text)).toBe(expected);
+  });
+});
+
+test.each([
+  "if 2x+3=7 what is 4x",
+  "what is the degree of x^2+1",
+  "what property is 2(x+3)=2x+6",
+  "I need the domain. y=1/x",
+  "x^2=5. Round to the nearest tenth.",
+  "solve for y: 2x+3=7",
+  "is y=2x+1 a function",
+  "distance between (1,2) and (3,4)",
+  "factors of 12",
+  "factor out the gcf 2x^2-8",
+  "5 less than x is 7",
+  "two plus two",
+  "2x+3=7\n3x-1=5",
+  "what is slope",
+])("declines %j rather than answer another question", (text) => {
+  expect(describeText(text)).toBe("unsupported");
+});
+
+test.each([
+  ["x2+5x+6=0", /x\^2/],
+  ["P=2l+2w", /which to solve for/],
+  ["(30) (x+1)(x-2)", /problem's number/],
+  ["x+1>2\nx-1<5", /“and” or “or”/],
+])("names what is ambiguous in %j", (text, cause) => {
+  expect(readProblem(text)).toMatchObject({
+    fault: "ambiguous",
+    message: expect.stringMatching(cause),
+  });
+});
+
+test.each([
+  ["empty", " \n"],
+  ["too-long", "1+".repeat(5000)],
+  ["too-deep", `${"(".repeat(100)}x${")".repeat(100)}`],
+])("refuses %s text", (fault, text) => {
+  expect(describeText(text)).toBe(fault);
+});
