@@ -32,10 +32,12 @@ function tokenize(text: string): string[] {
   );
 }
 
-/** Whether a keyword of the skill contains all of `words`, adjacent and in order. */
-function hasKeywordPhrase(skillId: unknown, words: readonly string[]): boolean {
+/** Whether the skill's title or one of its keywords contains `words`, adjacent and in order. */
+function containsPhrase(skillId: SkillId, words: readonly string[]): boolean {
   const keywords = SKILL_CONTENTS.find(({ id }) => id === skillId)?.keywords ?? [];
-  return keywords.some((keyword) => tokenize(keyword).join(" ").includes(words.join(" ")));
+  return [skillOutline(skillId).title, ...keywords].some((text) =>
+    tokenize(text).join(" ").includes(words.join(" ")),
+  );
 }
 
 function buildEntry({ id, summary, keywords, lesson }: SkillContent): Entry {
@@ -71,8 +73,8 @@ function buildIndex(): MiniSearch<Entry> {
 export function searchSkills(query: string): SkillMatch[] {
   index ??= buildIndex();
   const words = tokenize(query.trim().slice(0, MAX_QUERY_LENGTH));
-  const boostDocument = (skillId: unknown): number =>
-    words.length > 1 && hasKeywordPhrase(skillId, words) ? PHRASE_BOOST : 1;
+  const boostDocument = (skillId: SkillId): number =>
+    words.length > 1 && containsPhrase(skillId, words) ? PHRASE_BOOST : 1;
   const results = index.search(words.join(" "), { boostDocument }).slice(0, MAX_RESULTS);
   const minScore = (results[0]?.score ?? 0) * MIN_RELATIVE_SCORE;
   return results
