@@ -11,6 +11,7 @@ import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";
 import { Screen } from "../ui/Screen";
 import { TextField } from "../ui/TextField";
+import { useTheme } from "../ui/theme";
 import { ProblemCard } from "./ProblemCard";
 
 interface Props {
@@ -22,6 +23,7 @@ interface Props {
 }
 
 export function ProblemForm({ header, text, onChangeText, onSubmit }: Props): ReactElement {
+  const { largeText } = useTheme();
   const { entry, inputProps } = useTextEntry(text, onChangeText);
   const [isKeypadShown, setIsKeypadShown] = useState(true);
   const [refusal, setRefusal] = useState<{ text: string; message: string }>();
@@ -31,9 +33,11 @@ export function ProblemForm({ header, text, onChangeText, onSubmit }: Props): Re
   const submitProblem = (): void => {
     const [problem = "", ...lines] = splitWork(text);
     const message = checkWork([problem, ...lines]).lines[0]?.message;
-    if (message) return setRefusal({ text, message: proseOf(message) });
     Keyboard.dismiss();
-    onSubmit(problem, lines);
+    if (!message) return onSubmit(problem, lines);
+    setRefusal({ text, message: proseOf(message) });
+    // At large text sizes the message needs the keypad's space.
+    if (largeText) setIsKeypadShown(false);
   };
 
   const toggleKeypad = (): void => {

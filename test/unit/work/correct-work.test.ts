@@ -36,6 +36,7 @@ const ROUTES = [
   "f(x)=2x+1, find f(3) | f(3)=2(3)+1 | f(3)=7",
   "Solve A=(1/2)bh for h | 2A=bh | h=2A/b",
   "Solve d=rt for t when d=120 and r=40 | t=d/r | t=120/40 | t=3",
+  "y=mx+b | y-b=mx | x=(y-b)/m",
   "2x-3y<6 | -3y<6-2x | y>(2/3)x-2",
   "x+y=7, x-y=3 | 2x=10 | x=5 | 5+y=7 | y=2",
   "x+y=7, x-y=3 | y=7-x | x-(7-x)=3 | x=5 | (x, y)=(5, 2)",
@@ -77,6 +78,7 @@ const NOTATIONS = [
   "x^2=2 | x≈±1.4",
   "3x=7 | x=7/3≈2.33",
   "3x=7 | x=2 1/3",
+  "3x=-2 | x=-0.66666",
   "Write 45000 in scientific notation | 4.5 x 10^4",
   "x+y=7, x-y=3 | x=5 y=2",
 ];

@@ -111,6 +111,7 @@ export const MISTAKE_EXAMPLES = {
   "divide-some-terms": [
     "2x+4=10 | x+4=5",
     "2x+4=10 | x+2=10",
+    "6x+3=15 | 2x+3=5",
     "Solve 2y=4x+6 for y | y=2x+6",
     "5x-10<20 | x-10<4",
     "4x+8=2x+12 | 2x+4=x+12",

@@ -11,6 +11,7 @@ test.each([
   ["7x-3(2x+5)", "7x-6x+15", "$7x-6x+⟦15⟧$"],
   ["x^2+x-6", "(x+3)(x+2)", "$(x+3)(⟦x+2⟧)$"],
   ["(x-1)(x+2)=0", "x=1 or x=2", "$x=1 or ⟦x=2⟧$"],
+  ["x^2+3x-1=0", "x=(3±sqrt(13))/2", "$x=(⟦3⟧±sqrt(13))/2$"],
   ["-2x<6", "x<-3", "$⟦x<-3⟧$"],
 ])("after %s, highlights the faulty part of %s", (problem, line, expected) => {
   expect(checkWork([problem, line]).lines[1].display).toBe(expected);

@@ -45,7 +45,7 @@ const REREADINGS: readonly Rereading[] = [
   },
 ];
 
-export interface Reading {
+interface Reading {
   readonly text: string;
   readonly doubt?: string;
 }

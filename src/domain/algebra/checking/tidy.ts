@@ -15,7 +15,7 @@ const UNIT =
   /([\d)%])(?:\s*°\s*[cf]?|\s*(?!(?:or|and|pi)\b|sqrt|cbrt)[a-z]{2,}|\s+[mgshl]\b|[m](?=\/[a-z]))(?:[ /.-]+(?!(?:or|and)\b)[a-z]+)*(?:\^\(?[23]\)?)?(?=\s*($|,|or\b|and\b))/gi;
 
 /** Gives each letter the case that the key uses, so X answers x, while b and B stay apart. */
-export function matchCase(text: string, model: string): string {
+function matchCase(text: string, model: string): string {
   if (!/[A-Z]/.test(text + model)) return text;
   const letters = model.replace(MATH_WORDS, "");
   return text.replace(/[a-z]/gi, (letter) => {

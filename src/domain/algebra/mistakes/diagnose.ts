@@ -17,7 +17,7 @@ export function isSearchable(line: MathNode): boolean {
   );
 }
 
-export interface DiagnosisInput {
+interface DiagnosisInput {
   readonly written: MathNode;
   /** Correct lines that the mistake may have been made on, most likely first. Read lazily. */
   readonly sources?: Iterable<MathNode>;

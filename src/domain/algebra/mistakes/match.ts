@@ -9,7 +9,7 @@ import { childrenOf, signChoices, variablesOf } from "../syntax/traverse";
 import { estimateValue, isClose, type SamplePoint } from "./estimate";
 
 /** "sides": equal side by side. "solutions": equal only after further correct moves. */
-export type Match = "sides" | "solutions" | undefined;
+type Match = "sides" | "solutions" | undefined;
 
 function hasSameValue(first: Expr, second: Expr): boolean {
   if (!isClose(estimateValue(first), estimateValue(second))) return false;

@@ -44,7 +44,7 @@ function numberBefore(polynomial: Polynomial, like: Term): Surd {
 }
 
 /** The sign of the number that turns one polynomial into the other, or 0 when none does. */
-export function multipleSign(left: Polynomial, right: Polynomial): Sign {
+function multipleSign(left: Polynomial, right: Polynomial): Sign {
   const [first] = left.values();
   if (!first) return right.size === 0 ? 1 : 0;
   const [own, other] = [numberBefore(left, first), numberBefore(right, first)];

@@ -1,4 +1,5 @@
 import { MathError } from "../errors";
+import { divideExactly } from "../exact/division";
 import {
   add,
   asRational,

@@ -8,12 +8,12 @@ import { readPhrase } from "./phrases";
 import { TokenReader } from "./token-reader";
 import { tokenize } from "./tokenize";
 
-export interface ParseOptions {
+interface ParseOptions {
   /** Every comma separates items, as in the point (1,200). By default 1,200 is one number. */
   readonly commasSeparate?: boolean;
 }
 
-export interface ParsedLine {
+interface ParsedLine {
   readonly node: MathNode;
   /** The nodes written between ⟦ and ⟧. */
   readonly highlighted: ReadonlySet<MathNode>;

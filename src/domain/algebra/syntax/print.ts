@@ -14,7 +14,7 @@ export function print(node: MathNode, highlighted: Marks = NO_MARKS): string {
     : printBare(node, highlighted);
 }
 
-export function printNumber({ value, places }: NumberNode): string {
+function printNumber({ value, places }: NumberNode): string {
   if (places === 0) return value.n.toString();
   const scaled = (value.n * BigInt(`1${"0".repeat(places)}`)) / value.d;
   const digits = scaled.toString().padStart(places + 1, "0");

@@ -24,13 +24,21 @@ function inferTask(problem: Problem, text: string): Problem {
   return solution.ok && isExpr(solution.value.answer) ? factoring : problem;
 }
 
+/** A formula that names no unknown is solved for the variable that `lastLine` isolates. */
+function readWorkProblem(text: string, lastLine = ""): Problem {
+  const reading = readProblem(text);
+  if (reading.ok) return inferTask(reading.value, text);
+  const unknown = reading.fault === "ambiguous" && /^([a-z]) ?=/i.exec(lastLine)?.[1];
+  const completed = unknown ? readProblem(`Solve for ${unknown}: ${text}`) : reading;
+  if (!completed.ok) throw new MathError(reading.fault, reading.message);
+  return completed.value;
+}
+
 function buildReport(problemText: string, workTexts: readonly string[]): WorkReport {
   if (workTexts.length > MAX_LINE_COUNT) {
     throw new MathError("too-long", `That is too long. Use at most ${MAX_LINE_COUNT} lines.`);
   }
-  const reading = readProblem(problemText);
-  if (!reading.ok) throw new MathError(reading.fault, reading.message);
-  const problem = inferTask(reading.value, problemText);
+  const problem = readWorkProblem(problemText, workTexts[workTexts.length - 1]);
   const checker = new WorkChecker(problem);
   for (const text of workTexts) checker.addLine(text);
 

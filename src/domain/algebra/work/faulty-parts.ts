@@ -3,7 +3,8 @@ import { minBy } from "es-toolkit";
 import { tryMath } from "../errors";
 import { divideExactly } from "../exact/division";
 import { equals, scale, subtract, ZERO, type Polynomial } from "../exact/polynomial";
-import { polynomialOf, sameValue } from "../exact/value";
+import { polynomialOf } from "../exact/value";
+import { estimateValue, isClose } from "../mistakes/estimate";
 import { isSum, splitFactors } from "../mistakes/rules/terms";
 import { isExpr, type Expr, type MathNode } from "../syntax/nodes";
 import { childrenOf, someNode, termsOf } from "../syntax/traverse";
@@ -61,14 +62,14 @@ function findFaultyTerms(written: readonly Expr[], previous: readonly Expr[]): E
   return (changed.length > 0 ? changed : suspects).map(({ term }) => term);
 }
 
-/** Descends into fractions and relations while exactly one child differs in value. */
+/** Descends through nodes of the same shape while exactly one child differs in value. */
 function findChangedPart(written: MathNode, previous: MathNode): MathNode {
-  if (written.kind !== previous.kind || !["relation", "quotient"].includes(written.kind)) {
-    return written;
-  }
-  const [changed, otherChanged] = childrenOf(written).flatMap((child, index) => {
-    const before = childrenOf(previous)[index];
-    const isSame = !before || (isExpr(child) && isExpr(before) && sameValue(child, before));
+  const [children, previousChildren] = [childrenOf(written), childrenOf(previous)];
+  if (written.kind !== previous.kind || children.length !== previousChildren.length) return written;
+  const [changed, otherChanged] = children.flatMap((child, index) => {
+    const before = previousChildren[index] ?? child;
+    const isSame =
+      isExpr(child) && isExpr(before) && isClose(estimateValue(child), estimateValue(before));
     return isSame ? [] : [findChangedPart(child, before)];
   });
   return changed && !otherChanged ? changed : written;
@@ -77,9 +78,6 @@ function findChangedPart(written: MathNode, previous: MathNode): MathNode {
 /** The nodes of the wrong line `written` to highlight, given the correct line before it. */
 export function findFaultyParts(written: MathNode, previous: MathNode | undefined): MathNode[] {
   if (!previous) return [written];
-  const outcome = tryMath(() => {
-    const terms = findFaultyTerms(getSides(written), getSides(previous));
-    return terms.length > 0 ? terms : [findChangedPart(written, previous)];
-  });
-  return outcome.ok ? outcome.value : [written];
+  const terms = tryMath(() => findFaultyTerms(getSides(written), getSides(previous)));
+  return terms.ok && terms.value.length > 0 ? terms.value : [findChangedPart(written, previous)];
 }

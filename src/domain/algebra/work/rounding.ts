@@ -1,6 +1,6 @@
-import { agrees, placesOf, roundsTo } from "../checking/shapes/numbers";
+import Fraction from "fraction.js";
+import { PLACES_THAT_COUNT, placesOf, roundsTo } from "../checking/shapes/numbers";
 import { tryMath } from "../errors";
-import { constant } from "../exact/polynomial";
 import { rationalOf, surdOf } from "../exact/value";
 import { isExpr, type Expr, type MathNode } from "../syntax/nodes";
 import { childrenOf, mapExpressions, signChoices } from "../syntax/traverse";
@@ -17,7 +17,12 @@ function isRoundingOf(decimal: Expr, exact: Expr, minPlaces: number): boolean {
   if (places < minPlaces || decimal === exact) return false;
   const [written, outcome] = [rationalOf(decimal), tryMath(() => surdOf(exact))];
   if (!written || !outcome.ok || !outcome.value) return false;
-  return roundsTo(outcome.value, written, places) || agrees(constant(written), outcome.value);
+  const halfPlace = new Fraction(10).pow(-places).div(2).mul(written.s);
+  const truncationCenter = written.add(halfPlace);
+  return (
+    roundsTo(outcome.value, written, places) ||
+    (places >= PLACES_THAT_COUNT && roundsTo(outcome.value, truncationCenter, places))
+  );
 }
 
 /**

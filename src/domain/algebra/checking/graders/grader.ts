@@ -19,7 +19,7 @@ export function wrongKind(message: string): MathError {
   return new MathError("syntax", message);
 }
 
-export interface NamedValue {
+interface NamedValue {
   readonly name?: string;
   readonly value: Expr;
 }

@@ -23,7 +23,7 @@ export function firstFault<T>(items: readonly T[], faultOf: (item: T) => FormFau
   return undefined;
 }
 
-export interface TermParts {
+interface TermParts {
   readonly top: Expr[];
   readonly bottom: Expr[];
   minusSigns: number;

@@ -6,6 +6,7 @@ import { print } from "../../syntax/print";
 import { termsOf } from "../../syntax/traverse";
 import type { ExpressionRule, RuleTable } from "./rule";
 import {
+  getCommonDivisors,
   isConstant,
   isSum,
   joinFactors,
@@ -70,16 +71,6 @@ function distributeOverProduct(expr: Expr): Expr[] {
   return splitFactors(product(rest))
     .top.slice(1)
     .map((_, index) => product([power(multiplier, rational(index + 1)), expr]));
-}
-
-/** The greatest common divisor of the leading numbers of two terms, when it is above 1. */
-function getCommonDivisors(first: Expr, second: Expr): Expr[] {
-  const [a, b] = [first, second].map((term) => {
-    const [leading] = splitFactors(term.kind === "plusMinus" ? term.operand : term).top;
-    return leading?.kind === "number" ? leading.value : undefined;
-  });
-  const divisor = a && b && a.gcd(b);
-  return divisor?.gt(1) ? [rational(divisor)] : [];
 }
 
 /** (2x + 8)/2 → x + 8, (2x + 3)/4 → (x + 3)/2, and (x + 3)/x → 3 */

@@ -11,11 +11,11 @@ import { isConstant, replaceAt } from "./terms";
  * when the repaired line equals the previous one.
  */
 
-export function isVariableBinomial(expr: Expr): boolean {
+function isVariableBinomial(expr: Expr): boolean {
   return termsOf(expr).length === 2 && !isConstant(expr);
 }
 
-export function getConjugate(binomial: Expr): Expr {
+function getConjugate(binomial: Expr): Expr {
   return sum(termsOf(binomial).map((term, index) => (index === 0 ? term : negation(term))));
 }
 

@@ -9,7 +9,6 @@ import {
 import {
   equation,
   list,
-  negation,
   plusMinus,
   quotient,
   rational,
@@ -19,7 +18,7 @@ import {
 } from "../../syntax/build";
 import type { Expr, MathNode, Relation } from "../../syntax/nodes";
 import { someNode, variablesOf } from "../../syntax/traverse";
-import { flipFactorSigns, getConjugate, isVariableBinomial } from "./factoring";
+import { flipFactorSigns } from "./factoring";
 import type { RelationRule, RuleTable } from "./rule";
 import { replaceSide } from "./sides";
 import { isConstant, splitFactors } from "./terms";
@@ -40,13 +39,9 @@ function equateFactors(factored: Expr, value: Expr): MathNode {
 }
 
 /** (x − 1)(x + 2) = 0 → x = −1 or x = 2 */
-function copyRootSigns(relation: Relation, written: MathNode): MathNode[] {
+function copyRootSigns(relation: Relation): MathNode[] {
   const [factored, value] = getVariableAndConstantSides(relation);
   if (!factored || !value || !rationalOf(value)?.equals(0)) return [];
-  if (isVariableBinomial(factored)) {
-    const isLinear = !someNode(factored, ({ kind }) => kind === "power");
-    return isLinear && written.kind === "list" ? [equation(getConjugate(factored), value)] : [];
-  }
   const magnitude = factored.kind === "negation" ? factored.operand : factored;
   return flipFactorSigns(magnitude).map((flipped) => equateFactors(flipped, value));
 }

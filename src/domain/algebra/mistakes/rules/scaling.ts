@@ -9,7 +9,7 @@ import { print } from "../../syntax/print";
 import { signChoices, termsOf, variablesOf } from "../../syntax/traverse";
 import type { RelationRule, RuleTable } from "./rule";
 import { mapSides } from "./sides";
-import { isConstant, joinFactors, splitFactors } from "./terms";
+import { getCommonDivisors, isConstant, joinFactors, splitFactors } from "./terms";
 
 /** Multiplies by `multiplier` every term of `relation` that is not in `skipped`. */
 function scaleTerms(relation: Relation, multiplier: Expr, skipped: readonly Expr[]): Relation {
@@ -45,8 +45,13 @@ function divideSomeTerms(relation: Relation, written: MathNode): Relation[] {
     const top = factors.top.filter(isConstant);
     if (isConstant(term) || factors.bottom.length > 0 || top.length === 0) return [];
     const otherTerms = terms.filter((other) => other !== term);
-    const reciprocal = quotient(rational(1), joinFactors({ ...factors, top }));
-    return scalePartially(relation, reciprocal, otherTerms);
+    const divisors = [
+      joinFactors({ ...factors, top }),
+      ...otherTerms.flatMap((other) => getCommonDivisors(term, other)),
+    ];
+    return uniqBy(divisors, (divisor) => print(divisor)).flatMap((divisor) =>
+      scalePartially(relation, quotient(rational(1), divisor), otherTerms),
+    );
   });
   return results.length > 0 && hasOnlyIntegers(written) ? results.filter(hasOnlyIntegers) : results;
 }

@@ -2,7 +2,7 @@ import { combinations } from "es-toolkit";
 import { partsOf } from "../../checking/shapes/simplified";
 import { likeKey, type Term } from "../../exact/polynomial";
 import { polynomialOf } from "../../exact/value";
-import { negation, product, quotient, sum } from "../../syntax/build";
+import { negation, product, quotient, rational, sum } from "../../syntax/build";
 import type { Expr, MathNode } from "../../syntax/nodes";
 import { someNode, variablesOf } from "../../syntax/traverse";
 
@@ -29,6 +29,16 @@ export function isConstant(node: MathNode): boolean {
 
 export function isSum(expr: Expr): boolean {
   return expr.kind === "sum";
+}
+
+/** The greatest common divisor of the leading numbers of two terms, when it is above 1. */
+export function getCommonDivisors(first: Expr, second: Expr): Expr[] {
+  const [a, b] = [first, second].map((term) => {
+    const [leading] = splitFactors(term.kind === "plusMinus" ? term.operand : term).top;
+    return leading?.kind === "number" ? leading.value : undefined;
+  });
+  const divisor = a && b && a.gcd(b);
+  return divisor?.gt(1) ? [rational(divisor)] : [];
 }
 
 export function removeAt<Item>(items: readonly Item[], ...indexes: number[]): Item[] {

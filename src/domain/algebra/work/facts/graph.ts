@@ -9,7 +9,7 @@ import type { Expr, MathNode, Relation } from "../../syntax/nodes";
 import { substitute, variablesOf } from "../../syntax/traverse";
 import type { Facts } from "./facts";
 
-export interface GraphModel {
+interface GraphModel {
   readonly graph: Relation;
   readonly axes: Axes;
   /** Other equations that the work may rearrange, such as the line that is to be parallel. */

@@ -1,11 +1,14 @@
 import { MathError, tryMath } from "../../errors";
+import type { MistakeId } from "../../mistakes/catalog";
 import { diagnoseLine } from "../../mistakes/diagnose";
+import { FORMULA_RULES } from "../../mistakes/rules/quadratics";
 import { isConstant } from "../../mistakes/rules/terms";
 import { allLinks } from "../../sets/equivalence";
 import { holds } from "../../sets/truth";
 import type { Values } from "../../solvers/problem";
 import { variable } from "../../syntax/build";
 import { isExpr, type Expr, type MathNode } from "../../syntax/nodes";
+import { parse } from "../../syntax/parse";
 import { itemsOf, variablesOf } from "../../syntax/traverse";
 import { findFaultyParts } from "../faulty-parts";
 import type { LineContext } from "../read-line";
@@ -68,11 +71,14 @@ export class EquationJudge implements Judge {
     const written = links[index] ?? statement;
     const previousLines =
       index > 0 ? links.slice(index - 1, index) : this.tracker.listRecentStatements();
-    const mistakeId = diagnoseLine({ written, sources: generateSources(previousLines, written) });
+    // Every harmless change would reproduce a slip that leaves the solutions as they are.
+    const mistakeId = this.tracker.hasExactSolutions(written)
+      ? undefined
+      : diagnoseLine({ written, sources: generateSources(previousLines, written) });
     const parts =
       written.kind === "list"
         ? written.items.filter(isWrong)
-        : findFaultyParts(written, previousLines[0]);
+        : findFaultyParts(written, this.findCorrectFormula(mistakeId) ?? previousLines[0]);
     return { mistakeId, parts, message: MESSAGES.doesNotFollow };
   }
 
@@ -82,6 +88,13 @@ export class EquationJudge implements Judge {
 
   findOmission(): Omission | undefined {
     return this.tracker.findOmission();
+  }
+
+  /** After a mistake in the quadratic formula, the line to compare with is the correct formula. */
+  private findCorrectFormula(mistakeId: MistakeId | undefined): MathNode | undefined {
+    if (!FORMULA_RULES.some(([id]) => id === mistakeId)) return undefined;
+    const readings = tryMath(() => this.listReadings(parse(`${this.unknown}=(-b±sqrt(D))/(2a)`)));
+    return readings.ok ? readings.value[0] : undefined;
   }
 
   private acceptReading(line: MathNode, statement: MathNode): Acceptance | undefined {

@@ -10,7 +10,7 @@ import { holds } from "../../sets/truth";
 import type { ProblemOf, Values } from "../../solvers/problem";
 import { isExpr, type Expr, type MathNode } from "../../syntax/nodes";
 import { print } from "../../syntax/print";
-import { itemsOf, mapChildren, substitute, variablesOf } from "../../syntax/traverse";
+import { itemsOf, substitute, variablesOf } from "../../syntax/traverse";
 import { findFaultyParts } from "../faulty-parts";
 import type { LineContext } from "../read-line";
 import { generateSources } from "../sources";

@@ -74,6 +74,11 @@ export class SolutionTracker {
     return set !== undefined && this.classify(statement, set) !== undefined;
   }
 
+  hasExactSolutions(statement: MathNode): boolean {
+    const set = this.findSolutions(statement);
+    return set !== undefined && sameSet(set, this.problem.set);
+  }
+
   /** Whether `statement` only excludes values at which the problem divides by zero. */
   isRestriction(statement: MathNode): boolean {
     if (!allLinks(statement).every(({ comparator }) => comparator === "!=")) return false;
@@ -162,7 +167,7 @@ export class SolutionTracker {
 
   private classify(statement: MathNode, set: RealSet): Coverage | undefined {
     const solutions = this.problem.set;
-    if (sameSet(set, solutions)) return "exact";
+    if (sameSet(set, solutions)) return this.hasAlteredPart(statement) ? undefined : "exact";
     if (!this.isEquation()) {
       if (this.isBranch(set)) return "case";
       return set.cuts.length > 0 && isSubset(set, setOf(solutions.cuts)) ? "boundary" : undefined;
@@ -177,11 +182,23 @@ export class SolutionTracker {
 
   /** Whether `set` solves one part of a compound inequality, or one side of an absolute value. */
   private isBranch(set: RealSet): boolean {
-    const parts = [this.problem, this.complete]
-      .flatMap(({ statement }) => allLinks(statement))
-      .map(({ left, comparator, right }) =>
-        solutionSet(relation(left, comparator, right), this.unknown),
-      );
+    const parts = [this.problem, this.complete].flatMap(({ statement }) =>
+      this.solveParts(statement),
+    );
     return [...edgesOf(this.problem.set), ...parts].some((part) => sameSet(part, set));
+  }
+
+  /** Finds a slip in a part that does not decide the answer, such as x ≤ 1 in "x ≤ 1 and x < −1". */
+  private hasAlteredPart(statement: MathNode): boolean {
+    const partCount = allLinks(this.problem.statement).length;
+    if (this.isEquation() || partCount < 2 || allLinks(statement).length !== partCount)
+      return false;
+    return !this.solveParts(statement).every((part) => this.isBranch(part));
+  }
+
+  private solveParts(statement: MathNode): RealSet[] {
+    return allLinks(statement).map(({ left, comparator, right }) =>
+      solutionSet(relation(left, comparator, right), this.unknown),
+    );
   }
 }
