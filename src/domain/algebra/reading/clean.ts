@@ -24,14 +24,18 @@ const PUNCTUATION: Respellings = [
   ],
   [/(\b[fgh]\([a-z]\) ?=.*(?:[\d)]|[^a-z][a-z])) (?=[fgh]\()/, "$1, "],
   [/, ?(?:\.\.\.+|\. \. \.|(?:_+,? ?)+|\?)/g, " sequence "],
-  [/\(([a-z]{2,}(?: [a-z]+)+|[a-z]{5,})\)/gi, ", $1,"],
+  [/\(\d+ ?(?:points?|pts?|marks?)\)/gi, " "],
+  [/(\b[a-z]{3,}) ?(?:-+>|=>|→)/gi, "$1:"],
+  [/\bw\/ ?(?=[a-z]{5})/gi, "with "],
+  [/^([a-z]) ?= ?\?/i, "$1,"],
+  [/\(((?:i|[a-z]{2,})(?: [a-z]+)+|[a-z]{5,})\)/gi, ", $1,"],
   [/\{(?![^{]*\})(?=[^=]*=[^=]*=)/, " "],
   [/\b[A-Z] ?=? ?(?=\([^(),]+,[^(),]+\))/g, ""],
   [/(=.*[\w)|])[\s,;]+([a-z]) ?= ?[?_]*$/i, "$1, $2"],
   [/([^<>!=])= ?(?:[?_]+|what\b|(?=[.!\s]*$|please|pls|when|if\b))/gi, "$1 "],
 ];
 
-/** Math said aloud. Only what has one reading: "5 less than x" is left for the word problems. */
+/** Unambiguous spelled-out operators. "5 less than x" is left to the word-problem grammar. */
 const SPOKEN_MATH: Respellings = [
   [/ ?\bsquared\b/gi, "^2"],
   [/ ?\bcubed\b/gi, "^3"],
@@ -82,14 +86,15 @@ const TERMS: Respellings = [
   [/\b(?:determine|decide|see|tell me|know) if\b/gi, "whether"],
   [/\b(?:with|using) (?:only )?positive exponents(?: only)?|\border of operations/gi, "simplify"],
   [/\bin terms of [a-z](?:(?:,| and|, and) [a-z](?= ?(?:[:,.]|and|$)))*\b/gi, ":"],
-  [/\bstep-by-step\b/gi, "steps"],
+  [/\bstep-by-step\b|\b(?:first|next) step\b/gi, "steps"],
+  [/\b(?:the|these) (?:two|2) (?=points|equations)/gi, ""],
 ];
 
 function applyRespellings(text: string, respellings: Respellings): string {
   return respellings.reduce((soFar, [pattern, plain]) => soFar.replace(pattern, plain), text);
 }
 
-/** Takes off what typing and pasting add to a problem, and spells what is left one way. */
+/** Strips formatting and numbering from `text`, and normalizes its spelling. */
 export function cleanText(text: string): string {
   const plain = convertLatex(normalizeMath(applyRespellings(text, DECORATION)));
   const spaced = plain.replace(/[^\S\n]+/g, " ").trim();

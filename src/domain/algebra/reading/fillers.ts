@@ -1,29 +1,33 @@
 /** Words that do not change what a problem asks. A word that could must not be listed here. */
 export const FILLERS = `
-  a an the this that these those it its of for to in into on at as by with from and or if is are be
-  was were does do did doing done has have had when where given let lets suppose then so but also just
-  out up about like between there theres some all very really still even too pretty kinda super
+  a an the this that these those it its of for to in into on at as by with from and or if is are
+  be was were does do did doing done has have had when where given let lets suppose then so but
+  also just out up about like between there theres some all very really still even too pretty
+  kinda super which both together
 
   i im ive id ill me my we us you u ur your someone anyone somebody anybody everyone guys can cant
   could couldnt would will wont should must may might am able
 
-  please pls plz plss plez kindly help helping hlp hey hi hiya hello yo ok okay oh um umm uh hmm ugh
-  lol omg bro bruh dude man idk asap urgent sorry thanks thank thx thanx ty tysm much lot appreciate
-  appreciated advance good morning afternoon evening dear sir maam excuse bother well alright wait
+  please pls plz plss plez kindly help helping hlp hey hi hiya hello yo ok okay oh um umm uh hmm
+  ugh lol omg bro bruh dude man idk asap urgent sorry thanks thank thx thanx ty tysm much lot
+  appreciate appreciated advance good morning afternoon evening dear sir maam excuse bother well
+  alright wait
 
   tutor teacher says said asks asked asking gave assigned stuck confused confusing lost struggling
   trouble having hard tricky difficult dont didnt doesnt understand know idea clue sure forgot
-  remember need needs want wants wanna gotta trying try tried keep getting wrong supposed wondering
-  mind tonight tonights today todays tomorrow due again now here heres quick quickly another last
-  homework hw worksheet assignment textbook book class school test quiz exam practice review study
-  studying math maths algebra problem problems question questions exercise exercises
+  remember need needs want wants wanna gotta trying try tried keep getting wrong supposed
+  wondering mind tonight tonights today todays tomorrow due again now here heres quick quickly
+  another last homework hw worksheet assignment textbook book class school test quiz exam practice
+  review study son daughter kid child friend hate studying math maths algebra problem problems
+  question questions exercise exercises
 
-  following below above each what whats wat wut how find finding get give tell show showing explain
-  explaining walk through thru teach figure work working worked steps step answer answers result
-  determine identify state write rewrite put convert change express make use using via method start
-  begin go approach look perform indicated specified operation operations leave necessary needed
+  following below above each what whats wat wut how find finding get give tell show showing
+  explain explaining walk through thru teach figure work working worked steps step answer answers
+  result determine identify state write rewrite put convert change express make use using via
+  method start begin go approach look perform indicated specified operation operations leave
+  necessary needed makes taking
 
   form notation value values equal equals expression expressions polynomial polynomials trinomial
-  trinomials binomial binomials monomial monomials quadratic linear literal function parabola unknown
-  real completely fully possible exact exactly algebraically passes passing pass goes going contains
-  containing whose point points ordered pair comes lie lies`;
+  trinomials binomial binomials monomial monomials quadratic linear literal function parabola
+  unknown real completely fully possible exact exactly algebraically passes passing pass goes
+  going contains containing whose point points ordered pair comes lie lies`;

@@ -1,6 +1,6 @@
 import { MathError } from "../errors";
 
-const NAME = "(?:problem|question|exercise|number|part|page|prob|num|no|ex|pg)";
+const NAME = "(?:problem|question|exercise|number|part|page|prob|num|no|ex|pg|p(?=\\.))";
 const NUMBER = "\\d{1,4}[a-h]?";
 const MARK = "(?: ?[:)]|\\.(?!\\d))";
 
@@ -8,6 +8,7 @@ const MARK = "(?: ?[:)]|\\.(?!\\d))";
 const LEADING_LABEL = new RegExp(
   `^(?:${[
     `(?:${NAME}\\.? ?#? ?|# ?|q)${NUMBER}(?:${MARK}|,?\\s(?![+*/=^<>]))`,
+    "(?:lesson|section|chapter|unit) \\d+(?:[.-]\\d+)?[,:]? ",
     `part [a-h]${MARK}?(?![a-z])`,
     `(?:${NUMBER}|[a-h]|i{1,3}|iv)\\.?\\)`,
     `(?:${NUMBER}|[a-h])[.:](?=\\s|[a-z]{3})`,

@@ -2,6 +2,7 @@ import { MathError, tryMath, type Outcome } from "../errors";
 import { LIMITS } from "../limits";
 import type { Problem } from "../solvers/problem";
 import { cleanText } from "./clean";
+import { refuseAmbiguousDash } from "./dash";
 import { foldLetterCase } from "./letter-case";
 import { EXPRESSION_READINGS } from "./readings/expressions";
 import { FUNCTION_READINGS } from "./readings/functions";
@@ -41,7 +42,9 @@ export function readProblem(text: string): Outcome<Problem> {
       );
     }
     if (!text.trim()) throw new MathError("empty", "Nothing has been entered yet.");
-    const pieces = foldLetterCase(splitText(cleanText(text)), !/[a-z]/.test(text));
+    const cleaned = cleanText(text);
+    refuseAmbiguousDash(cleaned);
+    const pieces = foldLetterCase(splitText(cleaned), !/[a-z]/.test(text));
     const request = toRequest(removeSmallTalk(pieces));
     for (const reading of READINGS) {
       const problem = isApplicable(reading, request) && reading.read(request);

@@ -21,7 +21,7 @@ export interface Request {
   readonly position: number | undefined;
 }
 
-/** One way to take a request. It applies only if it accounts for every cue and every item. */
+/** One interpretation of a request. It applies only if it accounts for every cue and every item. */
 export interface Reading {
   /** One of these has to be present, if any are listed. */
   readonly needs: readonly Cue[];
@@ -52,14 +52,17 @@ function convertCountWords(pieces: readonly Piece[]): Piece[] {
   });
 }
 
-/** Separates two points, or two equations whose line break was pasted as a space. */
+/** Separates two points, or equations whose line breaks were pasted as spaces. */
 function splitAdjacentItems(text: string): string[] {
   const points = /^(\([^()]+,[^()]+\)) ?(\([^()]+,[^()]+\))$/.exec(text);
   if (points) return points.slice(1);
-  const [left, middle, right, extra] = text.split("=");
-  if (!middle || !right || extra !== undefined || /[<>!{]/.test(text)) return [text];
-  const [end, start, another] = middle.replace(/([\w)]) (?=-?[\w(])/g, "$1\n").split("\n");
-  return start && !another ? [`${left}=${end}`, `${start}=${right}`] : [text];
+  const sides = text.split("=");
+  if (sides.length < 3 || /[<>!{]/.test(text)) return [text];
+  const parts = sides.map((side, index) =>
+    index === 0 || index === sides.length - 1 ? side : side.replace(/([\w)]) (?=-?[\w(])/g, "$1\n"),
+  );
+  const equations = parts.join("=").split("\n");
+  return equations.every((part) => part.split("=").length === 2) ? equations : [text];
 }
 
 function parsePiece(text: string, cues: ReadonlySet<Cue>): MathNode {

@@ -11,7 +11,7 @@ const TOKEN =
 const FUNCTION_NAME = /^(?:[a-z]{0,2}(?:sqrt|cbrt)[a-z]?|abs|pi)$/i;
 /** Short words, units and functions that the parser would take for letters multiplied together. */
 const NEVER_MATH =
-  /^(?:is|of|if|in|on|to|or|do|so|me|it|hi|ok|no|ft|cm|mm|km|kg|lbs?|oz|mph|hrs?|sin|cos|tan|log|ln|exp|mod|max|min|gcd|lcm|lcd)$/;
+  /^(?:is|of|if|in|on|to|or|do|so|me|it|hi|yo|um|uh|oh|we|ok|no|ft|cm|mm|km|kg|lbs?|oz|mph|hrs?|sin|cos|tan|log|ln|exp|mod|max|min|gcd|lcm|lcd)$/;
 const MAX_TERM_LETTERS = 4;
 const SINGLE_LETTER_WORD = /^[aiu]$/i;
 
@@ -38,10 +38,7 @@ function isEnglishLetter(letter: string, context: TokenContext): boolean {
 
 /** Whether `run` is a product whose letters all get values, as in "evaluate at when a=2, t=3". */
 function isEvaluatedProduct(run: string, { before, after, previous }: TokenContext): boolean {
-  if (
-    previous?.kind === "math" ||
-    !/^ ?(?:$|[,;.?\n]|(?:when|where|if|for|at|given)\b)/i.test(after)
-  ) {
+  if (previous?.kind === "math" || !/^ ?(?:$|[,;.?\n]|(?:if|at|[a-z]{3,})\b)/i.test(after)) {
     return false;
   }
   return [...run].every((letter) => new RegExp(`\\b${letter} ?=`).test(before + after));
@@ -75,8 +72,8 @@ function isMathLetters(run: string, context: TokenContext): boolean {
 /** The x of "solve for x 2x=8" stands apart from the math that follows it. */
 function namesUnknown(token: string, { before, after, previous }: TokenContext): boolean {
   if (!/^[a-z]$/i.test(token) || previous?.kind !== "word") return false;
-  if (/^ [\d.]/.test(after)) return true;
-  const isBeforeStatement = /^ [a-z(|](?:(?![a-z]{2}).)*[=<>]/i.test(after);
+  if (/^ [\d.]/.test(after) || /\b(?:for|find) [a-z] and $/i.test(before)) return true;
+  const isBeforeStatement = /^ (?:[a-z(|]|-\S)(?:(?![a-z]{2}).)*[=<>]/i.test(after);
   if (isBeforeStatement && /^(?:find|isolate|is|of)$/.test(previous.text)) return true;
   return previous.text === "for" && !/[\d=]/.test(before) && /^ [^+*/^=<>]/.test(after);
 }

@@ -22,7 +22,7 @@ const CUE_WORDS = {
   standard: "standard standardform generalform",
   decimal: "decimal",
   whether: "whether check verify",
-  system: "system systems simultaneous simultaneously",
+  system: "system systems simultaneous simultaneously intersect intersection",
   substitution: "substitution substitute substituting plug",
   elimination: "elimination eliminate eliminating",
   "square-roots": "squareroots",
@@ -66,7 +66,7 @@ const NEAR_MISSES = /^(factorial|multiples?|dividend|divides|quadrant|rational|e
 const MIN_CORRECTED_LENGTH = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 
-export type Meaning = Cue | "filler";
+type Meaning = Cue | "filler";
 
 let meanings: SearchableMap<Meaning> | undefined;
 
@@ -101,6 +101,8 @@ function isTransposition(typed: string, word: string): boolean {
 function getTypoCost(typed: string, word: string, meaning: Meaning, distance: number): number {
   const minLength = MIN_CORRECTED_LENGTH + Number(meaning === "filler");
   if (word.length < minLength || typed[0] !== word[0]) return Infinity;
+  // A typo of "factor" is as near to "factors", and the tie would leave it unknown.
+  if (meaning === "factors") return Infinity;
   if (isTransposition(typed, word)) return 0;
   const allowsTwoEdits = meaning !== "filler" && word.length >= MIN_LENGTH_FOR_TWO_EDITS;
   return distance === 1 || allowsTwoEdits ? distance : Infinity;

@@ -7,7 +7,7 @@ import type { Statement, Values } from "./problem";
 import type { StepWriter } from "./step-writer";
 
 /** "$3$ for $x$ and $2$ for $y$", for the variables of `values` that occur in `line`. */
-export function describeValues(line: Statement, values: Values): Markup {
+function describeValues(line: Statement, values: Values): Markup {
   const names = variablesOf(line);
   const used = [...values].filter(([name]) => names.includes(name));
   return listInWords(used.map(([name, value]) => `${formula(value)} for $${name}$`));

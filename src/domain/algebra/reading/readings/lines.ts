@@ -15,7 +15,7 @@ interface Givens {
   readonly equations: Relation[];
 }
 
-/** Sorts the items by what each says about a line. One that says nothing spoils them all. */
+/** Groups `items` by their role in defining a line. Undefined if any item has no role. */
 function sortGivens(items: readonly Item[]): Givens | undefined {
   const givens: Givens = { points: [], slopes: [], intercepts: [], equations: [] };
   for (const { node, label } of items) {

@@ -46,7 +46,7 @@ function readSolve({ cues, items }: Request): Problem | undefined {
   const statement = toStatement(rest);
   if (!statement || names.length > 1) return undefined;
   if (hasCall(statement)) return undefined;
-  // "2x + 3 = 7, x = 5" is a problem and a try at it, not two conditions.
+  // "2x + 3 = 7, x = 5" is a problem and an attempted answer, not two conditions.
   const isJoinedByAnd = statement.kind === "list" && statement.joiner === "and";
   if (isJoinedByAnd && statement.items.some(isEquation)) return undefined;
   if (isJoinedByAnd && !rest[1]?.words.includes("and")) {

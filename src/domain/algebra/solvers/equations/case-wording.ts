@@ -1,5 +1,4 @@
 import { formula, type Markup } from "../../../typeset/markup";
-import { isZero } from "../../rules/read";
 import type { Comparator, Expr, MathNode, Phrase, Relation } from "../../syntax/nodes";
 import type { Statement } from "../problem";
 import type { Explanation } from "../step-writer";

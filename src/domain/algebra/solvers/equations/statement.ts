@@ -114,7 +114,8 @@ export function solveStatement(
   }
 
   // The answer checker cannot order multiples of π, so it could not grade the result.
-  if (isInequality(statement) && !hasOtherLetters && hasVariable(statement, "π"))
+  const isEquality = getRelations(statement).every(({ comparators }) => comparators[0] === "=");
+  if (!isEquality && !hasOtherLetters && hasVariable(statement, "π"))
     throw createUnsupportedError();
 
   if (statement.kind === "list") {

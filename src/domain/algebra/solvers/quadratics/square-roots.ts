@@ -55,7 +55,9 @@ function takeSquareRoots(writer: StepWriter, line: Relation, unknown: string, so
       unknown,
     );
 
-  const size = number ? writeValue(valueOf(root(value)), writer.writeNumber) : root(value);
+  // `valueOf` also refuses a root that is never real, such as √(−a²).
+  const exactRoot = valueOf(root(value));
+  const size = number ? writeValue(exactRoot, writer.writeNumber) : root(value);
   const values = [size, opposite(size)] as const;
   const cases = buildDisjunction(equation(base, values[0]), equation(base, values[1]));
   if (print(size) === print(root(value)))
