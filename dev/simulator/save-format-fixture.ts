@@ -46,6 +46,7 @@ async function createSyncedLearner(db: Firestore): Promise<ConnectedDevice> {
   await handleAsk({ db, uid, request, now: NOW });
   const learners = await db.collection(LEARNERS).where("id", "==", uid).get();
   for (const learner of learners.docs) await writeReports(learner, NOW);
+  await device.launch();
   await device.sync();
   return device;
 }

@@ -103,8 +103,7 @@ export function createRemoteRecord(
     writeSummaries: (summaries) =>
       commitBatch(summaries, (batch, { path, fields }) => {
         const reference = doc(db, learnerPath(learnerId), path);
-        if (fields) batch.set(reference, { ...fields, learnerId }, { merge: true });
-        else batch.delete(reference);
+        batch.set(reference, { ...fields, learnerId }, { merge: true });
       }),
 
     async purgeBefore(resetCount) {

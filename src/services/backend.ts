@@ -74,11 +74,11 @@ export interface Changes<T> {
   readonly maxSyncedAt: number;
 }
 
-/** A document derived from the fold. Without `fields`, it is to be deleted. */
+/** A document derived from the fold. */
 export interface Summary {
   /** Below the Learner document, such as "skillProgress/slope". */
   readonly path: string;
-  readonly fields?: Readonly<Record<string, string | number | boolean | null>>;
+  readonly fields: Readonly<Record<string, string | number | boolean | null>>;
 }
 
 export interface LearnerDocument {

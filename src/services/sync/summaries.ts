@@ -6,8 +6,6 @@ import { CURRENT } from "../../domain/models/paths";
 import { BATCH_SIZE, type Summary } from "../backend";
 import type { Session } from "../session.service";
 
-const REVIEW_PATH_PREFIX = "reviewItems/";
-
 const SKILL_FIELDS = [
   "skillId",
   "mastery",
@@ -33,13 +31,13 @@ function buildSummaries({ skills, reviews, streak }: Progress, resetCount: numbe
     ...reviews.map(({ questionId, dueDay, intervalDays, ease, lapses }) => {
       const dueAt = midnightOf(dueDay).getTime();
       const fields = { questionId, dueAt, intervalDays, ease, lapses, resetCount };
-      return { path: REVIEW_PATH_PREFIX + questionId, fields };
+      return { path: `reviewItems/${questionId}`, fields };
     }),
   ];
 }
 
 /** Omits the field that repeats the document's id. */
-function computeDigest({ path, fields = {} }: Summary): string {
+function computeDigest({ path, fields }: Summary): string {
   return Object.values(fields)
     .filter((value) => !path.endsWith(`/${value}`))
     .join();
@@ -50,24 +48,16 @@ export async function publishSummaries({ local, remote, clock }: Session): Promi
   const { entitlement, resetCount } = local.profile.get();
   const progress = progressOn(local.log.fold.get(), dayOf(clock.now()), entitlement);
   const summaries = buildSummaries(progress, resetCount);
-  const paths = new Set(summaries.map(({ path }) => path));
+  const paths = summaries.map(({ path }) => path);
 
   const digests = await local.summaryDigests.load();
   const updates = summaries.filter((summary) => digests[summary.path] !== computeDigest(summary));
-  // Between resets, the rules allow deleting only review items.
-  const deletions: Summary[] = Object.keys(digests)
-    .filter((path) => path.startsWith(REVIEW_PATH_PREFIX) && !paths.has(path))
-    .map((path) => ({ path }));
-
-  for (const batch of chunk([...updates, ...deletions], BATCH_SIZE)) {
+  for (const batch of chunk(updates, BATCH_SIZE)) {
     await remote.writeSummaries(batch);
-    await local.summaryDigests.update((previous) => {
-      const next = { ...previous };
-      for (const summary of batch) {
-        if (summary.fields) next[summary.path] = computeDigest(summary);
-        else delete next[summary.path];
-      }
-      return next;
-    });
+    // A review item that the fold retires loses its digest, and keeps its document until a reset.
+    await local.summaryDigests.update((previous) => ({
+      ...pick(previous, paths),
+      ...Object.fromEntries(batch.map((summary) => [summary.path, computeDigest(summary)])),
+    }));
   }
 }
