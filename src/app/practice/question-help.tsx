@@ -5,6 +5,7 @@ import { Help } from "../../components/practice/Help";
 import { WorkSheet } from "../../components/practice/WorkSheet";
 import { Dialog } from "../../components/ui/Dialog";
 import type { Question } from "../../domain/models/course";
+import { revealsSetup } from "../../domain/practice/problem-setup";
 import type { SessionItem } from "../../domain/practice/session";
 import type { AnswerStore } from "../../domain/practice/submission";
 import { useOnline } from "../../hooks/use-online";
@@ -44,6 +45,11 @@ export function QuestionHelp({ question, item, savedAnswer, onChange }: Props): 
     }
   };
 
+  const openWorkSheet = (): void => {
+    if (revealsSetup(question)) onChange({ workCountsAsHint: true });
+    setOverlay("work");
+  };
+
   const openPaywall = (): void => {
     closeOverlay();
     navigation.navigate("Paywall");
@@ -56,7 +62,7 @@ export function QuestionHelp({ question, item, savedAnswer, onChange }: Props): 
         item={item}
         onChange={onChange}
         onAskTutor={askTutor}
-        onWorkItOut={question.problem ? () => setOverlay("work") : undefined}
+        onWorkItOut={question.problem ? openWorkSheet : undefined}
       />
       {question.problem && (
         <WorkSheet

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Question } from "../../domain/models/course";
+import { revealsSetup } from "../../domain/practice/problem-setup";
 import { getHelpUsage, MAX_HINTS, type SessionItem } from "../../domain/practice/session";
 import { speakMarkup } from "../../domain/typeset/speech";
 import { Formula } from "../math/Formula";
@@ -35,6 +36,7 @@ export function Help({ question, item, onChange, onAskTutor, onWorkItOut }: Prop
   const { hintsUsed, usedSteps } = getHelpUsage(item);
   const isHintFree = hintsUsed > 0 || usedSteps;
   const stepsCost = usedSteps ? "No cost" : "¼ credit";
+  const workCost = revealsSetup(question) ? "½ credit" : "½ if you slip";
 
   const showHint = (): void => {
     announce(speakMarkup(question.hints[hintsShown] ?? ""));
@@ -94,7 +96,7 @@ export function Help({ question, item, onChange, onAskTutor, onWorkItOut }: Prop
             icon="edit-3"
             tone="premium"
             label="Work it out"
-            cost={isHintFree ? "No cost" : "½ if you slip"}
+            cost={isHintFree ? "No cost" : workCost}
             onPress={onWorkItOut}
           />
         )}

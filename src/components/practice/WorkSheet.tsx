@@ -31,7 +31,7 @@ export function WorkSheet({ visible, problem, lines, onChange, onClose }: Props)
           problem={problem}
           lines={lines}
           onLinesChange={(workLines) => onChange({ workLines })}
-          onWrongLine={() => onChange({ wrongLineCaught: true })}
+          onWrongLine={() => onChange({ workCountsAsHint: true })}
           renderActions={({ isFinished }) =>
             isFinished && <Button label="Enter my answer" onPress={onClose} />
           }

@@ -44,8 +44,8 @@ test.each([
   [{}, 0, false],
   [{ hintsShown: 1 }, 1, false],
   [{ workLines: ["2x=4"] }, 0, false],
-  [{ wrongLineCaught: true }, 1, false],
-  [{ hintsShown: 2, wrongLineCaught: true }, 2, false],
+  [{ workCountsAsHint: true }, 1, false],
+  [{ hintsShown: 2, workCountsAsHint: true }, 2, false],
   [{ stepsShown: true }, 0, true],
   [{ tutorOpened: true }, 0, true],
 ])("an item with %j has hintsUsed %i and usedSteps %s", (changes, hintsUsed, usedSteps) => {

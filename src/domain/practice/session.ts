@@ -15,7 +15,8 @@ const itemSchema = v.object({
   tutorOpened: v.boolean(),
   /** The lines entered in "Work it out". */
   workLines: v.pipe(v.array(v.string()), v.readonly()),
-  wrongLineCaught: v.boolean(),
+  /** "Work it out" has caught a wrong line, or has revealed how to set the problem up. */
+  workCountsAsHint: v.boolean(),
   result: v.optional(
     v.object({
       answer: v.string(),
@@ -86,7 +87,7 @@ export function appendItem(session: PracticeSession, next: SetQuestion): Practic
     stepsShown: false,
     tutorOpened: false,
     workLines: [],
-    wrongLineCaught: false,
+    workCountsAsHint: false,
   };
   return { ...session, items: [...session.items, item] };
 }
@@ -102,10 +103,10 @@ export function setSecondsLeft(session: PracticeSession, secondsLeft: number): P
   return secondsLeft > 0 ? updated : finishSession(updated);
 }
 
-/** A wrong line caught in "Work it out" counts as a hint, and opening the tutor as viewing steps. */
+/** Opening the tutor counts as viewing the steps. */
 export function getHelpUsage(item: SessionItem): Pick<Attempt, "hintsUsed" | "usedSteps"> {
   return {
-    hintsUsed: Math.min(MAX_HINTS, item.hintsShown + Number(item.wrongLineCaught)),
+    hintsUsed: Math.min(MAX_HINTS, item.hintsShown + Number(item.workCountsAsHint)),
     usedSteps: item.stepsShown || item.tutorOpened,
   };
 }
