@@ -1,0 +1,50 @@
+import { answerQuestion, getAnswerField, getButton, getText } from "./support/app";
+import { expect, test } from "./support/fixtures";
+import { findQuestion, openQuestion } from "./support/questions";
+
+const EQUATION = /x ?\+ ?(\d+) ?= ?(\d+)$/;
+const QUESTION = findQuestion("two-step-equations", ({ problem = "", answer }) => {
+  const [, addend, sum] = EQUATION.exec(problem) ?? [];
+  return answer === String(sum - addend) && answer !== "0";
+});
+const [, ADDEND, SUM] = EQUATION.exec(QUESTION.problem).map(Number);
+
+async function checkLine(page, line) {
+  await openQuestion(page, QUESTION);
+  await getButton(page, /^Work it out/).click();
+  const field = page.getByRole("dialog", { name: "Work it out" }).getByRole("textbox");
+  await field.fill(line);
+  await field.press("Enter");
+}
+
+test("correct lines cost no credit", async ({ page }) => {
+  await checkLine(page, `x=${SUM - ADDEND}`);
+  await getButton(page, "Enter my answer").click();
+  await answerQuestion(page);
+  await expect(getText(page, "Mastery 0 → 30")).toBeVisible();
+});
+
+test("a wrong line counts as a hint", async ({ page }) => {
+  await checkLine(page, `x=${SUM + ADDEND}`);
+  await getButton(page, "Close").click();
+  await answerQuestion(page);
+  await expect(getText(page, "Mastery 0 → 15")).toBeVisible();
+});
+
+test("seeing a story's equation counts as a hint", async ({ page }) => {
+  await openQuestion(
+    page,
+    findQuestion("two-step-equations", ({ template }) => template.endsWith("bill-story")),
+  );
+  await getButton(page, "Work it out ½ credit").click();
+  await getButton(page, "Close").click();
+  await answerQuestion(page);
+  await expect(getText(page, "Mastery 0 → 15")).toBeVisible();
+});
+
+test("feedback on a wrong answer names the likely mistake", async ({ page }) => {
+  await openQuestion(page, QUESTION);
+  await getAnswerField(page).fill(String(SUM + ADDEND));
+  await getButton(page, "Submit").click();
+  await expect(getText(page, "Likely mistake")).toBeVisible();
+});
