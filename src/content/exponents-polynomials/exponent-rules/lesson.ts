@@ -26,7 +26,7 @@ export const lesson: Lesson = {
       title: "Zero and negative exponents",
       trap: true,
       body: `It is tempting to say that $2^0$ is $0$ and $2^(-2)$ is $-4$. Neither is true. In the table, each step down divides by $2$.
-        So any number but $0$ to the **zero power** is $1$. A **negative exponent** means “one over.” It never makes the answer negative.
+        So any number but $0$ to the **zero power** is $1$. A **negative exponent** means “one over.” It does not change the sign of the answer.
         $x^(-n)=1/x^n$`,
       figure: {
         kind: "table",

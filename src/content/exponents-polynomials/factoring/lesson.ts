@@ -15,10 +15,18 @@ export const lesson: Lesson = {
     {
       name: "trinomials",
       title: "Factoring a trinomial",
-      body: `The box shows $(x+3)(x+4)=x^2+7x+12$. See how $3$ and $4$ multiply to $12$ and add to $7$?
+      body: `Multiply out $(x+3)(x+4)$ and you get $x^2+7x+12$. See how $3$ and $4$ multiply to $12$ and add to $7$?
         So to **factor a trinomial** that starts with $x^2$, find **two numbers** that multiply to the last number and add to the middle one. If the last number is negative, their **signs** are different. Let’s factor:
         $x^2+2x-15$`,
-      figure: buildAreaModel([1, 3], [1, 4]),
+      figure: {
+        kind: "area-model",
+        side: ["x", null],
+        top: ["x", null],
+        cells: [
+          ["x^2", null],
+          [null, "-15"],
+        ],
+      },
       problem: "Factor: x^2+2x-15",
     },
     {
@@ -33,7 +41,7 @@ export const lesson: Lesson = {
     {
       name: "special-patterns",
       title: "Two patterns with squares",
-      body: `A **difference of squares** is one square minus another. It has no middle term, because $5x$ and $-5x$ cancel:
+      body: `A **difference of squares** is one square minus another. It has no middle term, because the $5x$ and $-5x$ in the box cancel:
         $x^2-25=(x+5)(x-5)$
         In a **perfect square trinomial**, both factors are the same, so the middle term doubles instead:
         $x^2+10x+25=(x+5)^2$

@@ -21,7 +21,7 @@ const degreeOrLeading: Template = {
     const leadingTerm = formatMonomial(leading, degree);
     const terms = [
       leadingTerm,
-      formatMonomial(random.signed(2, 12), random.int(1, degree - 1)),
+      formatMonomial(random.intExcept(-12, 12, 0, leading), random.int(1, degree - 1)),
       random.signed(1, 15),
     ];
     const expression = sumOf(random.shuffle(terms));

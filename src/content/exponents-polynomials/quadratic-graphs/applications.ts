@@ -10,7 +10,7 @@ const UNIT_SYSTEMS = [
 ];
 
 const LAUNCHES = [
-  "A ball is thrown",
+  "A soccer ball is kicked",
   "A toy rocket is launched",
   "A water balloon is launched",
   "A signal flare is fired",
@@ -27,7 +27,7 @@ const projectilePeak: Template = {
     const [time, start] = [random.int(1, 3), random.int(2, 12)];
     const [b, peak] = [-2 * a * time, start - a * time * time];
     return {
-      stem: `${random.pick(LAUNCHES)} upward. It is $y$ ${unit} high after $x$ seconds. What is its **maximum height**, in ${unit}? Enter a number.\n$y=${polynomial([a, b, start])}$`,
+      stem: `${random.pick(LAUNCHES)} upward from a platform. It is $y$ ${unit} high after $x$ seconds. What is its **maximum height**, in ${unit}? Enter a number.\n$y=${polynomial([a, b, start])}$`,
       answer: peak,
       hints: [
         `The $${a}$ makes this parabola open down, so its highest point is the vertex.`,
@@ -62,7 +62,7 @@ const projectileLanding: Template = {
     const monic = [1, -time - negativeRoot, time * negativeRoot];
     const height = polynomial(monic.map((coefficient) => a * coefficient));
     return {
-      stem: `${random.pick(LAUNCHES)} upward from a ${random.pick(["cliff", "tower", "rooftop"])}. It is $y$ ${unit} above the ground after $x$ seconds. After how many seconds does it **hit the ground**? Enter a number.\n$y=${height}$`,
+      stem: `${random.pick(LAUNCHES)} upward from a ${random.pick(["cliff", "tower"])}. It is $y$ ${unit} above the ground after $x$ seconds. After how many seconds does it **hit the ground**? Enter a number.\n$y=${height}$`,
       answer: time,
       hints: [
         `$${height}$ is the height. What is the height at the ground?`,

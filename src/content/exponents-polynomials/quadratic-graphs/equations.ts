@@ -48,7 +48,7 @@ const axisOfSymmetry: Template = {
       ),
       answer: `x=${vertex[0]}`,
       hints: [
-        `The axis is the vertical line through the vertex. It depends only on the $${a}$ and the $${b}$.`,
+        `The axis is the vertical line through the vertex. It depends only on the numbers in ${inline`${a}x^2 + ${b}x`}.`,
         `Put $a=${a}$ and $b=${b}$ into $x=(-b)/(2a)$.`,
       ],
     };

@@ -132,7 +132,7 @@ const quadraticFormula: Template = {
     const [a, b] = trinomial;
     return {
       ...task(
-        "Solve with the quadratic formula. Enter both exact solutions, using ± or a comma.",
+        "Solve with the quadratic formula. Enter both exact solutions, using ± or a comma. Put parentheses around the top of a fraction.",
         "Solve using the quadratic formula",
         `${polynomial(trinomial)}=0`,
       ),

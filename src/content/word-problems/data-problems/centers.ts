@@ -33,9 +33,10 @@ function pickDotPlot(random: Random): { subject: string; figure: DotPlotFigure }
 }
 
 function describeMedianPosition(count: number): Markup {
-  return count % 2 === 1
-    ? `Count up from the lowest to value number ${(count + 1) / 2}.`
-    : `Count up from the lowest, and go halfway between values number ${count / 2} and ${count / 2 + 1}.`;
+  const outerCount = Math.floor((count - 1) / 2);
+  const finish =
+    count % 2 === 1 ? "Which one is left?" : "Go halfway between the two that are left.";
+  return `Cross off the ${outerCount} lowest values and the ${outerCount} highest. ${finish}`;
 }
 
 function buildMedianSteps(values: readonly number[]): Markup[] {

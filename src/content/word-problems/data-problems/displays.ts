@@ -54,7 +54,7 @@ const SURVEYS = [
 ] as const;
 
 /** Each divides 100, so that the percent is an integer. */
-const FRIENDLY_TOTALS = [10, 20, 25, 50, 100];
+const DENOMINATORS = [10, 20, 25, 50, 100];
 
 const relativeFrequency: Template = {
   name: "relative-frequency",
@@ -81,7 +81,8 @@ const relativeFrequency: Template = {
           [a + c, b + d, a + b + c + d],
         ] as const;
       },
-      (table) => FRIENDLY_TOTALS.includes(table[totalRow][totalColumn]),
+      (table) =>
+        DENOMINATORS.includes(table[totalRow][totalColumn]) && table[row][2] !== table[2][column],
     );
     const [part, total] = [counts[row][column], counts[totalRow][totalColumn]];
     const answer = `${(100 * part) / total}%`;

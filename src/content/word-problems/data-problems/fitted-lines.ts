@@ -14,13 +14,16 @@ interface FittedData {
 
 const SETTINGS = [
   { xLabel: "Hours of practice", yLabel: "Baskets made", direction: 1 },
-  { xLabel: "Weeks", yLabel: "Plant height (cm)", direction: 1 },
+  { xLabel: "Days", yLabel: "Plant height (cm)", direction: 1 },
   { xLabel: "Weeks of training", yLabel: "Push-ups", direction: 1 },
-  { xLabel: "Age of a game (years)", yLabel: "Price in dollars", direction: -1 },
-  { xLabel: "Hours of rain", yLabel: "Park visitors", direction: -1 },
+  { xLabel: "Age of a game (months)", yLabel: "Price in dollars", direction: -1 },
+  { xLabel: "Wind speed (mph)", yLabel: "Beach visitors", direction: -1 },
 ];
 
-/** Residuals at x = 1 to 8. Each row is orthogonal to 1 and to x, so the line is the least-squares fit. */
+/**
+ * Residuals at x = 2, 4, … 16, where a slope in halves gives integer data. Each row is orthogonal
+ * to 1 and to x, so the line is the least-squares fit.
+ */
 const RESIDUAL_PATTERNS = [
   [1, -3, 2, 3, -4, 2, -3, 2],
   [-4, 1, 3, 1, -2, 4, 1, -4],
@@ -31,23 +34,21 @@ const RESIDUAL_PATTERNS = [
 
 function pickFittedData(random: Random): FittedData {
   const { xLabel, yLabel, direction } = random.pick(SETTINGS);
-  const slope = (direction * random.int(3, 6)) / 2;
-  const intercept = direction > 0 ? random.int(5, 15) : random.int(38, 45);
+  const slope = (direction * random.int(3, 5)) / 2;
+  const intercept = direction > 0 ? random.int(5, 15) : random.int(55, 65);
   const sign = random.sign();
-  const points = random
-    .pick(RESIDUAL_PATTERNS)
-    .map((residual, index): Point => [
-      index + 1,
-      slope * (index + 1) + intercept + sign * residual,
-    ]);
+  const points = random.pick(RESIDUAL_PATTERNS).map((offset, index): Point => {
+    const x = 2 * (index + 1);
+    return [x, slope * x + intercept + sign * offset];
+  });
   return {
     slope,
     intercept,
     equation: math`y = ${slope}x + ${intercept}`,
     figure: {
       kind: "scatter-plot",
-      x: { min: 0, max: 10, label: xLabel },
-      y: { min: 0, max: 50, step: 5, label: yLabel },
+      x: { min: 0, max: 18, step: 2, label: xLabel },
+      y: { min: 0, max: 70, step: 10, label: yLabel },
       points,
       fit: { slope, intercept },
     },
@@ -60,7 +61,7 @@ const predict: Template = {
   form: "number",
   make(random) {
     const { slope, intercept, equation, figure } = pickFittedData(random);
-    const x = random.int(4, 10);
+    const x = random.int(4, 14);
     const answer = slope * x + intercept;
     return {
       stem: `The line of best fit is $${equation}$. Use its equation to predict $y$ when $x=${x}$. Enter a number, without rounding.`,
@@ -85,7 +86,7 @@ const residual: Template = {
   suits: ["placement", "chapterTest"],
   make(random) {
     const { slope, intercept, equation, figure } = pickFittedData(random);
-    const [x, actual] = random.pick(figure.points.filter(([, y]) => Number.isInteger(y)));
+    const [x, actual] = random.pick(figure.points);
     const predicted = slope * x + intercept;
     return {
       stem: `The line of best fit is $${equation}$. What is the residual of the point $${formatPoint([x, actual])}$? Enter a number.`,

@@ -24,7 +24,7 @@ export const lesson: Lesson = {
       title: "Mean and median",
       body: `The **mean**, or **average**, shares the total out equally. The **median** is the middle value once they are in order. With two middle values, go halfway between them.
         An **outlier** is a value far from the rest. It drags the mean toward it, but hardly moves the median.
-        Each dot in this **dot plot** is one value. Let’s find both.`,
+        Each dot in this **dot plot** is one value. Let’s find the median and the mean.`,
       figure: {
         kind: "dot-plot",
         axis: { min: 0, max: 10, label: "Books read" },
@@ -45,7 +45,7 @@ export const lesson: Lesson = {
       figure: {
         kind: "box-plot",
         axis: { min: 0, max: 20, step: 2, label: "Points scored" },
-        summary: [2, 6, 8, 14, 18],
+        summary: [2, 6, 12, 14, 18],
       },
     },
     {

@@ -25,7 +25,8 @@ export const lesson: Lesson = {
       title: "Percent growth and compound interest",
       body: `To grow by 10%, keep the whole amount and add 10% more. That makes 110%, so the **growth factor** is $1.1$. With the rate $r$ as a decimal:
         $y=a(1+r)^x$
-        **Compound interest** works this way, because your interest earns interest too. What does \\$200 become after 2 years at 10% a year?`,
+        **Compound interest** works this way, because your interest earns interest too. If it is added twice a year, use half the rate, twice as often.
+        What does \\$200 become after 2 years at 10%, added once a year?`,
       steps: [
         step("Add the rate to $1$ to get the factor.", "1+0.1=1.1"),
         step("Multiply by the factor once for each year.", "200(1.1)^2"),

@@ -1,7 +1,7 @@
 import { range } from "es-toolkit";
 import type { Plot, Point } from "../../../domain/models/figure";
 import { shuffledChoices } from "../../authoring/choices";
-import { fraction, math, written } from "../../authoring/math";
+import { formatProduct, fraction, written } from "../../authoring/math";
 import { buildPointTable, formatPoint } from "../../authoring/plane";
 import { step } from "../../authoring/steps";
 import { twoPeople } from "../../authoring/stories";
@@ -10,7 +10,7 @@ import type { Draft, Template } from "../../authoring/types";
 /** The solution for the exponential function whose values at x = 0 and 1 are `start` and `next`. */
 function buildRuleSolution(start: number, next: number): Pick<Draft, "answer" | "hints" | "steps"> {
   const factor = fraction(next, start);
-  const answer = math`y = ${start}(${factor})^x`;
+  const answer = `y=${formatProduct(start, factor)}^x`;
   return {
     answer,
     hints: [
@@ -157,7 +157,7 @@ const doublingOrHalving: Template = {
       answer,
       hints: [
         `How many times does ${period} fit into ${elapsed}? That is how many times the amount ${verb}.`,
-        `Start with ${start} and multiply by $${factor}$, ${count} times in a row.`,
+        `Start with ${start} and multiply by $${factor}$ again and again, ${count} times in all.`,
       ],
       steps: [
         step(`Count how many times the amount ${verb}.`, `${elapsed}÷${period}=${count}`),
@@ -189,7 +189,7 @@ const overtaking: Template = {
     const compareAt = (x: number): string =>
       `$${base}+${rate}(${x})=${base + rate * x}$\n$${start}(2)^${x}=${start * 2 ** x}$`;
     return {
-      stem: `${first}’s ${project} has ${base} ${audience} and gains ${rate} each ${unit}. ${second}’s has ${start}, and that number doubles each ${unit}. After how many whole ${unit}s does ${second}’s first have more ${audience}?`,
+      stem: `${first}’s ${project} has ${base} ${audience} and gains ${rate} each ${unit}. ${second}’s ${project} has ${start}, and that number doubles each ${unit}. How many whole ${unit}s does it take for ${second} to have more ${audience} than ${first}?`,
       answer: periods,
       hints: [
         `Make a table with a row for each ${unit}. One column adds ${rate}, and the other doubles.`,

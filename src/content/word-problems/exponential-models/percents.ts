@@ -35,7 +35,9 @@ function formatFactor(percent: number): string {
 function buildFactorStep(percent: number): Markup {
   const rate = written(Math.abs(percent) / 100);
   const [move, sign] =
-    percent > 0 ? ["grows, so add it to", "+"] : ["shrinks, so subtract it from", "-"];
+    percent > 0
+      ? ["grows, so add that rate to", "+"]
+      : ["shrinks, so subtract that rate from", "-"];
   return step(
     `As a decimal, ${Math.abs(percent)}% is $${rate}$. The amount ${move} $1$ to get the factor.`,
     `1${sign}${rate}=${formatFactor(percent)}`,

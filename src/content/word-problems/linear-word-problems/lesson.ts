@@ -7,7 +7,7 @@ export const lesson: Lesson = {
       name: "translating",
       title: "From a story to an equation",
       body: `To **start a word problem**, give the unknown a letter. Then say the story again in math. If you are stuck, try a few numbers and watch what you do with them.
-        A kayak costs \\$10 plus \\$6 per hour. The **fee** is paid once. The **rate** repeats, so it multiplies $x$. How many hours does \\$34 buy?`,
+        Renting a kayak costs \\$10 plus \\$6 per hour. The **fee** is paid once. The **rate** repeats, so it multiplies $x$. How many hours does \\$34 buy?`,
       figure: {
         kind: "table",
         head: ["Hours", "Cost in dollars"],
@@ -27,7 +27,7 @@ export const lesson: Lesson = {
       body: `Once you find $x$, it is tempting to write it down and move on. Read the question again first.
         **Consecutive integers** come one after another, like $4$, $5$, $6$. Three of them add up to $48$. What is the largest?`,
       steps: [
-        step("Let $x$ be the smallest. Each of the others is one more.", "x+(x+1)+(x+2)=48"),
+        step("Let $x$ be the smallest. The next two are $x+1$ and $x+2$.", "x+(x+1)+(x+2)=48"),
         step("Combine like terms.", "3x+3=48"),
         step("Subtract $3$, then divide by $3$.", "x=15"),
         step("That is the smallest. The question asks for the largest.", "15+2=17"),

@@ -71,7 +71,7 @@ const SHOPPING_TRIPS = [
   { purchase: "a fish tank filter", item: "water plant" },
   { purchase: "a binder", item: "card pack" },
   { purchase: "a cake", item: "balloon" },
-  { purchase: "a watering can", item: "seed packet" },
+  { purchase: "a watering can", item: "tomato plant" },
 ];
 
 const budget: Template = {
@@ -91,7 +91,7 @@ const budget: Template = {
       stem: `${name} has ${money(total)} and buys ${purchase} for ${money(spent)}. Each ${item} costs ${money(price)}. What is the greatest number of ${item}s that ${name} can buy with the rest?`,
       answer: count,
       hints: [
-        `The whole trip can cost at most ${money(total)}. How much is left after ${purchase}?`,
+        `The whole trip can cost at most ${money(total)}. How much is left after buying ${purchase}?`,
         `Solve $${inequality}$. Remember that you can’t buy part of a ${item}.`,
       ],
       steps: [

@@ -22,7 +22,7 @@ const ages: Template = {
       stem: `${older} is ${comparison} ${younger}. Their ages add up to ${total}. How many years old is **${asksOlder ? older : younger}**?`,
       answer: asksOlder ? olderAge : age,
       hints: [
-        `Call ${younger}’s age $x$. How do you write “${comparison}” that?`,
+        `Call ${younger}’s age $x$. How can you write ${older}’s age using $x$?`,
         `Solve $${equation}$. Then check whose age the question asks for.`,
       ],
       steps: [
@@ -42,7 +42,7 @@ const RECTANGLES = [
   { name: "garden", unit: "feet" },
   { name: "picture frame", unit: "inches" },
   { name: "playground", unit: "meters" },
-  { name: "postcard", unit: "centimeters" },
+  { name: "photo", unit: "centimeters" },
   { name: "skating rink", unit: "yards" },
 ];
 
