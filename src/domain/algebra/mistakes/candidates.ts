@@ -1,6 +1,12 @@
 import { tryMath } from "../errors";
 import type { Expr, MathNode } from "../syntax/nodes";
-import { expressionsIn, mapChildren, mapExpressions, replaceExpr } from "../syntax/traverse";
+import {
+  childrenOf,
+  expressionsIn,
+  mapChildren,
+  mapExpressions,
+  replaceExpr,
+} from "../syntax/traverse";
 import { DISTRIBUTION_RULES } from "./rules/distribution";
 import { EQUATION_RULES } from "./rules/equations";
 import { EXPONENT_RULES } from "./rules/exponents";
@@ -60,8 +66,15 @@ function applyRelationRule(rule: RelationRule, line: MathNode, written: MathNode
   return separately.length > 1 ? [...separately, { ...line, items }] : separately;
 }
 
-function applyExpressionRules(rules: RuleTable<ExpressionRule>, line: MathNode): Candidate[] {
-  const sites = expressionsIn(line).filter(({ kind }) => kind !== "number" && kind !== "variable");
+function applyExpressionRules(
+  rules: RuleTable<ExpressionRule>,
+  line: MathNode,
+  visited = new Set<Expr>(),
+): Candidate[] {
+  const sites = expressionsIn(line).filter(
+    (site) => childrenOf(site).length > 0 && !visited.has(site),
+  );
+  for (const site of sites) visited.add(site);
   return rules.flatMap(([id, rule]) =>
     applyExpressionRule(rule, line, sites).map((result) => ({ id, result })),
   );
@@ -77,10 +90,13 @@ function applyRelationRules(
   );
 }
 
-/** Every line that one faulty rule makes of `line`, in order of priority. */
-export function listCandidates(line: MathNode, written: MathNode): Candidate[] {
+/**
+ * Every line that one faulty rule makes of `line`, in order of priority. Subexpressions in `visited`
+ * were tried in an equivalent line and are skipped; the others are added to it.
+ */
+export function listCandidates(line: MathNode, written: MathNode, visited: Set<Expr>): Candidate[] {
   return [
-    ...applyExpressionRules(EXPRESSION_RULES, line),
+    ...applyExpressionRules(EXPRESSION_RULES, line, visited),
     ...swapJoiner(line).map((result): Candidate => ({ id: "and-or-swapped", result })),
     ...applyRelationRules(RELATION_RULES, line, written),
   ];

@@ -8,7 +8,7 @@ import type { Candidate } from "./rules/rule";
 /** Candidates grow with the square of a line's size, so these limits bound the search time. */
 const MAX_LINE_NODES = 50;
 const MAX_SUM_TERMS = 9;
-const MAX_TOTAL_NODES = 150;
+const MAX_TOTAL_NODES = 110;
 
 export function isSearchable(line: MathNode): boolean {
   const nodes = expressionsIn(line);
@@ -40,13 +40,14 @@ function* generateCandidateGroups(input: DiagnosisInput): Generator<readonly Can
   yield problemCandidates;
   const showsFormula = someNode(written, ({ kind }) => kind === "plusMinus" || kind === "root");
   const searched: MathNode[] = [];
+  const visited = new Set<Expr>();
   let nodeCount = 0;
   for (const source of sources) {
     if (!isSearchable(source)) continue;
     nodeCount += expressionsIn(source).length;
     if (nodeCount > MAX_TOTAL_NODES) break;
     yield [
-      ...listCandidates(source, written),
+      ...listCandidates(source, written, visited),
       ...(searched.length === 0 ? findFactoringMistakes(source, written) : []),
       ...(showsFormula ? listFormulaCandidates(source, written) : []),
     ];

@@ -3,6 +3,7 @@ import { approximate } from "../exact/surds";
 import { sameValue } from "../exact/value";
 import { allLinks, equivalent, sameFormula } from "../sets/equivalence";
 import type { Link } from "../sets/links";
+import type { RealSet } from "../sets/real-set";
 import { solutionSet } from "../sets/solution-set";
 import { isExpr, type Expr, type MathNode } from "../syntax/nodes";
 import { childrenOf, signChoices, variablesOf } from "../syntax/traverse";
@@ -50,33 +51,45 @@ function findLinearBoundary(link: Link, name: string): SamplePoint[] {
 }
 
 /** Points at which any statement equivalent to `statement` has two equal sides. */
-function findBoundaries(statement: MathNode): SamplePoint[] {
-  const [name, ...otherNames] = variablesOf(statement);
+function findBoundaries(statement: MathNode, solutions: RealSet | undefined): SamplePoint[] {
+  const names = variablesOf(statement);
+  if (solutions) return solutions.cuts.map((cut) => ({ name: names[0], value: approximate(cut) }));
   const [link, otherLink] = allLinks(statement);
-  if (!name || !link) return [];
-  if (otherNames.length > 0) {
-    return otherLink ? [] : [name, ...otherNames].flatMap((own) => findLinearBoundary(link, own));
-  }
-  const solutions = tryMath(() => solutionSet(statement, name));
-  return solutions.ok ? solutions.value.cuts.map((cut) => ({ name, value: approximate(cut) })) : [];
+  return link && !otherLink ? names.flatMap((name) => findLinearBoundary(link, name)) : [];
+}
+
+function findSolutionSet(statement: MathNode): RealSet | undefined {
+  const [name, otherName] = variablesOf(statement);
+  if (!name || otherName || !isStatement(statement)) return undefined;
+  const outcome = tryMath(() => solutionSet(statement, name));
+  return outcome.ok ? outcome.value : undefined;
 }
 
 function isStatement(node: MathNode): boolean {
   return !isExpr(node) && node.kind !== "tuple";
 }
 
-function hasSameSolutions(first: MathNode, second: MathNode): boolean {
-  const names = variablesOf(second);
-  const [firstLink, secondLink, otherLink] = [first, second].flatMap(allLinks);
-  if (names.length > 1 && firstLink && secondLink && !otherLink) {
-    return names.some((name) => sameFormula(firstLink, secondLink, name));
+/** Two unsolvable quadratics are equivalent, but one reproduces the other only as its multiple. */
+function hasSameSolutions(
+  result: MathNode,
+  written: MathNode,
+  solutions: RealSet | undefined,
+): boolean {
+  const names = variablesOf(written);
+  const [resultLink, writtenLink, otherLink] = [result, written].flatMap(allLinks);
+  if (names.length > 0 && !solutions?.cuts.length && resultLink && writtenLink && !otherLink) {
+    return names.some((name) => sameFormula(resultLink, writtenLink, name));
   }
-  return equivalent(first, second);
+  return equivalent(result, written);
 }
 
 /** Returns a function that tests, exactly, whether a candidate result reproduces `written`. */
 export function createMatcher(written: MathNode): (result: MathNode) => Match {
-  const boundaries = findBoundaries(written).map((point) => [point, { ...point, sign: -1 }]);
+  const solutions = findSolutionSet(written);
+  const boundaries = findBoundaries(written, solutions).map((point) => [
+    point,
+    { ...point, sign: -1 },
+  ]);
   const sharesBoundaries = (result: MathNode): boolean => {
     const links = allLinks(result);
     return boundaries.every((signCases) =>
@@ -87,7 +100,7 @@ export function createMatcher(written: MathNode): (result: MathNode) => Match {
     if (hasSameSides(result, written)) return "sides";
     if (!isStatement(result) || !isStatement(written) || !sharesBoundaries(result))
       return undefined;
-    if (hasSameSolutions(result, written)) return "solutions";
+    if (hasSameSolutions(result, written, solutions)) return "solutions";
     // The student may be working through one case at a time.
     const cases = result.kind === "list" && written.kind === "relation" ? result.items : [];
     return cases.map(compare).find(Boolean);

@@ -1,12 +1,12 @@
 import { uniqBy } from "es-toolkit";
 import { lcm } from "../../exact/integers";
-import { rationalOf, valueOf } from "../../exact/value";
-import { allLinks } from "../../sets/equivalence";
+import { rationalOf } from "../../exact/value";
 import { differenceOf, linksOf } from "../../sets/links";
 import { power, product, quotient, rational, sum } from "../../syntax/build";
 import type { Expr, MathNode, Relation } from "../../syntax/nodes";
 import { print } from "../../syntax/print";
-import { signChoices, termsOf, variablesOf } from "../../syntax/traverse";
+import { someNode, termsOf, variablesOf } from "../../syntax/traverse";
+import { estimateValue } from "../estimate";
 import type { RelationRule, RuleTable } from "./rule";
 import { mapSides } from "./sides";
 import { getCommonDivisors, isConstant, joinFactors, splitFactors } from "./terms";
@@ -18,29 +18,32 @@ function scaleTerms(relation: Relation, multiplier: Expr, skipped: readonly Expr
   );
 }
 
-/** Scales `relation` while skipping one of the `skippable` terms, those of one side, or all. */
-function scalePartially(relation: Relation, multiplier: Expr, skippable: Expr[]): Relation[] {
+/** The terms that may be skipped together: one of `skippable`, those of one side, or all. */
+function listSkippedGroups(relation: Relation, skippable: Expr[]): Expr[][] {
   const groups = [
     ...relation.sides.map((side) => termsOf(side).filter((term) => skippable.includes(term))),
     skippable,
   ].filter((group) => group.length > 1);
-  return [...skippable.map((term) => [term]), ...groups].map((skipped) =>
-    scaleTerms(relation, multiplier, skipped),
+  return [...skippable.map((term) => [term]), ...groups];
+}
+
+function hasFraction(line: MathNode): boolean {
+  return someNode(
+    line,
+    (part) => part.kind === "quotient" || (part.kind === "number" && part.places > 0),
   );
 }
 
-function hasOnlyIntegers(line: MathNode): boolean {
-  return allLinks(line)
-    .flatMap(({ left, right }) => [left, right].flatMap(signChoices))
-    .every((side) =>
-      [...valueOf(side).top.values()].every(({ coefficient }) => coefficient.d === 1n),
-    );
+function isDivisible(term: Expr, divisor: Expr): boolean {
+  const coefficient = product(splitFactors(term).top.filter(isConstant));
+  return Number.isInteger(estimateValue(coefficient) / estimateValue(divisor));
 }
 
 /** 2x + 4 = 10 → x + 4 = 5. A division that leaves fractions counts only if `written` has some. */
 function divideSomeTerms(relation: Relation, written: MathNode): Relation[] {
   const terms = relation.sides.flatMap(termsOf);
-  const results = terms.flatMap((term) => {
+  const allowsFractions = hasFraction(written);
+  return terms.flatMap((term) => {
     const factors = splitFactors(term);
     const top = factors.top.filter(isConstant);
     if (isConstant(term) || factors.bottom.length > 0 || top.length === 0) return [];
@@ -49,11 +52,15 @@ function divideSomeTerms(relation: Relation, written: MathNode): Relation[] {
       joinFactors({ ...factors, top }),
       ...otherTerms.flatMap((other) => getCommonDivisors(term, other)),
     ];
-    return uniqBy(divisors, (divisor) => print(divisor)).flatMap((divisor) =>
-      scalePartially(relation, quotient(rational(1), divisor), otherTerms),
-    );
+    return uniqBy(divisors, (divisor) => print(divisor)).flatMap((divisor) => {
+      const required = otherTerms.filter(
+        (other) => !allowsFractions && !isDivisible(other, divisor),
+      );
+      return listSkippedGroups(relation, otherTerms)
+        .filter((skipped) => required.every((other) => skipped.includes(other)))
+        .map((skipped) => scaleTerms(relation, quotient(rational(1), divisor), skipped));
+    });
   });
-  return results.length > 0 && hasOnlyIntegers(written) ? results.filter(hasOnlyIntegers) : results;
 }
 
 /** The written denominators of `term`. A decimal coefficient counts as a power of ten. */
@@ -74,9 +81,9 @@ function clearSomeFractions(relation: Relation): Relation[] {
   if (denominators.length === 0) return [];
   const leastCommon = denominators.map((part) => rationalOf(part)?.n ?? 1n).reduce(lcm);
   const wholeTerms = terms.filter((term) => getDenominators(term).length === 0);
+  const groups = listSkippedGroups(relation, wholeTerms.length > 0 ? wholeTerms : terms);
   return uniqBy([rational(leastCommon), ...denominators], (part) => print(part)).flatMap(
-    (multiplier) =>
-      scalePartially(relation, multiplier, wholeTerms.length > 0 ? wholeTerms : terms),
+    (multiplier) => groups.map((skipped) => scaleTerms(relation, multiplier, skipped)),
   );
 }
 

@@ -4,7 +4,7 @@ import { likeKey, type Term } from "../../exact/polynomial";
 import { polynomialOf } from "../../exact/value";
 import { negation, product, quotient, rational, sum } from "../../syntax/build";
 import type { Expr, MathNode } from "../../syntax/nodes";
-import { someNode, variablesOf } from "../../syntax/traverse";
+import { someNode } from "../../syntax/traverse";
 
 /** A term flattened into its sign and the factors of its numerator and denominator. */
 export interface Factors {
@@ -24,7 +24,7 @@ export function joinFactors({ top, bottom, isNegative }: Factors): Expr {
 }
 
 export function isConstant(node: MathNode): boolean {
-  return variablesOf(node).length === 0;
+  return !someNode(node, (part) => part.kind === "variable" && part.name !== "π");
 }
 
 export function isSum(expr: Expr): boolean {
@@ -55,7 +55,16 @@ export interface MonomialTerm extends Term {
   readonly index: number;
 }
 
+/** Several rules read the monomials of each sum. */
+const monomialCache = new WeakMap<readonly Expr[], MonomialTerm[]>();
+
 function getMonomialTerms(terms: readonly Expr[]): MonomialTerm[] {
+  const monomials = monomialCache.get(terms) ?? computeMonomialTerms(terms);
+  monomialCache.set(terms, monomials);
+  return monomials;
+}
+
+function computeMonomialTerms(terms: readonly Expr[]): MonomialTerm[] {
   return terms.flatMap((expr, index) => {
     if (someNode(expr, ({ kind }) => kind === "sum" || kind === "plusMinus")) return [];
     const [term] = polynomialOf(expr)?.values() ?? [];
