@@ -84,7 +84,7 @@ export const lesson: Lesson = {
       name: "correlation",
       title: "Correlation is not causation",
       trap: true,
-      body: `Dots that trend up show a **positive correlation**, and dots that trend down show a **negative** one. The closer they are to a line, the closer the **correlation coefficient** $r$ is to $1$ or $-1$.
+      body: `Dots that trend up show a **positive correlation**, and dots that trend down show a **negative** one. A shapeless cloud shows none. The closer the dots are to a line, the closer the **correlation coefficient** $r$ is to $1$ or $-1$.
         It is tempting to say that one thing **causes** the other. But ice cream does not cause sunburn. Sunny days cause both. To show cause, you need an experiment with groups picked at random.`,
       figure: SUNBURN_PLOT,
     },

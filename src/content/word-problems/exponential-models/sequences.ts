@@ -14,7 +14,7 @@ const commonRatio: Template = {
   suits: ["timed"],
   make(random) {
     const ratio = random.pick([2, 3, 4, 5, -2, -3]);
-    const growing = listFirstTerms(random.intExcept(1, 8, ratio), ratio);
+    const growing = listFirstTerms(random.intExcept(2, 9, ratio), ratio);
     const isShrinking = random.int(1, 3) === 1;
     const terms = isShrinking ? growing.reverse() : growing;
     return {
