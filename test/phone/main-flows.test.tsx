@@ -69,9 +69,9 @@ test("Check my work names a mistake", async () => {
   await startCourse();
   await pressButton(/^Check my work/);
   await pressKeys(["x", "Plus", "3", "Equals", "7"]);
-  await pressButton(/^(Start|Set problem)/);
+  await pressButton("Start checking");
   await pressKeys(["x", "Equals", "1", "0"]);
-  await pressButton(/^Check/);
+  await pressButton("Check line");
   expect(await screen.findByText(/kept its sign/)).toBeOnTheScreen();
 });
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { checkWork } from "../../domain/algebra/work/check-work";
 import type { Question } from "../../domain/models/course";
 import type { Attachment } from "../../domain/tutor/attachment";
 import { formatStudentMath } from "../../domain/tutor/format-student-math";
@@ -24,7 +25,7 @@ function Section({
       <AppText variant="label" color="muted">
         {label}
       </AppText>
-      <MathText markup={markup} align="left" />
+      <MathText markup={markup} align="left" tone="fault" />
     </>
   );
 }
@@ -32,16 +33,13 @@ function Section({
 /** What will be sent to the tutor along with the student's message. */
 export function AttachmentCard({ attachment, question }: Props): ReactElement {
   const { stem = "", answer, attempt = [] } = attachment;
+  const { lines } = checkWork([question?.problem ?? stem, ...attempt]);
+  const [problem = "", ...workLines] = lines.map(({ display }) => display);
   return (
     <Card>
-      <Section
-        label="You are asking about"
-        markup={question ? question.stem : formatStudentMath(stem)}
-      />
+      <Section label="You are asking about" markup={question?.stem ?? problem} />
       {question?.figure && <FigureView figure={question.figure} />}
-      {attempt.length > 0 && (
-        <Section label="Your work" markup={attempt.map(formatStudentMath).join("\n")} />
-      )}
+      {attempt.length > 0 && <Section label="Your work" markup={workLines.join("\n")} />}
       {answer ? (
         <Section
           label="Your answer"

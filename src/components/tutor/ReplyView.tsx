@@ -47,7 +47,7 @@ export function ReplyView({ reply, isNew, onReveal }: Props): ReactElement {
         {reply.problemFigure && <FigureView figure={reply.problemFigure} />}
         {reply.opening ? (
           <Banner icon="message-circle">
-            <MathText markup={reply.opening} align="left" />
+            <MathText markup={reply.opening} align="left" tone="fault" />
           </Banner>
         ) : null}
         <StepList

@@ -5,7 +5,7 @@ import type { Random } from "../random";
 import { buildConceptReply } from "./concept-reply";
 import { answerFollowUp, restoreWalkthrough } from "./follow-up";
 import { isConceptQuestion, parseFollowUp } from "./intent";
-import { searchLessons } from "./lesson-search";
+import { findConceptCard, searchLessons } from "./lesson-search";
 import type { CourseLibrary } from "./library";
 import { parseMessage, splitStatedAnswer, type ParsedMessage } from "./parse-message";
 import { buildQuestionReply } from "./question-reply";
@@ -68,7 +68,7 @@ function answerConcept(
   { library, random }: TutorContext,
 ): TutorResult | undefined {
   if (!text.trim() || !isConceptQuestion(text)) return undefined;
-  const match = searchLessons(library, text).find(({ isOnTopic }) => isOnTopic);
+  const match = findConceptCard(library, text);
   return match && { reply: buildConceptReply(match, library, random) };
 }
 

@@ -47,9 +47,12 @@ export function parseFollowUp(text: string, currentStepNumber?: number): FollowU
 }
 
 const MAX_CONCEPT_NUMBER_COUNT = 2;
+/** Small talk can share a word with a lesson: "are you real", "you are mean". */
+const SMALL_TALK = /^\W*(are (you|u)|you['’]?re|you are|tell me an? |what time)\b/i;
 
-/** False for a problem that the engine could not parse, which a lesson card would not answer. */
+/** False for small talk and for an unparsed problem, neither of which a lesson card would answer. */
 export function isConceptQuestion(text: string): boolean {
+  if (SMALL_TALK.test(text)) return false;
   if (!/[\d=<>^]/.test(text) || /\b(why|how come)\b/i.test(text)) return true;
   const numberCount = text.match(/\d+(?:[.,]\d+)*/g)?.length ?? 0;
   const asksForMeaning =

@@ -60,3 +60,23 @@ test("a concept reply includes a worked example", () => {
     expect.stringContaining("**Example:"),
   );
 });
+
+test.each([
+  ["what is a variable", "expressions"],
+  ["what is a reciprocal", "number-operations"],
+  ["how do you solve for x", "two-step-equations"],
+  ["how do i graph a line", "graphing-lines"],
+  ["why is x^0 = 1", "exponent-rules"],
+  ["wat is a polynomal", "polynomial-operations"],
+  ["how do you add fractions", "number-operations"],
+  ["why cant you divide by zero", "number-operations"],
+])("%j is answered from the lesson that introduces it", (question, skillId) => {
+  expect(getReply(question).topic.skillId).toBe(skillId);
+});
+
+test.each(["are you real", "you are mean", "whats your name", "tell me a story", "thanks"])(
+  "small talk such as %j gets no lesson",
+  (text) => {
+    expect(getReply(text)).toBeUndefined();
+  },
+);

@@ -20,7 +20,7 @@ export const lesson: Lesson = {
     {
       name: "multiplying",
       title: "Multiplying and dividing negatives",
-      body: `A **product** is the result of multiplying, and a **quotient** is the result of dividing.
+      body: `A **product** is the result of multiplying, and a **quotient** is the result of dividing. You can’t **divide by zero**: $6/0$ asks what times $0$ makes $6$, and nothing does.
         Lose 4 points three times and you are down 12:
         $3(-4)=-12$
         Multiplying by a negative gives the opposite of that. This is why **a negative times a negative is positive**:
@@ -32,7 +32,7 @@ export const lesson: Lesson = {
       title: "Fractions with signs",
       body: `The **numerator** is the top of a fraction, and the **denominator** is the bottom.
         To multiply fractions, multiply the tops and multiply the bottoms. To divide, multiply by the **reciprocal**: the second fraction flipped over.
-        To add or subtract, the pieces must be the same size, so first find a **common denominator**.
+        To **add fractions** or **subtract fractions**, the pieces must be the same size, so first find a **common denominator**.
         Let’s work out:
         $-1/2+2/3$`,
       problem: "Simplify: -1/2+2/3",
