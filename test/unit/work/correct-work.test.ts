@@ -37,6 +37,7 @@ const ROUTES = [
   "Solve A=(1/2)bh for h | 2A=bh | h=2A/b",
   "Solve d=rt for t when d=120 and r=40 | t=d/r | t=120/40 | t=3",
   "y=mx+b | y-b=mx | x=(y-b)/m",
+  "Solve A/l=w for A | A=l(w)",
   "2x-3y<6 | -3y<6-2x | y>(2/3)x-2",
   "x+y=7, x-y=3 | 2x=10 | x=5 | 5+y=7 | y=2",
   "x+y=7, x-y=3 | y=7-x | x-(7-x)=3 | x=5 | (x, y)=(5, 2)",

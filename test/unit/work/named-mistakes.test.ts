@@ -59,6 +59,7 @@ test.each([
   ["Simplify: 7x-3(2x+5)", "x+15", "negative-factor-sign-lost"],
   ["Solve: 3x+y=11, x+y=5", "(8, -3)", "combine-equations-unevenly"],
   ["Solve for y: 2x+y=5", "2x+5", "move-term-keep-sign"],
+  ["y=x-3, y=4x-18", "(6, 2)", undefined],
   ["Solve: 2x+7=19", "987", undefined],
   ["Solve: 2x+7=19", "6", undefined],
 ])("diagnoses the final answer to %s, %s, as %s", (problem, answer, expected) => {

@@ -1,10 +1,14 @@
 import type { AnswerKey, CheckResult, Verdict } from "../../models/answer";
 import { MathError, tryMath } from "../errors";
+import type { MathNode } from "../syntax/nodes";
+import { variablesOf } from "../syntax/traverse";
 import { parse, refuseLongText } from "../syntax/parse";
 import { restoreExactCoefficients } from "./coefficients";
 import { grade } from "./grade";
+import { namedValue } from "./graders/grader";
 import { otherReadings } from "./readings";
 import { tidyAnswer } from "./tidy";
+import { convertCallsToProducts, renameStrayVariable } from "./variables";
 
 const KINDEST_FIRST: readonly Verdict[] = ["correct", "wrong-form", "incorrect", "unreadable"];
 const DECIMAL_COMMA = /^(?:[a-z]\s*=\s*)?[-+]?\d+,\d+%?$/i;
@@ -12,6 +16,19 @@ const DECIMAL_COMMA = /^(?:[a-z]\s*=\s*)?[-+]?\d+,\d+%?$/i;
 function orUnreadable(check: () => CheckResult): CheckResult {
   const outcome = tryMath(check);
   return outcome.ok ? outcome.value : { verdict: "unreadable", message: outcome.message };
+}
+
+/** Grades `typed` with its variables and decimals read as `expected` suggests. */
+function gradeAsIntended(typed: MathNode, expected: MathNode, key: AnswerKey): CheckResult {
+  // The variable that a formula is solved for can name a function: C(n) = 5n + 20.
+  const factors = variablesOf(namedValue(expected)?.value ?? expected);
+  const node = restoreExactCoefficients(convertCallsToProducts(typed, factors), expected);
+  const result = grade(node, expected, key);
+  const stray = result.verdict === "incorrect" && renameStrayVariable(node, expected);
+  if (stray && grade(stray.renamed, expected, key).verdict === "correct") {
+    throw new MathError("ambiguous", `Use ${stray.name} for the variable.`);
+  }
+  return result;
 }
 
 function checkAgainst(answer: string, key: AnswerKey, typed: string): CheckResult {
@@ -24,7 +41,7 @@ function checkAgainst(answer: string, key: AnswerKey, typed: string): CheckResul
       if (!isList && node.kind === "list" && DECIMAL_COMMA.test(text)) {
         throw new MathError("ambiguous", "That comma is unclear. Use a point for a decimal.");
       }
-      return grade(restoreExactCoefficients(node, expected), expected, key);
+      return gradeAsIntended(node, expected, key);
     });
 
   return orUnreadable(() => {

@@ -36,12 +36,12 @@ const REREADINGS: readonly Rereading[] = [
   {
     pattern: /\/\s*((?:\d+|[a-zπ](?:\^\d+)?)(?:[a-zπ](?:\^\d+)?)+)(?![a-z(^\d])/gi,
     replacement: "/($1)",
-    doubt: "It is unclear how much is under the fraction bar. Put the denominator in brackets.",
+    doubt: "It is unclear how much is under the fraction bar. Put the denominator in parentheses.",
   },
   {
     pattern: /\^([a-z]\s*-\s*1)$/i,
     replacement: "^($1)",
-    doubt: "It is unclear where the exponent ends. Put the exponent in brackets.",
+    doubt: "It is unclear where the exponent ends. Put the exponent in parentheses.",
   },
 ];
 

@@ -1,4 +1,4 @@
-import type { MathNode } from "../syntax/nodes";
+import type { Expr, MathNode } from "../syntax/nodes";
 import { expressionsIn, someNode, termsOf } from "../syntax/traverse";
 import { listCandidates, listFormulaCandidates, listRepairs } from "./candidates";
 import type { MistakeId } from "./catalog";

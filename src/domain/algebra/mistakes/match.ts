@@ -41,11 +41,21 @@ function isBoundary({ left, right }: Link, point: SamplePoint): boolean {
   return isClose(estimateValue(left, point), estimateValue(right, point));
 }
 
+/** The left side of `link` minus the right, at the values 1 and 2 of the variable `name`. */
+function estimateDifferences({ left, right }: Link, name: string): [number, number] {
+  const estimateAt = (value: number): number =>
+    estimateValue(left, { name, value }) - estimateValue(right, { name, value });
+  return [estimateAt(1), estimateAt(2)];
+}
+
+function canBeMultiple(first: Link, second: Link, name: string): boolean {
+  const [[a, b], [c, d]] = [estimateDifferences(first, name), estimateDifferences(second, name)];
+  return isClose(a * d, b * c);
+}
+
 /** A point where both sides of `link` are equal, if `link` is linear in the variable `name`. */
 function findLinearBoundary(link: Link, name: string): SamplePoint[] {
-  const estimateDifference = (value: number): number =>
-    estimateValue(link.left, { name, value }) - estimateValue(link.right, { name, value });
-  const [first, second] = [estimateDifference(1), estimateDifference(2)];
+  const [first, second] = estimateDifferences(link, name);
   const point = { name, value: 1 - first / (second - first) };
   return isBoundary(link, point) ? [point] : [];
 }
@@ -78,7 +88,11 @@ function hasSameSolutions(
   const names = variablesOf(written);
   const [resultLink, writtenLink, otherLink] = [result, written].flatMap(allLinks);
   if (names.length > 0 && !solutions?.cuts.length && resultLink && writtenLink && !otherLink) {
-    return names.some((name) => sameFormula(resultLink, writtenLink, name));
+    return names.some(
+      (name) =>
+        (names.length > 1 || canBeMultiple(resultLink, writtenLink, name)) &&
+        sameFormula(resultLink, writtenLink, name),
+    );
   }
   return equivalent(result, written);
 }

@@ -79,7 +79,7 @@ function readDivisor(reader: TokenReader): Expr {
   if (reader.peek().type === "number" && CLOSERS[reader.peek(1).text]) {
     throw new MathError(
       "ambiguous",
-      "That division can be read two ways. Add brackets to show what you divide by.",
+      "That division can be read two ways. Add parentheses to show what you divide by.",
     );
   }
   return readUnwrittenProduct(reader);

@@ -49,7 +49,9 @@ export function parseHighlighted(text: string, options: ParseOptions = {}): Pars
   const node = readList(reader, 0);
   const extra = reader.peek();
   if (extra.type !== "end") {
-    const fault = ")]}".includes(extra.text) ? "has no opening bracket" : "doesn't belong there";
+    const fault = ")]}".includes(extra.text)
+      ? "has no opening parenthesis"
+      : "doesn't belong there";
     throw new MathError("syntax", `The “${extra.text}” ${fault}.`);
   }
   return { node, highlighted: reader.highlighted };

@@ -37,7 +37,10 @@ export class TokenReader {
   nested<T>(read: () => T): T {
     this.depth += 1;
     if (this.depth > LIMITS.nesting) {
-      throw new MathError("too-deep", `Brackets and powers can be at most ${LIMITS.nesting} deep.`);
+      throw new MathError(
+        "too-deep",
+        `Parentheses and powers can be at most ${LIMITS.nesting} deep.`,
+      );
     }
     const result = read();
     this.depth -= 1;

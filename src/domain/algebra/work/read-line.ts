@@ -1,5 +1,6 @@
 import { spellIntervals } from "../checking/intervals";
 import { refuseWords } from "../checking/tidy";
+import { convertCallsToProducts } from "../checking/variables";
 import { MathError } from "../errors";
 import { convertLatex } from "../reading/latex";
 import { removeNumbering } from "../reading/numbering";
@@ -13,6 +14,8 @@ import { print } from "../syntax/print";
 export interface LineContext {
   /** The problem's variables, which decide the case of typed letters. */
   readonly variables: readonly string[];
+  /** The members of `variables` that can also name a function. */
+  readonly functionNames?: readonly string[];
   /** In work on an expression "-3 -3" is a value and a leading "=" continues no equation. */
   readonly isExpression?: boolean;
   /** When set, "(2, 5)" is an interval of this variable instead of a point. */
@@ -104,7 +107,9 @@ function readSegment(segment: string, context: LineContext, previous?: MathNode)
   refuseWords(math, `${context.variables.join("")}abc`);
   math = completeContinuation(math, context.isExpression ? undefined : previous);
   const commasSeparate = /^\([^()]*\)$/.test(math);
-  return [parse(math.replace(/(=[^=]*\d) (?=[a-z] ?=)/gi, "$1, "), { commasSeparate })];
+  const node = parse(math.replace(/(=[^=]*\d) (?=[a-z] ?=)/gi, "$1, "), { commasSeparate });
+  const factors = context.variables.filter((name) => !context.functionNames?.includes(name));
+  return [convertCallsToProducts(node, factors)];
 }
 
 /**

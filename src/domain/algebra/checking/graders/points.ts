@@ -11,22 +11,23 @@ type Point = readonly [Expr, Expr];
 
 const A_PAIR = "Enter a pair of numbers, like (x, y).";
 
-/** Labelled coordinates may come in either order. */
-function pointFrom(items: readonly MathNode[]): Point {
+/** Labelled coordinates may come in either order. `names` gives the order of the key's labels. */
+function toPoint(items: readonly MathNode[], names: readonly string[]): Point {
   const [first, second, ...more] = items;
   if (!first || !second || more.length > 0) throw wrongKind(A_PAIR);
   const [x, y] = [numberIn(first, A_PAIR), numberIn(second, A_PAIR)];
   const [firstName, secondName] = items.map((item) => namedValue(item)?.name);
   if (!firstName && !secondName) return [x, y];
   if (!firstName || !secondName || firstName === secondName) throw wrongKind(A_PAIR);
-  return firstName > secondName ? [y, x] : [x, y];
+  const isReversed = names.includes(firstName) ? firstName !== names[0] : firstName > secondName;
+  return isReversed ? [y, x] : [x, y];
 }
 
-function pointsIn(node: MathNode): Point[] {
+function readPoints(node: MathNode, names: readonly string[] = []): Point[] {
   const items = itemsOf(node);
   const tuples = items.filter((item) => item.kind === "tuple");
-  if (tuples.length < items.length) return [pointFrom(items)];
-  return tuples.map((point) => pointFrom(point.items));
+  if (tuples.length < items.length) return [toPoint(items, names)];
+  return tuples.map((point) => toPoint(point.items, names));
 }
 
 function samePoint(given: Point, wanted: Point): boolean {
@@ -39,10 +40,11 @@ function byCoordinates(points: readonly Point[]): CheckResult {
 }
 
 export const gradePair: Grader = (typed, expected) => {
-  const [given, wanted] = [pointsIn(typed), pointsIn(expected)];
+  const names = variablesOf(expected);
+  const [given, expectedPoints] = [readPoints(typed, names), readPoints(expected, names)];
   const areSame =
-    given.every((point) => wanted.some((key) => samePoint(point, key))) &&
-    wanted.every((key) => given.some((point) => samePoint(point, key)));
+    given.every((point) => expectedPoints.some((key) => samePoint(point, key))) &&
+    expectedPoints.every((key) => given.some((point) => samePoint(point, key)));
   return areSame ? byCoordinates(given) : INCORRECT;
 };
 
@@ -51,7 +53,7 @@ export const gradeAnyPair: Grader = (typed, expected, key) => {
   const condition = parse(key.condition);
   const named = variablesOf(condition).sort();
   const [across = "x", up = "y"] = named.length === 2 ? named : [];
-  const given = pointsIn(typed);
+  const given = readPoints(typed);
   const fits = ([x, y]: Point): boolean =>
     holds(
       condition,

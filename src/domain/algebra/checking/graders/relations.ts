@@ -100,9 +100,12 @@ export const gradeStandard: Grader = (typed, expected, key) => {
 };
 
 export const gradeIsolated: Grader = (typed, expected) => {
-  const [wanted, subject = "x"] = [onlyLink(expected), subjectOf(expected)];
+  const [expectedLink, subject = "x"] = [onlyLink(expected), subjectOf(expected)];
+  if (isExpr(typed) && expectedLink.comparator !== "=") {
+    throw wrongKind(`Write the whole inequality, starting with ${subject}.`);
+  }
   const given = onlyLink(isExpr(typed) ? equation(variable(subject), typed) : typed);
-  if (!sameFormula(wanted, given, subject)) return INCORRECT;
+  if (!sameFormula(expectedLink, given, subject)) return INCORRECT;
   return byForm(sideOpposite(given, subject) ? undefined : `Get ${subject} alone on one side.`);
 };
 

@@ -19,8 +19,10 @@ function countWithLetters(factors: readonly Expr[]): number {
 
 function bracketFault(factor: Expr): FormFault {
   if (factor.kind !== "sum") return undefined;
-  if (simplifiedFault(factor)) return "Simplify inside the brackets.";
-  return shareAFactor(valueOf(factor).top) ? "A bracket still has a common factor." : undefined;
+  if (simplifiedFault(factor)) return "Simplify inside the parentheses.";
+  return shareAFactor(valueOf(factor).top)
+    ? "There is still a common factor inside the parentheses."
+    : undefined;
 }
 
 /** Factoring is unique, so an equal product with as many factors as the key goes as far as it does. */

@@ -11,7 +11,7 @@ import { isPlainNumber, withoutSign } from "./numbers";
 /** What is still to be done to an answer, in words that don't give the result away. */
 export type FormFault = string | undefined;
 
-const BRACKETS = "Multiply out the brackets.";
+const BRACKETS = "Distribute to remove the parentheses.";
 const ARITHMETIC = "Finish the arithmetic.";
 const REDUCE = "Reduce the fraction.";
 
@@ -71,7 +71,9 @@ function rootFault({ radicand, index }: Root): FormFault {
 function powerFault({ base, exponent }: Power): FormFault {
   if (variablesOf(exponent).length > 0) return firstFault([base, exponent], simplifiedFault);
   if (base.kind !== "variable") {
-    return variablesOf(base).length > 0 ? "Work out the power of the brackets." : ARITHMETIC;
+    return variablesOf(base).length > 0
+      ? "Apply the exponent to what is in parentheses."
+      : ARITHMETIC;
   }
   if (exponent.kind === "negation") return "Write it with positive exponents.";
   if (rationalOf(exponent)?.equals(0)) return "Work out the zero exponent.";
@@ -130,7 +132,7 @@ function areAlike(left: Ratio, right: Ratio): boolean {
 export function simplifiedFault(expr: Expr): FormFault {
   const terms = termsOf(expr);
   if (terms.some((term) => term !== expr && withoutSign(term).kind === "sum")) {
-    return "Remove the brackets.";
+    return "Remove the parentheses.";
   }
   const fault = firstFault(terms, termFault);
   if (fault || terms.length === 1) return fault;

@@ -31,7 +31,7 @@ export const EXPRESSION_MISTAKES = {
     title: "A minus outside a power",
     cause: "The minus sign was raised to the power too, but it is not part of the base.",
     advice:
-      "With no brackets around the negative, work out the power first and keep the minus in front.",
+      "With no parentheses around the negative, work out the power first and keep the minus in front.",
   },
   "add-fractions-across": {
     skillId: "number-operations",
@@ -48,14 +48,14 @@ export const EXPRESSION_MISTAKES = {
   "distribute-first-term-only": {
     skillId: "expressions",
     title: "Distributing to one term",
-    cause: "Only the first term in the brackets was multiplied.",
+    cause: "Only the first term in the parentheses was multiplied.",
     advice: "The factor outside multiplies every term inside.",
   },
   "minus-not-distributed": {
     skillId: "expressions",
-    title: "A minus before brackets",
-    cause: "The minus in front of the brackets changed only the first sign.",
-    advice: "A minus before brackets changes the sign of every term inside.",
+    title: "A minus before parentheses",
+    cause: "The minus in front of the parentheses changed only the first sign.",
+    advice: "A minus before parentheses changes the sign of every term inside.",
   },
   "negative-factor-sign-lost": {
     skillId: "expressions",
@@ -133,7 +133,7 @@ export const EXPRESSION_MISTAKES = {
     skillId: "exponent-rules",
     title: "A power that skips the number",
     cause: "The letter was raised to the power, but the number beside it was not.",
-    advice: "An exponent outside brackets applies to every factor inside.",
+    advice: "An exponent outside parentheses applies to every factor inside.",
   },
   "zero-power-is-zero": {
     skillId: "exponent-rules",

@@ -63,9 +63,9 @@ export const GRAPH_MISTAKES = {
   },
   "substitute-without-brackets": {
     skillId: "systems-substitution",
-    title: "Substituting without brackets",
-    cause: "What replaced the letter went in without brackets.",
-    advice: "Put brackets around whatever you substitute, then simplify.",
+    title: "Substituting without parentheses",
+    cause: "What replaced the letter went in without parentheses.",
+    advice: "Put parentheses around whatever you substitute, then simplify.",
   },
   "scale-some-terms": {
     skillId: "systems-elimination",

@@ -101,7 +101,7 @@ export const SOLVING_MISTAKES = {
     skillId: "polynomial-operations",
     title: "Squaring term by term",
     cause: "Each term was squared by itself, which loses the middle term.",
-    advice: "Write the bracket twice and multiply every term by every term.",
+    advice: "Write the binomial twice and multiply every term by every term.",
   },
   "firsts-and-lasts-only": {
     skillId: "polynomial-operations",
@@ -118,9 +118,9 @@ export const SOLVING_MISTAKES = {
   "difference-of-squares-as-square": {
     skillId: "factoring",
     title: "A difference of squares as a square",
-    cause: "A difference of squares was written as one bracket squared.",
+    cause: "A difference of squares was written as one binomial squared.",
     advice:
-      "A squared bracket has a middle term. To lose it, the two brackets need opposite signs.",
+      "A squared binomial has a middle term. To lose it, the two factors need opposite signs.",
   },
   "root-sign-copied": {
     skillId: "solving-quadratics",
@@ -162,7 +162,7 @@ export const SOLVING_MISTAKES = {
     skillId: "solving-quadratics",
     title: "A sign slip under the root",
     cause: "A sign went wrong in $b^2-4ac$.",
-    advice: "Put negative values in brackets, and work out $b^2$ and $4ac$ separately.",
+    advice: "Put negative values in parentheses, and work out $b^2$ and $4ac$ separately.",
   },
   "formula-denominator": {
     skillId: "solving-quadratics",

@@ -64,7 +64,7 @@ export class ExpressionJudge implements Judge {
     this.values = new Map([...given].filter(([, value]) => isConstant(value)));
     const functionNames = problem.task === "function-value" ? [problem.name] : [];
     const variables = [...[this.template, this.start].flatMap(variablesOf), ...functionNames];
-    this.context = { variables, isExpression: true };
+    this.context = { variables, functionNames, isExpression: true };
   }
 
   acceptLine(line: MathNode): Acceptance | undefined {

@@ -1,3 +1,4 @@
+import { zip } from "es-toolkit";
 import { samePhrase } from "../../checking/grade";
 import { MathError, tryMath } from "../../errors";
 import { sameValue, valueOf } from "../../exact/value";
@@ -70,6 +71,7 @@ export class FactJudge implements Judge {
     const scoped = [..."abcdhkmr"].filter((name) => facts.scopes?.some((scope) => scope(name)));
     this.context = {
       variables: [...facts.variables, ...scoped, ...(scoped.includes("c") ? ["D"] : [])],
+      functionNames: facts.expandCall ? ["a", "h"] : [],
     };
   }
 
@@ -125,9 +127,12 @@ export class FactJudge implements Judge {
     const { unknown } = this.facts;
     if (isExpr(claim) && unknown && !isConstant(claim)) return [equation(variable(unknown), claim)];
     if (claim.kind !== "tuple") return [claim, ...(isConstant(claim) ? getEqualSides(claim) : [])];
-    const coordinates = this.facts.variables.flatMap((name, index) =>
-      claim.items.slice(index, index + 1).map((value) => equation(variable(name), value)),
+    const values = new Map(
+      zip(this.facts.variables, claim.items).filter((pair) => pair.every(Boolean)),
     );
+    // After a single mistake, the other coordinate comes from a correct substitution.
+    if (!this.facts.givens.some((given) => holds(given, values))) return [claim];
+    const coordinates = [...values].map(([name, value]) => equation(variable(name), value));
     return [claim, ...coordinates.filter((coordinate) => !this.judgeItem(coordinate))];
   }
 
