@@ -3,9 +3,9 @@ import { expect, test } from "./support/fixtures";
 import { findQuestion, openQuestion } from "./support/questions";
 
 const EQUATION = /x ?\+ ?(\d+) ?= ?(\d+)$/;
-const QUESTION = findQuestion("two-step-equations", ({ problem = "", answer }) => {
+const QUESTION = findQuestion("two-step-equations", ({ problem = "", answer, figure }) => {
   const [, addend, sum] = EQUATION.exec(problem) ?? [];
-  return answer === String(sum - addend) && answer !== "0";
+  return !figure && answer === String(sum - addend);
 });
 const [, ADDEND, SUM] = EQUATION.exec(QUESTION.problem).map(Number);
 
