@@ -1,8 +1,8 @@
 import type { AnswerForm, AnswerKey } from "../../models/answer";
 import type { MathNode } from "../syntax/nodes";
 import { print } from "../syntax/print";
-import { itemsOf, someNode, variablesOf } from "../syntax/traverse";
-import { getRelations, getSides, isInequality } from "./equations/sides";
+import { someNode, variablesOf } from "../syntax/traverse";
+import { getRelations, isInequality } from "./equations/sides";
 import type { Solution } from "./problem";
 
 function getExpressionForm(answer: MathNode): AnswerForm {
@@ -64,11 +64,7 @@ export function getAnswerKey(solution: Solution): AnswerKey {
       return { ...key, condition: print(problem.equation) };
     case "solution-count":
       return key.answer === "0" ? { ...key, acceptForms: ["no solution"] } : key;
-    case "slope-and-intercept": {
-      // Named values are compared in alphabetical order, so unnamed "m, b" needs its own entry.
-      const values = itemsOf(answer).flatMap((item) => getSides(item).slice(1));
-      return { ...key, acceptForms: [values.map((value) => print(value)).join(", ")] };
-    }
+
     default:
       return key;
   }

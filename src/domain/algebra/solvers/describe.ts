@@ -13,7 +13,7 @@ import type {
 } from "./problem";
 
 /** Completes "Solve … by". */
-export const METHOD_NAMES: Readonly<Record<Method, string>> = {
+const METHOD_NAMES: Readonly<Record<Method, string>> = {
   factoring: "factoring",
   "square-roots": "square roots",
   "completing-the-square": "completing the square",

@@ -22,6 +22,15 @@ export function createUnsupportedError(
   return new MathError("unsupported", message);
 }
 
+const lineTexts = new WeakMap<MathNode, string>();
+
+/** Memoized, because each line is compared with the one before it and the one after it. */
+function printLine(line: MathNode): string {
+  const text = lineTexts.get(line) ?? print(line);
+  lineTexts.set(line, text);
+  return text;
+}
+
 function getNumberWriter(line: MathNode): NumberWriter {
   return someNode(line, (part) => part.kind === "number" && part.places > 0) ? decimal : rational;
 }
@@ -40,8 +49,6 @@ export class StepWriter {
   readonly isScratch: boolean;
   line: MathNode;
   private reasonPrefix = "";
-  /** Caches the text of the latest result, which the next step is compared with. */
-  private printed?: { readonly line: MathNode; readonly text: string };
 
   constructor(line: MathNode, writeNumber = getNumberWriter(line), isScratch = false) {
     this.line = line;
@@ -59,15 +66,14 @@ export class StepWriter {
     if (this.steps.length >= MAX_STEP_COUNT) {
       throw createUnsupportedError("That takes too many steps to show.");
     }
-    const text = print(after);
-    if (text === (this.printed?.line === this.line ? this.printed.text : print(this.line)))
-      return after;
+    const text = printLine(after);
+    if (text === printLine(this.line)) return after;
     // A stored line has two marks around each highlight and must stay within the parser's limit.
     if (text.length + 2 * changed.length > LIMITS.characters) throw tooLarge();
     const step = { rule, reason: this.reasonPrefix + reason, before: this.line, after, changed };
     this.steps.push(substeps.length > 1 ? { ...step, substeps } : step);
     this.reasonPrefix = "";
-    this.printed = { line: after, text };
+
     this.line = after;
     return after;
   }

@@ -1,3 +1,4 @@
+import { hasDecimal } from "../../rules/read";
 import { phrase } from "../../syntax/build";
 import { termsOf, variablesOf } from "../../syntax/traverse";
 import type { Statement } from "../problem";
@@ -12,9 +13,9 @@ import * as wording from "./wording";
 
 /** A lone fraction, as in (2/3)x + 4 = 10, is quicker to undo than to clear. */
 function isWorthClearing(line: Statement, unknown: string): boolean {
+  if (!hasFraction(line) || hasNestedFraction(line)) return false;
   const terms = getSides(line).flatMap(termsOf);
   const parts = terms.map(getTermParts);
-  if (hasNestedFraction(line)) return false;
   const divisors = parts.flatMap((part) => part.divisors);
   if (divisors.some((factor) => isInequality(line) || variablesOf(factor).length === 0))
     return false;
@@ -24,17 +25,21 @@ function isWorthClearing(line: Statement, unknown: string): boolean {
   const hasCompoundNumerator = withUnknown.some(
     (term) => getCore(term, unknown)?.kind === "sum" || getTermParts(term).factors.length > 1,
   );
-  const isRepeated = getSides(line)
-    .flatMap(termsOf)
-    .filter((term) => hasVariable(term, unknown)).length;
+  const occurrenceCount = terms.filter((term) => hasVariable(term, unknown)).length;
   const branches = line.kind === "list" ? line.items.length : 1;
   const hasSums = terms.length > getSides(line).length;
-  return hasCompoundNumerator || isRepeated > branches || (fractions.length > branches && hasSums);
+  return (
+    hasCompoundNumerator || occurrenceCount > branches || (fractions.length > branches && hasSums)
+  );
 }
 
 function hasDecimalsToGather(line: Statement, unknown: string): boolean {
-  const isOnBothSides = getSides(line).every((side) => hasVariable(side, unknown));
-  return isOnBothSides && !hasFraction(line);
+  const sides = getSides(line);
+  return (
+    sides.some(hasDecimal) &&
+    sides.every((side) => hasVariable(side, unknown)) &&
+    !hasFraction(line)
+  );
 }
 
 /** With the unknown gone, the line is true for every value or for none. */

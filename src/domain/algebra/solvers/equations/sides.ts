@@ -27,8 +27,9 @@ export function getRelations(node: MathNode): Relation[] {
   return node.kind === "relation" ? [node] : [];
 }
 
-export function getSides(node: MathNode): Expr[] {
-  return getRelations(node).flatMap(({ sides }) => sides);
+export function getSides(node: MathNode): readonly Expr[] {
+  if (node.kind === "relation") return node.sides;
+  return node.kind === "list" ? node.items.flatMap(getSides) : [];
 }
 
 export function mapSides<Line extends Statement>(line: Line, change: (side: Expr) => Expr): Line {

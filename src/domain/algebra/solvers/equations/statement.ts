@@ -50,7 +50,8 @@ function solveChain(writer: StepWriter, chain: Relation, unknown: string): void 
     throw createUnsupportedError();
   }
   if (unknownPositions !== "false,true,false" || !isLinear(chain, unknown)) {
-    return solveStatement(writer, splitChain(writer, chain), unknown);
+    solveStatement(writer, splitChain(writer, chain), unknown);
+    return;
   }
   solveLinear(writer, chain, unknown);
   orderChain(writer, unknown);
@@ -95,13 +96,13 @@ export function classifyStatement(statement: Statement, unknown: string): Statem
   return isLinear(statement, unknown) ? "linear" : "polynomial";
 }
 
-/** Solves an equation or inequality for `unknown`. The solution is left in `writer.line`. */
+/** Solves `statement` into `writer.line`. Returns the method used if it is a polynomial equation. */
 export function solveStatement(
   writer: StepWriter,
   statement: Statement,
   unknown: string,
   method?: QuadraticMethod,
-): void {
+): QuadraticMethod | undefined {
   // A side that is undefined or too large is refused before the first step.
   for (const { sides } of getRelations(statement)) sides.forEach(valueOf);
   const kind = classifyStatement(statement, unknown);
@@ -126,5 +127,6 @@ export function solveStatement(
   else if (kind === "fractional") solveFractional(writer, statement, unknown);
   else if (kind === "radical") solveRadical(writer, statement, unknown);
   else if (kind === "absolute") solveAbsolute(writer, statement, unknown, solveStatement);
-  else solvePolynomial(writer, statement, unknown, solveStatement, method);
+  else return solvePolynomial(writer, statement, unknown, solveStatement, method);
+  return undefined;
 }

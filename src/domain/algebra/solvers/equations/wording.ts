@@ -1,4 +1,5 @@
 import { formula, type Markup } from "../../../typeset/markup";
+import { contains } from "../../rules/read";
 import type { Expr } from "../../syntax/nodes";
 import { print } from "../../syntax/print";
 import { variablesOf } from "../../syntax/traverse";
@@ -101,6 +102,11 @@ function describeArithmetic(value: Expr, result: Expr | undefined): Markup {
 
 export function explainWorkOut(values: readonly Expr[], results: readonly Expr[]): Explanation {
   const [value, another] = values;
+  const hasRoot = (expr: Expr): boolean => expr.kind === "sum" && contains(expr, "root");
+  if (another && values.every(hasRoot)) {
+    const form = results[0]?.kind === "quotient" ? "as one fraction" : "with the root last";
+    return { rule: "work-out", reason: `Write each solution ${form}.` };
+  }
   const each = `Work out ${values.map((item) => formula(item)).join(" and ")}.`;
   return {
     rule: "work-out",

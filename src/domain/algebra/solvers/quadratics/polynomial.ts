@@ -41,7 +41,7 @@ export function listQuadraticMethods(line: Relation, unknown: string): Quadratic
 }
 
 /** The `requested` method if it applies to `line`, and otherwise the preferred one. */
-export function chooseQuadraticMethod(
+function chooseQuadraticMethod(
   line: Relation,
   unknown: string,
   requested?: QuadraticMethod,
@@ -59,9 +59,10 @@ export function solvePolynomial(
   unknown: string,
   solve: Solver,
   named?: QuadraticMethod,
-): void {
+): QuadraticMethod {
   const method = line.comparators[0] === "=" && chooseQuadraticMethod(line, unknown, named);
   if (!method) throw createUnsupportedError();
   if (named === "factoring" && method !== named) writer.prefixNextReason(wording.DOES_NOT_FACTOR);
   METHODS[method](writer, line, unknown, solve);
+  return method;
 }
