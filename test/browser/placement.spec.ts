@@ -7,6 +7,7 @@ import {
   waitForQuestionHidden,
 } from "./support/app";
 import { expect, test } from "./support/fixtures";
+import { skipPlacementQuestions } from "./support/questions";
 
 async function answerCorrectly(page, count) {
   for (let index = 0; index < count; index++) {
@@ -35,7 +36,7 @@ test("acceptance 2: all answers correct places every skill and continues in Chap
 
 test("three consecutive skips end the test at the first unplaced chapter", async ({ page }) => {
   await answerCorrectly(page, 2);
-  for (let index = 0; index < 3; index++) await getButton(page, "Skip").click();
+  await skipPlacementQuestions(page, 3);
   await expect(getText(page, "Start at Chapter 2")).toBeVisible();
   await expect(getText(page, "Placed")).toHaveCount(3);
 });

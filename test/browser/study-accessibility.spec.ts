@@ -1,6 +1,7 @@
 import AxeBuilder from "@axe-core/playwright";
 import { answerQuestion, getButton, goBack, openTab } from "./support/app";
 import { expect, test } from "./support/fixtures";
+import { skipPlacementQuestions } from "./support/questions";
 
 const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
 
@@ -24,7 +25,7 @@ for (const colorScheme of ["light", "dark"]) {
     await page.goto("/");
     await auditAndPress(page, "Take placement test");
     await auditScreen(page, "Skip");
-    for (let index = 0; index < 3; index++) await getButton(page, "Skip").click();
+    await skipPlacementQuestions(page, 3);
     await auditAndPress(page, "Start learning");
     await auditAndPress(page, /Continue/);
     await auditScreen(page, "Next");

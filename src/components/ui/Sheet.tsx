@@ -13,7 +13,7 @@ import { COLUMN_WIDTH, RADIUS, SPACE } from "../../constants/theme";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
-import { themedStyles } from "./theme";
+import { CappedFontScale, themedStyles } from "./theme";
 
 interface Props {
   readonly visible: boolean;
@@ -66,9 +66,11 @@ function OpenSheet({ title, onClose, fill, children }: Omit<Props, "visible">): 
           <View collapsable={false}>
             <View style={styles.handle} />
             <View style={styles.heading}>
-              <AppText variant="section" heading={2} style={styles.fill}>
-                {title}
-              </AppText>
+              <CappedFontScale>
+                <AppText variant="section" heading={2} style={styles.fill}>
+                  {title}
+                </AppText>
+              </CappedFontScale>
               <IconButton icon="x" label="Close" onPress={onClose} />
             </View>
           </View>

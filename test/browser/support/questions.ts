@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 import { makeQuestion, templatesOf } from "../../../src/content/catalog";
 import type { Question, SkillId } from "../../../src/domain/models/course";
-import { getVisibleQuestion, openDrill } from "./app";
+import { getButton, getVisibleQuestion, openDrill, waitForQuestionHidden } from "./app";
 
 const MAX_SEED = 500;
 
@@ -12,6 +12,14 @@ export function findQuestion(skillId: SkillId, predicate: (question: Question) =
     if (question) return question;
   }
   throw new Error(`No question of skill ${skillId} matches the predicate up to seed ${MAX_SEED}.`);
+}
+
+export async function skipPlacementQuestions(page: Page, count: number) {
+  for (let index = 0; index < count; index++) {
+    const question = await getVisibleQuestion(page);
+    await getButton(page, "Skip").click();
+    await waitForQuestionHidden(page, question);
+  }
 }
 
 /** Opens a drill at `question`, by replacing the random question's id in the stored session. */
