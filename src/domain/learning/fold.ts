@@ -13,13 +13,13 @@ import type { DaySpan } from "./tier";
 import { updateWeeks, type WeekTally } from "./weeks";
 
 /** Raise it with any change to the state's shape or to a rule: older checkpoints are then refolded. */
-export const FOLD_VERSION = 1;
+export const FOLD_VERSION = 2;
 
 type Position = Pick<Attempt, "order" | "id">;
 
 /** All that the attempts add up to, as plain JSON. It depends on neither the date nor the tier. */
 export interface FoldState {
-  readonly last: Position | null;
+  readonly last: Pick<Attempt, "order" | "id" | "at"> | null;
   readonly skills: SkillTable;
   readonly reviews: readonly ReviewItem[];
   /** The runs of days that met the streak's goal. */
@@ -53,6 +53,16 @@ export function canApply(state: FoldState, attempt: Position): boolean {
   return state.last === null || compareAttempts(state.last, attempt) < 0;
 }
 
+/**
+ * The `order` of a new attempt: `at`, unless a wrong clock has put the last order ahead of it. Then
+ * the order grows by one a second, so that two devices' offline attempts still merge by time.
+ */
+export function getNextOrder({ last }: FoldState, at: number): number {
+  if (!last) return at;
+  const elapsedSeconds = Math.round((at - last.at) / 1000);
+  return Math.max(at, last.order + Math.max(elapsedSeconds, 1));
+}
+
 export function dayLogOn(state: FoldState, day: DayKey): DayLog {
   return state.dayLog?.day === day ? state.dayLog : startDayLog(day, state.skills, state.reviews);
 }
@@ -62,7 +72,7 @@ export function applyAttempt(state: FoldState, attempt: Attempt): FoldState {
   const skills = updateSkills(state.skills, attempt);
   const weeks = updateWeeks(state.weeks, attempt, state.skills, skills);
   const dayLog = updateDayLog(dayLogOn(state, attempt.day), attempt);
-  const last = { order: attempt.order, id: attempt.id };
+  const last = { order: attempt.order, id: attempt.id, at: attempt.at };
   if (!isGraded(attempt.mode)) return { ...state, last, skills, weeks, dayLog };
 
   const meetsGoal = weeks[0]?.questionsByDay[weekdayOf(attempt.day)] === STREAK_GOAL;

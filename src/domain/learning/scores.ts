@@ -1,3 +1,4 @@
+import { partition } from "es-toolkit/array";
 import type { Attempt } from "../models/attempt";
 import type { ChapterId, SkillId } from "../models/course";
 import { skillOutline } from "../models/outline";
@@ -6,10 +7,12 @@ import type { TestResult } from "../models/progress";
 export const TEST_SIZES = { sample: 1, chapter: 10, exam: 30 } as const;
 
 /** More than one, because sets on two devices can overlap in time. */
-const OPEN_SETS_KEPT = 4;
+const MAX_OPEN_SETS_PER_GROUP = 2;
 
 interface SetTally {
   readonly setId: string;
+  /** A device can resume one set of each group, however many other sets came after it. */
+  readonly group: string;
   readonly answered: number;
   readonly correct: number;
 }
@@ -37,7 +40,12 @@ export function timedBest(scores: Scores, skillId: SkillId, seconds: number): nu
   return scores.timedBests[`${skillId}/${seconds}`] ?? 0;
 }
 
-function resultsAfter(scores: Scores, set: SetTally, attempt: Attempt): Partial<Scores> {
+function getSetGroup({ skillId, testKind }: Attempt): string {
+  if (testKind === "exam") return "exam";
+  return testKind ? `chapter-${skillOutline(skillId).chapterId}` : skillId;
+}
+
+function computeResults(scores: Scores, set: SetTally, attempt: Attempt): Partial<Scores> {
   const { day, skillId, testKind, timedSeconds } = attempt;
   if (timedSeconds !== undefined) {
     const best = Math.max(set.correct, timedBest(scores, skillId, timedSeconds));
@@ -45,16 +53,16 @@ function resultsAfter(scores: Scores, set: SetTally, attempt: Attempt): Partial<
   }
   if (!testKind || set.answered !== TEST_SIZES[testKind]) return {};
 
-  const following = (earlier?: TestResult | null): TestResult => ({
+  const createResult = (earlier?: TestResult | null): TestResult => ({
     day,
     questions: set.answered,
     latest: set.correct,
     best: Math.max(set.correct, earlier?.best ?? 0),
   });
-  if (testKind === "exam") return { practiceExam: following(scores.practiceExam) };
+  if (testKind === "exam") return { practiceExam: createResult(scores.practiceExam) };
   const { chapterId } = skillOutline(skillId);
   const { chapterTests } = scores;
-  return { chapterTests: { ...chapterTests, [chapterId]: following(chapterTests[chapterId]) } };
+  return { chapterTests: { ...chapterTests, [chapterId]: createResult(chapterTests[chapterId]) } };
 }
 
 export function updateScores(scores: Scores, attempt: Attempt): Scores {
@@ -65,12 +73,17 @@ export function updateScores(scores: Scores, attempt: Attempt): Scores {
   }
   if (!setId) return scores;
 
-  const known = scores.openSets.find((set) => set.setId === setId);
+  const previous = scores.openSets.find((set) => set.setId === setId);
   const set = {
     setId,
-    answered: (known?.answered ?? 0) + 1,
-    correct: (known?.correct ?? 0) + Number(correct),
+    group: getSetGroup(attempt),
+    answered: (previous?.answered ?? 0) + 1,
+    correct: (previous?.correct ?? 0) + Number(correct),
   };
-  const others = scores.openSets.filter((other) => other !== known).slice(0, OPEN_SETS_KEPT - 1);
-  return { ...scores, ...resultsAfter(scores, set, attempt), openSets: [set, ...others] };
+  const [sameGroup, otherGroups] = partition(
+    scores.openSets.filter((other) => other !== previous),
+    ({ group }) => group === set.group,
+  );
+  const openSets = [set, ...sameGroup.slice(0, MAX_OPEN_SETS_PER_GROUP - 1), ...otherGroups];
+  return { ...scores, ...computeResults(scores, set, attempt), openSets };
 }

@@ -1,3 +1,5 @@
+import { sortBy } from "es-toolkit/array";
+import { sum } from "es-toolkit/math";
 import type { Attempt } from "../models/attempt";
 import { SKILL_IDS, type SkillId } from "../models/course";
 import type { DayKey } from "../models/day";
@@ -19,8 +21,8 @@ export interface WeekTally {
   /** Graded questions on each day, from Monday. */
   readonly questionsByDay: readonly number[];
   readonly skills: Readonly<Partial<Record<SkillId, SkillTally>>>;
-  /** The course's mean mastery after the week's last attempt. */
-  readonly courseMastery: number;
+  /** The course's mean mastery before the week's first attempt. */
+  readonly initialMastery: number;
 }
 
 export interface ChartPoint {
@@ -30,9 +32,7 @@ export interface ChartPoint {
   readonly questions: number;
 }
 
-const sum = (numbers: readonly number[]): number => numbers.reduce((a, b) => a + b, 0);
-
-export function courseMastery(skills: SkillTable): number {
+function computeCourseMastery(skills: SkillTable): number {
   return Math.round(sum(SKILL_IDS.map((id) => skills[id].mastery)) / SKILL_IDS.length);
 }
 
@@ -42,7 +42,7 @@ export function tallyOfWeek(weeks: readonly WeekTally[], weekStart: DayKey): Wee
       weekStart,
       questionsByDay: new Array<number>(WEEK_DAYS).fill(0),
       skills: {},
-      courseMastery: 0,
+      initialMastery: 0,
     }
   );
 }
@@ -83,23 +83,29 @@ export function updateWeeks(
     ? countAnswer(week, attempt, before[attempt.skillId], after[attempt.skillId])
     : week;
   const others = weeks.filter((other) => other !== week).slice(0, WEEKS_KEPT - 1);
-  return [{ ...counted, courseMastery: courseMastery(after) }, ...others];
+  const initialMastery = weeks.includes(week) ? week.initialMastery : computeCourseMastery(before);
+  return [{ ...counted, initialMastery }, ...others];
 }
 
-/** The last eight weeks, oldest first. A week without work stays level with the one before. */
+/**
+ * The last eight weeks, oldest first. A week ends at the mastery with which the next active week
+ * began, so attempts that a wrong clock dated outside the chart do not distort it.
+ */
 export function masteryChart(
   weeks: readonly WeekTally[],
   skills: SkillTable,
   today: DayKey,
 ): ChartPoint[] {
-  const latestFirst = [...weeks].sort((a, b) => (a.weekStart < b.weekStart ? 1 : -1));
+  const activeWeeks = sortBy(
+    weeks.filter(({ weekStart }) => weekStart <= today),
+    ["weekStart"],
+  );
   return Array.from({ length: CHART_WEEKS }, (_, index) => {
-    const weeksLater = index + 1 - CHART_WEEKS;
-    const weekStart = weekStartOf(today, weeksLater);
-    const lastWorked = latestFirst.find((week) => week.weekStart <= weekStart);
+    const weekStart = weekStartOf(today, index + 1 - CHART_WEEKS);
+    const nextActiveWeek = activeWeeks.find((week) => week.weekStart > weekStart);
     return {
       weekStart,
-      mastery: weeksLater === 0 ? courseMastery(skills) : (lastWorked?.courseMastery ?? 0),
+      mastery: nextActiveWeek?.initialMastery ?? computeCourseMastery(skills),
       questions: sum(tallyOfWeek(weeks, weekStart).questionsByDay),
     };
   });

@@ -33,7 +33,7 @@ export const attemptSchema = v.object({
   at: count,
   /** The local day when it was answered, never recomputed. */
   day: dayKeySchema,
-  /** The device's clock, or one more than the highest order known if that is larger. */
+  /** The sort key of the fold, from `getNextOrder`. It exceeds every order that its device knew. */
   order: count,
   /** How many resets its device knew of. */
   resetCount: count,

@@ -5,6 +5,7 @@ import {
   canApply,
   compareAttempts,
   emptyFold,
+  getNextOrder,
   inFoldOrder,
   type FoldState,
 } from "../../domain/learning/fold";
@@ -61,7 +62,7 @@ export class AttemptLog {
   appendAttempt(newAttempt: NewAttempt, practiceCount?: number): Promise<Attempt> {
     return this.runWithAppendLock(async () => {
       const state = this.fold.get();
-      const order = Math.max(newAttempt.at, (state.last?.order ?? 0) + 1);
+      const order = getNextOrder(state, newAttempt.at);
       const resetCount = this.getResetCount();
       const attempt = v.parse(attemptSchema, { ...newAttempt, order, resetCount });
       await this.journal.writeEntry({ attempt, isUploaded: false, practiceCount });
@@ -116,9 +117,12 @@ export class AttemptLog {
     ]);
   }
 
+  /** Keeps the cursor, so that the next pull does not download the cleared attempts. */
   clear(): Promise<void> {
     return this.runExclusive(async () => {
+      const cursor = await this.store.read(CURSOR, cursorSchema);
       await this.runWithAppendLock(() => this.store.clear());
+      if (cursor) await this.store.write(CURSOR, cursor);
       await this.reloadState();
     });
   }
@@ -126,7 +130,7 @@ export class AttemptLog {
   private completeUpload(upload: PendingUpload): Promise<void> {
     return this.runExclusive(async () => {
       await upload.markUploaded();
-      this.archivedPendingCount = await this.archive.countPending();
+      this.archivedPendingCount = await this.countArchivedPending();
       this.updatePendingCount();
     });
   }
@@ -157,7 +161,7 @@ export class AttemptLog {
       await this.archiveEntries(entries.slice(0, archiveCount));
       archivedFold = await this.archive.loadFold(resetCount);
     }
-    this.archivedPendingCount = await this.archive.countPending();
+    this.archivedPendingCount = await this.countArchivedPending();
     await this.runWithAppendLock(async () => {
       this.fold.set(await this.applyJournal(archivedFold, resetCount));
     });
@@ -195,6 +199,13 @@ export class AttemptLog {
   private getOverflowCount(): number {
     const excessCount = this.journal.size - MIN_JOURNAL_SIZE;
     return excessCount >= CHUNK_SIZE && this.store.isPersisted() ? excessCount : 0;
+  }
+
+  private async countArchivedPending(): Promise<number> {
+    if (this.store.isPersisted()) return this.archive.countPending();
+    // If the storage filled during `archiveEntries`, the journal has these attempts too.
+    const attempts = await this.archive.readPending();
+    return attempts.filter((attempt) => !this.journal.hasAttempt(attempt)).length;
   }
 
   private updatePendingCount(): void {

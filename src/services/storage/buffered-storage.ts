@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit/array";
 import type { KeyValueStorage } from "../device";
 import { createMutex } from "../mutex";
 import { observable } from "../observable";
@@ -16,8 +17,8 @@ export class BufferedStorage {
   constructor(private readonly storage: KeyValueStorage) {}
 
   async listKeys(prefix: string): Promise<string[]> {
-    const keys = new Set([...this.buffer.keys(), ...(await this.storage.getAllKeys())]);
-    return Array.from(keys).filter((key) => key.startsWith(prefix));
+    const keys = [...this.buffer.keys(), ...(await this.storage.getAllKeys())];
+    return uniq(keys.filter((key) => key.startsWith(prefix)));
   }
 
   /** Maps each of `keys` that has a value to that value, with one native call. */

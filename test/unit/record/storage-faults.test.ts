@@ -63,6 +63,18 @@ test("fault 8: answers buffered while the storage is full are stored once it has
   expect((await device.launch()).countFoldedAttempts()).toBe(151);
 });
 
+test("fault 8: an answer is counted once in the queue if the storage fills while archiving", async () => {
+  const device = await launchDevice();
+  device.storage.onChange = () => {
+    device.storage.isFull = device.storage.findKeys("/pending/").length > 0;
+  };
+
+  await device.recordAttempts(150);
+  await device.waitUntilIdle();
+
+  expect(device.snapshot).toMatchObject({ isStorageFull: true, pendingCount: 150 });
+});
+
 test("fault 9: two tabs that answer and archive concurrently keep every attempt", async () => {
   const firstTab = await launchDevice();
   const secondTab = await launchDevice({ storage: firstTab.storage });
