@@ -63,6 +63,8 @@ export class AccountService {
       const session = await this.sessions.openSession();
       const { local, remote, clock } = session;
       await syncLearner(session);
+      // A guest's attempts that were imported after the reset would survive it.
+      await this.records.importAttempts(local);
       const nextResetCount = local.profile.get().resetCount + 1;
       await markReportRequired(session, [dayOf(clock.now())]);
       await remote.resetProgress();

@@ -6,12 +6,12 @@ import { MAX_ANSWER_LENGTH, type Attempt } from "../domain/models/attempt";
 import type { Learner } from "../domain/models/learner";
 import type { WeeklyReport } from "../domain/models/report";
 import type { Settings } from "../domain/models/settings";
-import type { TutorAllowance, TutorThread } from "../domain/models/tutor";
+import type { TutorThread } from "../domain/models/tutor";
 import type { Clock } from "./clock";
 import type { Device } from "./device";
 import { observable, type Observable, type Writable } from "./observable";
 import { DeviceRecords } from "./record/device-records";
-import { raiseUsage, type Profile } from "./record/profile";
+import type { Profile } from "./record/profile";
 import type { JsonStore } from "./storage/json-store";
 
 const PROFILE_FIELDS = ["user", "learner", "settings", "entitlement", "usage", "tutorDay"] as const;
@@ -34,25 +34,10 @@ export interface RecordSnapshot extends Pick<Profile, (typeof PROFILE_FIELDS)[nu
   readonly isStorageCorrupt: boolean;
 }
 
-interface ThreadStore {
-  /** Newest first. */
-  load(): Promise<readonly TutorThread[]>;
-  /** Ignores another learner's thread: a reply can arrive after a sign-out or a deletion. */
-  save(thread: TutorThread): Promise<void>;
-}
-
 /** The learner's record on the device. No method waits for the network. */
 export class RecordService {
   /** For the sync and account services. Screens read `snapshot`. */
   readonly records: DeviceRecords;
-
-  readonly threads: ThreadStore = {
-    load: async () => (await this.records.current.threads.contents.load()).items,
-    save: async (thread) => {
-      const { profile, threads } = this.records.current;
-      if (thread.learnerId === profile.get().user?.uid) await threads.mergeItems([thread]);
-    },
-  };
 
   private readonly latestSnapshot: Writable<RecordSnapshot>;
   private status: RecordStatus = "loading";
@@ -116,11 +101,9 @@ export class RecordService {
     }));
   }
 
-  noteAllowance({ day, asksUsed, resetsAt }: TutorAllowance): Promise<void> {
-    return this.records.current.profile.update((profile) => ({
-      ...raiseUsage(profile, day, { tutorAsks: asksUsed }),
-      tutorDay: { day, resetsAt },
-    }));
+  /** The cached tutor threads, newest first. */
+  async loadThreads(): Promise<readonly TutorThread[]> {
+    return (await this.records.current.threads.contents.load()).items;
   }
 
   private publishSnapshot(): void {

@@ -1,6 +1,7 @@
 import { omitBy } from "es-toolkit/object";
 import { isUndefined } from "es-toolkit/predicate";
 import type {
+  TutorAllowance,
   TutorRefusal,
   TutorRequest,
   TutorResponse,
@@ -8,6 +9,8 @@ import type {
 } from "../domain/models/tutor";
 import { mentionsSelfHarm } from "../domain/tutor/safety";
 import { BackendError } from "./backend";
+import type { LearnerRecord } from "./record/learner-record";
+import { raiseUsage } from "./record/profile";
 import type { AppServices } from "./services";
 
 /** Covers a cold start plus the server's timeout for the language model. */
@@ -25,6 +28,14 @@ function toFailure(error: unknown): AskFailure {
   return refusal ?? { reason: "unreachable" };
 }
 
+function saveAllowance(local: LearnerRecord, allowance: TutorAllowance): Promise<void> {
+  const { day, asksUsed, resetsAt } = allowance;
+  return local.profile.update((profile) => ({
+    ...raiseUsage(profile, day, { tutorAsks: asksUsed }),
+    tutorDay: { day, resetsAt },
+  }));
+}
+
 /** Calls `askTutor`, and stores the thread and the server's count on the device. Never rejects. */
 export async function askTutor(
   { account, record }: Pick<AppServices, "account" | "record">,
@@ -32,6 +43,8 @@ export async function askTutor(
 ): Promise<AskResult> {
   // Checked on the device too, so that the pointer to help does not depend on the network.
   if (mentionsSelfHarm(request.text)) return { ok: false, failure: { reason: "crisis" } };
+  // If the owner changes during the call, this record is destroyed and discards the writes below.
+  const local = record.records.current;
   try {
     // The callable protocol encodes undefined as null, which the request schema rejects.
     const data = omitBy(request, isUndefined);
@@ -40,12 +53,12 @@ export async function askTutor(
       data,
       ASK_TIMEOUT_MS,
     )) as TutorResponse;
-    await record.threads.save(thread);
-    await record.noteAllowance(allowance);
+    await local.threads.mergeItems([thread]);
+    await saveAllowance(local, allowance);
     return { ok: true, thread };
   } catch (error) {
     const failure = toFailure(error);
-    if (failure.reason === "daily-limit") await record.noteAllowance(failure.allowance);
+    if (failure.reason === "daily-limit") await saveAllowance(local, failure.allowance);
     return { ok: false, failure };
   }
 }

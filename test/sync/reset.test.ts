@@ -1,3 +1,4 @@
+import { launchConnectedDevice } from "../../dev/simulator/connected-device";
 import { emptyFold } from "../../src/domain/learning/fold";
 import { premium } from "../support/learning";
 import { db, launchAccountDevices, readCollection } from "./support/server";
@@ -5,12 +6,12 @@ import { db, launchAccountDevices, readCollection } from "./support/server";
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
-let phone, staleDevice, uid;
+let phone, staleDevice, credentials, uid;
 
 beforeEach(async () => {
   const account = await launchAccountDevices(2);
   [phone, staleDevice] = account.devices;
-  uid = account.uid;
+  ({ credentials, uid } = account);
 });
 
 const getAnswers = (attempts) => attempts.map(({ answer }) => answer).sort();
@@ -93,4 +94,33 @@ test("a reset without a connection fails and keeps the progress", async () => {
   await expect(phone.services.account.resetProgress()).rejects.toThrow("unreachable");
 
   expect(phone.countFoldedAttempts()).toBe(2);
+});
+
+test("a reset clears a guest's progress that a failed sync has not imported yet", async () => {
+  const guest = await launchConnectedDevice();
+  await guest.recordAttempts(3);
+  guest.online.set(false);
+  await guest.services.account.signIn(credentials, true);
+  guest.online.set(true);
+
+  await guest.services.account.resetProgress();
+  await guest.sync();
+
+  expect(guest.countFoldedAttempts()).toBe(0);
+});
+
+test("the sync after a reset does not pull the cleared attempts again", async () => {
+  await phone.recordAttempt({ answer: "cleared answer" });
+  await phone.sync();
+  // This later sync moves the cursor past the attempt.
+  phone.clockOffsetMs = MINUTE_MS;
+  await phone.sync();
+  phone.proxy.exchanges.length = 0;
+
+  await phone.services.account.resetProgress();
+  await phone.sync();
+
+  const pulls = phone.proxy.exchanges.filter(({ body }) => body.includes("GREATER_THAN"));
+  expect(pulls).not.toHaveLength(0);
+  expect(pulls.map(({ responseBody }) => responseBody).join()).not.toContain("cleared answer");
 });

@@ -75,7 +75,7 @@ describe("format 1", () => {
     await device.signIn(fixture.credentials);
 
     expect(device.snapshot).toMatchObject(expectedRecord);
-    const [thread] = await device.services.record.threads.load();
+    const [thread] = await device.services.record.loadThreads();
     expect(listExchanges(thread)).toMatchObject([{ reply: { check: expect.any(String) } }]);
   });
 });

@@ -81,7 +81,7 @@ test("a sync pulls the documents that only the server writes", async () => {
     reports: [report],
     usage: [{ tutorAsks: 2 }],
   });
-  expect(await phone.services.record.threads.load()).toEqual([thread]);
+  expect(await phone.services.record.loadThreads()).toEqual([thread]);
 });
 
 test("an attempt committed after a pull with an earlier syncedAt is still pulled", async () => {

@@ -10,7 +10,7 @@ export function useThreads(): readonly TutorThread[] | undefined {
   const [threads, setThreads] = useState<readonly TutorThread[]>();
 
   useEffect(() => {
-    record.threads.load().then(setThreads, showBoundary);
+    record.loadThreads().then(setThreads, showBoundary);
   }, [record, showBoundary]);
 
   return threads;

@@ -58,11 +58,11 @@ export class DeviceRecords {
 
   /**
    * Makes `nextUser`, or nobody, the owner. An account's upload queue is kept for its next sign-in.
-   * A guest's attempts go to `nextUser`, unless the guest chose to discard them.
+   * A guest's attempts and drafts go to `nextUser`, unless the guest chose to discard them.
    */
   setOwner(nextUser: User | null): Promise<void> {
     return this.runExclusive(async () => {
-      const { log, rejectedAttempts } = this.current;
+      const { log, rejectedAttempts, drafts } = this.current;
       const profile = this.current.profile.get();
       const { user, keepProgressOnSignIn } = profile;
       if (nextUser && nextUser.uid === user?.uid) {
@@ -71,13 +71,13 @@ export class DeviceRecords {
 
       // Another tab may have added attempts since the last load.
       await log.load();
-      let nextProfile = createNextProfile(profile, nextUser);
+      const nextProfile = createNextProfile(profile, nextUser);
       if (user?.email) {
         const pending = [...(await log.readPending()), ...rejectedAttempts.get()];
         await this.importQueue.addAttempts(user.uid, "own", pending);
       } else if (nextUser && (keepProgressOnSignIn || !nextUser.email)) {
         await this.importQueue.addAttempts(nextUser.uid, "guest", await log.readAll());
-        nextProfile = mergeGuestProfile(nextProfile, profile);
+        return this.replaceRecord(mergeGuestProfile(nextProfile, profile), drafts);
       }
       await this.replaceRecord(nextProfile);
     });
@@ -109,10 +109,11 @@ export class DeviceRecords {
     }
   }
 
-  private async replaceRecord(profile: Profile): Promise<void> {
+  private async replaceRecord(profile: Profile, drafts?: JsonStore): Promise<void> {
     const localId = this.localId + 1;
     await this.getRecordStore(localId).write("profile", profile);
     const record = this.createRecord(localId);
+    await drafts?.copyTo(record.drafts);
     await record.load();
     // A new guest has no resets, so its import need not wait for a sync.
     const { user } = profile;

@@ -67,6 +67,13 @@ export class JsonStore {
     return this.storage.write(this.prefix + name, JSON.stringify(value));
   }
 
+  async copyTo(destination: JsonStore): Promise<void> {
+    for (const name of await this.listNames()) {
+      const value = await this.read(name, v.unknown());
+      if (value !== undefined) await destination.write(name, value);
+    }
+  }
+
   remove(names: readonly string[]): Promise<void> {
     return this.storage.remove(names.map((name) => this.prefix + name));
   }
