@@ -2,7 +2,7 @@ import Constants from "expo-constants";
 import { Platform } from "react-native";
 import { connectFirebase } from "../../src/firebase/connect";
 import type { Backend } from "../../src/services/backend";
-import { emulatorSettings } from "./emulators";
+import { getEmulatorSettings } from "./emulators";
 
 /** The emulators run on the computer that served the bundle, which a phone knows by its address. */
 function bundleHost(): string {
@@ -11,5 +11,5 @@ function bundleHost(): string {
 }
 
 export function connectEmulators(): Backend {
-  return connectFirebase(emulatorSettings(bundleHost()));
+  return connectFirebase(getEmulatorSettings(bundleHost()));
 }

@@ -3,13 +3,13 @@ import { inMemoryPersistence } from "firebase/auth";
 import type { Credentials } from "../../src/domain/models/credentials";
 import { createBackend } from "../../src/firebase/backend";
 import type { Backend } from "../../src/services/backend";
-import { emulatorSettings } from "../services/emulators";
+import { getEmulatorSettings } from "../services/emulators";
 import { EmulatorProxy, LOOPBACK_HOST } from "./emulator-proxy";
 import type { MemoryStorage } from "./memory-storage";
 import { SimulatedDevice } from "./simulated-device";
 
 /** Longer than the app's, because the emulators are slow on a loaded computer. */
-const DEFAULT_TIMEOUT_MS = 50_000;
+const TIMEOUT_MS = 50_000;
 
 const openProxies: EmulatorProxy[] = [];
 
@@ -54,16 +54,17 @@ export function createCredentials(): Credentials {
 
 export async function launchConnectedDevice({
   storage,
-  timeoutMs = DEFAULT_TIMEOUT_MS,
-}: { storage?: MemoryStorage; timeoutMs?: number } = {}): Promise<ConnectedDevice> {
+  projectId,
+}: { storage?: MemoryStorage; projectId?: string } = {}): Promise<ConnectedDevice> {
   const proxy = new EmulatorProxy();
   openProxies.push(proxy);
   const address = { port: await proxy.listen() };
+  const ports = { auth: address, firestore: address, functions: address };
   const backend = createBackend({
-    ...emulatorSettings(LOOPBACK_HOST, { auth: address, firestore: address, functions: address }),
+    ...getEmulatorSettings(LOOPBACK_HOST, ports, projectId),
     persistence: inMemoryPersistence,
     appName: randomUUID(),
-    timeoutMs,
+    timeoutMs: TIMEOUT_MS,
   });
   return new ConnectedDevice(proxy, backend, storage).launch();
 }

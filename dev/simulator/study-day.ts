@@ -37,12 +37,12 @@ async function measureAskCost(db: Firestore, uid: string): Promise<FirestoreCost
   return cost;
 }
 
-/** Returns a device that has fully synced a history of `attemptCount` attempts. */
-async function launchDeviceWithHistory(
+/** Gives `device` a fully synced history of `attemptCount` attempts. */
+async function syncHistory(
   db: Firestore,
+  device: ConnectedDevice,
   attemptCount: number,
-): Promise<ConnectedDevice> {
-  const device = await launchConnectedDevice();
+): Promise<void> {
   await device.sync();
   const today = device.services.today.get().day;
   const days = Math.ceil(attemptCount / HISTORY_ATTEMPTS_PER_DAY);
@@ -50,15 +50,16 @@ async function launchDeviceWithHistory(
   await device.sync();
   device.clockOffsetMs += ANSWER_DURATION_MS;
   await device.sync();
-  return device;
 }
 
 /** Measures a launch, 20 answers in sets, a tutor ask and a return to Home. */
 export async function measureStudyDayCost(
   db: Firestore,
   storedAttemptCount: number,
+  projectId?: string,
 ): Promise<FirestoreCost> {
-  const device = await launchDeviceWithHistory(db, storedAttemptCount);
+  const device = await launchConnectedDevice({ projectId });
+  await syncHistory(db, device, storedAttemptCount);
   const firstExchangeIndex = device.proxy.exchanges.length;
 
   await device.launch();

@@ -1,31 +1,37 @@
 import { foldAttempts } from "../../src/domain/learning/fold";
 import { masteryChart } from "../../src/domain/learning/weeks";
-import { launchAccountDevices, readDocument } from "./support/server";
+import { connectProject } from "./support/server";
+
+const { launchAccountDevices, readDocument } = connectProject();
 
 const DAY_MS = 86_400_000;
 
+async function practiceOnDay(device, dayOffset, count, fields) {
+  device.clockOffsetMs = dayOffset * DAY_MS;
+  const attempts = await device.recordAttempts(count, fields);
+  await device.sync();
+  return attempts;
+}
+
+/** The phone practices yesterday, then on the wrong date, then today. */
+async function practiceAcrossJump(jumpDays) {
+  const { devices, uid } = await launchAccountDevices(2);
+  const [phone, tablet] = devices;
+  const attempts = [
+    ...(await practiceOnDay(phone, -1, 5)),
+    ...(await practiceOnDay(phone, jumpDays, 2, { correct: false })),
+    ...(await practiceOnDay(phone, jumpDays, 8)),
+    ...(await practiceOnDay(phone, 0, 6)),
+  ];
+  await phone.launch();
+  await tablet.sync();
+  return { phone, tablet, uid, attempts };
+}
+
 describe.each([365, -365])("fault 17: the clock jumps %i days and returns", (jumpDays) => {
   let phone, tablet, uid, attempts;
-
-  async function practiceOnDay(dayOffset, count, fields) {
-    phone.clockOffsetMs = dayOffset * DAY_MS;
-    const recorded = await phone.recordAttempts(count, fields);
-    await phone.sync();
-    return recorded;
-  }
-
   beforeAll(async () => {
-    const account = await launchAccountDevices(2);
-    [phone, tablet] = account.devices;
-    uid = account.uid;
-    attempts = [
-      ...(await practiceOnDay(-1, 5)),
-      ...(await practiceOnDay(jumpDays, 2, { correct: false })),
-      ...(await practiceOnDay(jumpDays, 8)),
-      ...(await practiceOnDay(0, 6)),
-    ];
-    await phone.launch();
-    await tablet.sync();
+    ({ phone, tablet, uid, attempts } = await practiceAcrossJump(jumpDays));
   });
 
   const getProgress = () => phone.services.today.get().progress;
@@ -56,15 +62,13 @@ describe.each([365, -365])("fault 17: the clock jumps %i days and returns", (jum
     const { reportDueAt } = await readDocument(`learners/${uid}`);
     expect(reportDueAt).toBeLessThanOrEqual(phone.services.clock.now() + 7 * DAY_MS);
   });
+});
 
-  test("later offline work on both devices is folded in order of time", async () => {
-    phone.clockOffsetMs = DAY_MS;
-    await phone.recordAttempts(10, { skillId: "slope", correct: false });
-    tablet.clockOffsetMs = 2 * DAY_MS;
-    await tablet.recordAttempts(8, { skillId: "slope" });
+test("fault 17: after a jump ahead, two devices' offline answers still merge by time", async () => {
+  const { phone, tablet } = await practiceAcrossJump(365);
 
-    for (const device of [phone, tablet]) await device.sync();
+  await practiceOnDay(phone, 1, 10, { skillId: "slope", correct: false });
+  await practiceOnDay(tablet, 2, 8, { skillId: "slope" });
 
-    expect(tablet.snapshot.fold.skills.slope).toMatchObject({ mastery: 94, state: "mastered" });
-  });
+  expect(tablet.snapshot.fold.skills.slope).toMatchObject({ mastery: 94, state: "mastered" });
 });

@@ -1,12 +1,12 @@
+import { retry } from "es-toolkit/function";
 import { getAuth } from "firebase-admin/auth";
-import { launchConnectedDevice } from "../../dev/simulator/connected-device";
+import { PROJECT_ID } from "../../dev/services/emulators";
+import { createCredentials } from "../../dev/simulator/connected-device";
 import { askTutor } from "../../src/services/tutor.service";
-import {
-  hasAuthUser,
-  launchAccountDevices,
-  listStoredPaths,
-  readAttemptIds,
-} from "./support/server";
+import { connectProject, hasAuthUser } from "./support/server";
+
+const { launchAccountDevices, launchConnectedDevice, listStoredPaths, readAttemptIds } =
+  connectProject(PROJECT_ID);
 
 const TUTOR_REQUEST = { askId: "ask", threadId: "thread", text: "2x + 3 = 11" };
 
@@ -116,4 +116,19 @@ test("a deletion before the first sign-in needs no connection", async () => {
   await device.services.account.deleteAccount();
 
   expect(await (await device.launch()).readAttempts()).toEqual([]);
+});
+
+test("a guest who signs in to an account is deleted from the server", async () => {
+  const credentials = createCredentials();
+  await getAuth().createUser(credentials);
+  const guest = await launchConnectedDevice();
+  await guest.recordAttempts(2);
+  await guest.sync();
+  const guestUid = guest.uid;
+
+  await guest.signIn(credentials, true);
+
+  const expectNoUser = async () => expect(await hasAuthUser(guestUid)).toBe(false);
+  await retry(expectNoUser, { retries: 400, delay: 100 });
+  expect(await listStoredPaths(guestUid)).toEqual([]);
 });

@@ -1,7 +1,8 @@
-import { launchConnectedDevice } from "../../dev/simulator/connected-device";
 import { measureStudyDayCost } from "../../dev/simulator/study-day";
 import { fieldOverrides } from "../../firestore.indexes.json";
-import { db } from "./support/server";
+import { connectProject } from "./support/server";
+
+const { db, launchConnectedDevice, projectId } = connectProject();
 
 /** The queries of weeklyReport and finishDeletions, which do not pass through a device's proxy. */
 const SERVER_INDEXES = [
@@ -14,7 +15,7 @@ const SERVER_INDEXES = [
 describe("a day of 20 answers and one tutor ask", () => {
   let cost;
   beforeAll(async () => {
-    cost = await measureStudyDayCost(db, 200);
+    cost = await measureStudyDayCost(db, 200, projectId);
   });
 
   test("costs at most 80 reads and 50 writes", () => {
@@ -23,7 +24,7 @@ describe("a day of 20 answers and one tutor ask", () => {
   });
 
   test("costs the same with a longer history", async () => {
-    expect(await measureStudyDayCost(db, 600)).toEqual(cost);
+    expect(await measureStudyDayCost(db, 600, projectId)).toEqual(cost);
   });
 });
 

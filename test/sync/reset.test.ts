@@ -1,7 +1,8 @@
-import { launchConnectedDevice } from "../../dev/simulator/connected-device";
 import { emptyFold } from "../../src/domain/learning/fold";
 import { premium } from "../support/learning";
-import { db, launchAccountDevices, readCollection } from "./support/server";
+import { connectProject } from "./support/server";
+
+const { db, launchAccountDevices, launchConnectedDevice, readCollection } = connectProject();
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;

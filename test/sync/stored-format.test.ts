@@ -1,13 +1,15 @@
 import { existsSync, readFileSync } from "node:fs";
 import { getAuth } from "firebase-admin/auth";
 import { Timestamp } from "firebase-admin/firestore";
-import { createCredentials, launchConnectedDevice } from "../../dev/simulator/connected-device";
+import { createCredentials } from "../../dev/simulator/connected-device";
 import { MemoryStorage } from "../../dev/simulator/memory-storage";
 import { launchDevice } from "../../dev/simulator/simulated-device";
 import { foldAttempts } from "../../src/domain/learning/fold";
 import { FORMAT_VERSION } from "../../src/domain/models/learner";
 import { listExchanges } from "../../src/domain/models/tutor";
-import { db, readAttemptIds } from "./support/server";
+import { connectProject } from "./support/server";
+
+const { db, launchConnectedDevice, readAttemptIds } = connectProject();
 
 const getFixtureDirectory = (version) => `test/fixtures/format-${version}`;
 

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { foldAttempts } from "../../src/domain/learning/fold";
-import { isAttemptUpload, launchAccountDevices, readCollection } from "./support/server";
+import { connectProject, isAttemptUpload } from "./support/server";
 
 const DAY_MS = 86_400_000;
 /** Longer than any request's latency, within which an attempt counts as made after a reset. */
@@ -88,6 +88,7 @@ test(
   () =>
     fc.assert(
       fc.asyncProperty(scenario, async (input) => {
+        const { launchAccountDevices, readCollection } = connectProject();
         const { devices, uid } = await launchAccountDevices(3);
         const expected = await runCommands(devices, input);
         for (const index of [...input.finalSyncOrder, ...input.finalSyncOrder]) {

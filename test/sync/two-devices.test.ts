@@ -2,7 +2,9 @@ import { FieldValue, Timestamp } from "firebase-admin/firestore";
 import { foldAttempts } from "../../src/domain/learning/fold";
 import { reportOfWeek, tallyOfWeek } from "../../src/domain/learning/weeks";
 import { MONDAY, premium } from "../support/learning";
-import { db, launchAccountDevices, readCollection, readDocument } from "./support/server";
+import { connectProject } from "./support/server";
+
+const { db, launchAccountDevices, readCollection, readDocument } = connectProject();
 
 let phone, tablet, uid;
 

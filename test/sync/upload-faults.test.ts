@@ -1,8 +1,9 @@
 import { storeAttempts } from "../../dev/functions/src/store-attempts";
-import { launchConnectedDevice } from "../../dev/simulator/connected-device";
 import { foldAttempts } from "../../src/domain/learning/fold";
 import { attempts as createAttempts } from "../support/learning";
-import { db, getSortedIds, isAttemptUpload, readAttemptIds } from "./support/server";
+import { connectProject, getSortedIds, isAttemptUpload } from "./support/server";
+
+const { db, launchConnectedDevice, readAttemptIds } = connectProject();
 
 let device;
 
