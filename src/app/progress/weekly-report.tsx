@@ -35,8 +35,9 @@ export default function WeeklyReport({
   const report = reportFor(weekStart, progress, serverReports);
   const summary = formatReportSummary(report, today);
   const hasDetail = fullWeeklyReport && report.questionsDone > 0;
+  const fileName = `algebra-report-${weekStart}.pdf`;
   const shareReport = (): void =>
-    startSharing(() => sharePdf(renderReportHtml(report, today)).catch(showPdfError));
+    startSharing(() => sharePdf(renderReportHtml(report, today), fileName).catch(showPdfError));
 
   return (
     <Screen

@@ -13,10 +13,11 @@ import "../../../src/app/navigation/deferred-screens";
 beforeEach(() => AsyncStorage.clear());
 
 /** Renders the whole app on the mocked native modules, with the backend unreachable. */
-export async function launchApp() {
+export async function launchApp({ billing } = {}) {
   const services = createServices({
     device: createDevice(),
     clock: deviceClock,
+    billing,
     loadBackend: () => Promise.reject(new BackendError("unreachable")),
   });
   await renderAsync(<App services={services} />);
@@ -27,8 +28,8 @@ export async function pressButton(name) {
   await fireEventAsync.press(await screen.findByRole("button", { name }));
 }
 
-export async function startCourse() {
-  const services = await launchApp();
+export async function startCourse(options) {
+  const services = await launchApp(options);
   await pressButton("Start from Chapter 1");
   return services;
 }
