@@ -1,6 +1,7 @@
 import {
   deleteUser,
   EmailAuthProvider,
+  getIdToken,
   linkWithCredential,
   reauthenticateWithCredential,
   sendPasswordResetEmail,
@@ -69,6 +70,10 @@ export function createAuthBackend(
     async confirmPassword({ email, password }) {
       const credential = EmailAuthProvider.credential(email, password);
       await reauthenticateWithCredential(await requireUser(), credential);
+    },
+
+    async refreshToken() {
+      await getIdToken(await requireUser(), true);
     },
 
     // The result must not reveal whether `email` has an account.

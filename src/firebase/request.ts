@@ -4,6 +4,7 @@ import { BackendError, type FailureReason } from "../services/backend";
 /** Keyed by the SDK's error code. Any other error may be transient, and maps to "unreachable". */
 const REASONS: Readonly<Record<string, FailureReason>> = {
   "permission-denied": "refused",
+  unauthenticated: "refused",
   "invalid-argument": "refused",
   "auth/operation-not-allowed": "refused",
   "auth/admin-restricted-operation": "refused",

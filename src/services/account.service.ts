@@ -7,7 +7,7 @@ import { syncLearner } from "./sync/learner";
 import { markReportRequired } from "./sync/report-request";
 
 const DELETION_TIMEOUT_MS = 120_000;
-const FIRST_SYNC_TIMEOUT_MS = 5_000;
+const SYNC_TIMEOUT_MS = 5_000;
 
 /** The account operations. A call that rejects leaves the local record intact. */
 export class AccountService {
@@ -32,18 +32,14 @@ export class AccountService {
       await this.records.setOwner(await auth.signIn(credentials));
     });
     // Before the first sync Home is empty, which looks like lost progress.
-    await new Promise<unknown>((resolve) => {
-      const timer = setTimeout(resolve, FIRST_SYNC_TIMEOUT_MS);
-      void this.sync
-        .run()
-        .then(resolve)
-        .finally(() => clearTimeout(timer));
-    });
+    await this.waitForSync();
   }
 
   /** Works offline. Does nothing for a guest, who could not sign in again. */
   async signOut(): Promise<void> {
     if (!this.records.current.profile.get().user?.email) return;
+    // Of the unsynced changes, only attempts are kept after a sign-out.
+    await this.waitForSync();
     await this.sessions.runWithAuthLock(async ({ auth }) => {
       await auth.signOut();
       await this.records.setOwner(null);
@@ -90,6 +86,22 @@ export class AccountService {
   /** Calls a Cloud Function as the learner. */
   async callFunction(name: string, data?: unknown, timeoutMs?: number): Promise<unknown> {
     const { backend } = await this.sessions.openSession();
-    return backend.callFunction(name, data, timeoutMs);
+    try {
+      return await backend.callFunction(name, data, timeoutMs);
+    } catch (error) {
+      await this.sessions.refreshTokenIfDenied(error);
+      throw error;
+    }
+  }
+
+  /** Resolves when a full sync ends, or after `SYNC_TIMEOUT_MS`. The sync itself continues. */
+  private waitForSync(): Promise<unknown> {
+    return new Promise((resolve) => {
+      const timer = setTimeout(resolve, SYNC_TIMEOUT_MS);
+      void this.sync
+        .run()
+        .then(resolve)
+        .finally(() => clearTimeout(timer));
+    });
   }
 }

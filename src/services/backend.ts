@@ -52,6 +52,7 @@ export interface AuthBackend {
   /** On success, the guest who was signed in is removed from the server. */
   signIn(credentials: Credentials): Promise<User>;
   confirmPassword(credentials: Credentials): Promise<void>;
+  refreshToken(): Promise<void>;
   sendPasswordReset(email: string): Promise<void>;
   signOut(): Promise<void>;
   deleteUser(): Promise<void>;

@@ -1,6 +1,7 @@
 import { isEqual } from "es-toolkit/predicate";
 import {
   BackendError,
+  getFailureReason,
   type AuthBackend,
   type Backend,
   type RemoteRecord,
@@ -57,6 +58,16 @@ export class SessionService {
       });
       return task(this.backend);
     });
+  }
+
+  /**
+   * The SDK judges an ID token's expiry by the device's clock, so after the clock moves back it
+   * keeps sending an expired token. Never rejects.
+   */
+  async refreshTokenIfDenied(error: unknown): Promise<void> {
+    const reason = getFailureReason(error);
+    if (reason !== "refused" && reason !== "signed-out") return;
+    await this.runWithAuthLock(({ auth }) => auth.refreshToken()).catch(() => undefined);
   }
 
   /** Removes the local record and the Auth user of a `uid` whose server records are deleted. */

@@ -100,6 +100,7 @@ export class SyncService {
       this.state.set("idle");
       return true;
     } catch (error) {
+      await this.sessions.refreshTokenIfDenied(error);
       this.state.set(getFailureReason(error) === "signed-out" ? "signed-out" : "failed");
       return false;
     }

@@ -155,8 +155,10 @@ describe("after a sign-out with a queue, and another learner's sign-in", () => {
   });
 
   test("fault 13: the queue uploads when the first learner returns", async () => {
+    device.online.set(false);
     await device.recordAttempt();
     await device.services.account.signOut();
+    device.online.set(true);
 
     await device.signIn(first.credentials);
 
@@ -185,4 +187,15 @@ test("an account whose Auth session is lost keeps its queue until it signs in ag
   await device.signIn(credentials);
 
   expect(await readAttemptIds(uid)).toEqual(getSortedIds(attempts));
+});
+
+test("a sign-out in the middle of a set keeps the day's practice count", async () => {
+  const { devices, credentials } = await launchAccountDevices(1);
+  const [device] = devices;
+  await device.recordAttempts(7);
+
+  await device.services.account.signOut();
+  await device.signIn(credentials);
+
+  expect(device.getPracticeCount()).toBe(7);
 });

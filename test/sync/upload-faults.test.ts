@@ -54,7 +54,7 @@ test("a valid attempt that the server denied is uploaded at the next launch", as
   expect(device.snapshot.rejectedCount).toBe(0);
 });
 
-test.each([200, 400, 403, 511])(
+test.each([200, 400, 401, 403, 511])(
   "fault 6: a captive portal that responds %i leaves the queue intact",
   async (status) => {
     await device.recordAttempts(3);

@@ -7,7 +7,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: 0 });
   jest.spyOn(Math, "random").mockReturnValue(0);
   sync = { activity: observable("idle"), run: jest.fn(), upload: jest.fn() };
-  record = observable({ status: "ready", pendingCount: 0, isStorageCorrupt: false });
+  record = observable({ status: "ready", pendingCount: 0, isStorageCorrupt: false, usage: [] });
   device = { online: observable(true), inForeground: observable(true) };
   stopSchedule = scheduleSync(sync, record, device);
   jest.runAllTimers();
@@ -54,6 +54,13 @@ test.each(["online", "inForeground"])("a full sync runs when %s becomes true", (
 test("moving to the background uploads immediately", () => {
   device.inForeground.set(false);
   expect(sync.upload).toHaveBeenCalledTimes(1);
+});
+
+test("moving to the background in the middle of a set syncs the practice count", () => {
+  record.set({ ...record.get(), usage: [{ practiceCount: 7, syncedCount: 0 }] });
+  sync.run.mockClear();
+  device.inForeground.set(false);
+  expect(sync.run).toHaveBeenCalledTimes(1);
 });
 
 test("corruption triggers a full sync even when an upload is scheduled", () => {

@@ -57,11 +57,17 @@ export function scheduleSync(
     }
   };
 
+  const handleForegroundChange = (): void => {
+    // Only a full sync writes the practice count, which the learner's other device needs.
+    const hasUnsyncedCount = snapshot.usage.some((day) => day.practiceCount > day.syncedCount);
+    void (inForeground.get() || hasUnsyncedCount ? sync.run() : sync.upload());
+  };
+
   const unsubscribers = [
     record.subscribe(handleRecordChange),
     sync.activity.subscribe(handleActivityChange),
     online.subscribe(() => void sync.run()),
-    inForeground.subscribe(() => void (inForeground.get() ? sync.run() : sync.upload())),
+    inForeground.subscribe(handleForegroundChange),
   ];
   if (snapshot.status === "ready") setTimer("run", SYNC_START_DELAY_MS);
   return () => {
