@@ -8,7 +8,7 @@ import { questionId } from "../domain/models/question-id";
 
 function kindOf({ form }: Template): Question["kind"] {
   if (form === "choice") return "choice";
-  return form === "number" || form === "rounded" ? "numeric" : "expression";
+  return ["number", "percent", "rounded"].includes(form) ? "numeric" : "expression";
 }
 
 export function describeTemplate(skillId: SkillId, template: Template): TemplateInfo {

@@ -16,6 +16,10 @@ export type AnswerForm =
   | "point-slope"
   /** A formula solved for the letter that the key isolates. */
   | "isolated"
+  /** A number of percent, with or without the sign. */
+  | "percent"
+  /** An inequality in one letter that describes a set of numbers, such as a domain or a range. */
+  | "interval"
   /** A number rounded to as many places as the key shows. */
   | "rounded"
   /** Any point that satisfies the key's `condition`. */

@@ -1,29 +1,12 @@
 import { checkAnswer } from "../algebra/checking/check-answer";
 import { print } from "../algebra/syntax/print";
-import type { AnswerForm } from "../models/answer";
 import type { TutorCheck } from "../models/tutor";
-import { formula, readMarkup, type Markup } from "../typeset/markup";
+import { readMarkup, type Markup } from "../typeset/markup";
+import { describeExpectedAnswer } from "./check-prompt";
 import type { Walkthrough, WalkthroughStep } from "./walkthrough";
 
-const PROMPTS: Readonly<Record<AnswerForm, Markup>> = {
-  number: "What number do you get?",
-  rounded: "What do you get, rounded as the question asks?",
-  simplified: "What is it in simplest form?",
-  equivalent: "What do you get?",
-  factored: "What is it when fully factored?",
-  equation: "What is the equation?",
-  "slope-intercept": "What is the equation, in the form $y=mx+b$?",
-  "point-slope": "What is the equation, in point-slope form?",
-  standard: "What is it in standard form?",
-  vertex: "What is the equation, in vertex form?",
-  isolated: "What is the finished formula?",
-  inequality: "Which values work? Write an inequality if you can.",
-  pair: "What is the answer, written as $(x,y)$?",
-  "any-pair": "Which point could you give?",
-  roots: "What are the solutions? List them all.",
-  "simplest-radical": "What is it in simplest radical form?",
-  scientific: "What is it in scientific notation?",
-};
+/** Rules whose result the key may accept while real work remains. */
+const PARTIAL_RESULT_RULES = ["long-division", "prime-factor", "plot-intercept"];
 
 /** The formula that a step ends with, without its highlight marks. */
 function getResultText({ markup, engineStep }: WalkthroughStep): string | undefined {
@@ -36,6 +19,7 @@ function getResultText({ markup, engineStep }: WalkthroughStep): string | undefi
 
 function revealsAnswer(step: WalkthroughStep, { key, choices }: Walkthrough): boolean {
   if (choices) return step.markup.includes(key.answer);
+  if (PARTIAL_RESULT_RULES.includes(step.engineStep?.rule ?? "")) return false;
   const result = getResultText(step);
   return result !== undefined && checkAnswer(key, result).verdict === "correct";
 }
@@ -50,19 +34,6 @@ export function findFirstWithheldIndex(walkthrough: Walkthrough): number {
     index -= 1;
   }
   return index;
-}
-
-function describeExpectedAnswer({ steps, key, choices, topic }: Walkthrough): Markup {
-  if (choices) return "Which choice is right?";
-  const result = steps[steps.length - 1]?.engineStep?.after;
-  if (result?.kind === "phrase") return "What can you conclude? You can answer in words.";
-  const isValueOfVariable =
-    result?.kind === "relation" &&
-    result.sides[0].kind === "variable" &&
-    !print(result).includes("±");
-  if (isValueOfVariable && (key.form === "number" || key.form === "roots"))
-    return `What is ${formula(result.sides[0])}?`;
-  return topic.questionId && !result ? "What is the answer to the question?" : PROMPTS[key.form];
 }
 
 function buildCheck(

@@ -77,7 +77,7 @@ const vertexFromStandard: Template = {
 const parabolaRange: Template = {
   name: "range",
   difficulty: 2,
-  form: "inequality",
+  form: "interval",
   suits: ["chapterTest"],
   make(random) {
     const [a, vertex] = [random.signed(1, 4), pickPoint(random, 9)];

@@ -77,7 +77,7 @@ const listDomainRange: Template = {
 const graphDomain: Template = {
   name: "graph-domain",
   difficulty: 2,
-  form: "inequality",
+  form: "interval",
   suits: ["placement", "chapterTest"],
   make(random) {
     const points = pickZigzagPath(random, random.sign());
@@ -113,7 +113,7 @@ const graphDomain: Template = {
 const graphRange: Template = {
   name: "graph-range",
   difficulty: 2,
-  form: "inequality",
+  form: "interval",
   suits: ["chapterTest"],
   make(random) {
     const points = pickZigzagPath(random, random.sign());
@@ -139,7 +139,7 @@ const graphRange: Template = {
 const unboundedDomainRange: Template = {
   name: "unbounded-domain-range",
   difficulty: 3,
-  form: "inequality",
+  form: "interval",
   make(random) {
     const { term, letter } = random.pick([DOMAIN, RANGE, RANGE]);
     const a = random.sign();

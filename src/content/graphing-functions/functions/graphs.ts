@@ -58,7 +58,7 @@ const readInput: Template = {
 const increasingInterval: Template = {
   name: "increasing-interval",
   difficulty: 2,
-  form: "inequality",
+  form: "interval",
   suits: ["chapterTest"],
   make(random) {
     const direction = random.sign();

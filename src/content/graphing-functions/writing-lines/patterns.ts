@@ -19,7 +19,7 @@ const directVariation: Template = {
     const [x, y] = [run * multiple, rise * multiple];
     const answer = math`y = ${constant}x`;
     return {
-      stem: `$y$ varies directly with $x$, and $y=${y}$ when $x=${x}$. Write the direct variation equation.`,
+      stem: `$y$ varies directly with $x$, and $y=${y}$ when $x=${x}$. Write the direct variation equation, in the form $y=kx$.`,
       answer,
       hints: [
         `Direct variation has the form $y=kx$. What do you multiply $${x}$ by to get $${y}$?`,

@@ -59,7 +59,7 @@ const DENOMINATORS = [10, 20, 25, 50, 100];
 const relativeFrequency: Template = {
   name: "relative-frequency",
   difficulty: 2,
-  form: "number",
+  form: "percent",
   suits: ["chapterTest"],
   make(random) {
     const { groups, options } = random.pick(SURVEYS);

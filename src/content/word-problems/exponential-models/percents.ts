@@ -78,16 +78,15 @@ const startingValue: Template = {
 const percentRate: Template = {
   name: "percent-rate",
   difficulty: 1,
-  form: "number",
+  form: "percent",
   suits: ["timed", "chapterTest"],
   make(random) {
     const { quantity, period, percent, equation } = pickPercentModel(random);
     const [factor, rate] = [formatFactor(percent), Math.abs(percent)];
     const difference = percent > 0 ? `${factor}-1` : `1-${factor}`;
     return {
-      stem: `This equation gives ${quantity} after $x$ ${period}s. By what percent does it ${percent > 0 ? "rise" : "fall"} each ${period}? Leave off the % sign.\n$${equation}$`,
+      stem: `This equation gives ${quantity} after $x$ ${period}s. By what percent does it ${percent > 0 ? "rise" : "fall"} each ${period}? Enter a positive number, without the % sign.\n$${equation}$`,
       answer: rate,
-      acceptForms: [`${rate}%`],
       hints: [
         `A factor of $1$ would mean no change. How far is $${factor}$ from $1$?`,
         `Work out $${difference}$, then turn that decimal into a percent.`,
@@ -135,7 +134,7 @@ const COMPOUNDING_SCHEDULES = [
 const compoundInterest: Template = {
   name: "compound-interest",
   difficulty: 3,
-  form: "equivalent",
+  form: "rounded",
   suits: ["placement", "chapterTest"],
   make(random) {
     const { frequency, periodsPerYear, percent } = random.pick(
@@ -160,7 +159,7 @@ const compoundInterest: Template = {
     return {
       stem: `${person(random)} puts ${money(deposit)} into an account that pays ${annualPercent}% yearly interest, compounded ${frequency}. How many dollars are in it after ${years} years? Enter an expression with an exponent, or the amount to the nearest cent.`,
       answer,
-      acceptForms: [roundedBalance.toString()],
+      acceptForms: [roundedBalance.valueOf().toFixed(2)],
       hints: [
         `Each time interest is added, the money grows by ${percent}%. How many times does that happen in ${years} years?`,
         `Start with $${deposit}$ and multiply by $${formatFactor(percent)}$ that many times. Use an exponent.`,

@@ -38,7 +38,7 @@ const originalPrice: Template = {
 const percentChange: Template = {
   name: "percent-change",
   difficulty: 2,
-  form: "number",
+  form: "percent",
   make(random) {
     const [before, percent] = random.until(
       () => [random.pick([20, 25, 30, 40, 50, 60, 80]), 5 * random.int(1, 10)] as const,
@@ -47,9 +47,8 @@ const percentChange: Template = {
     const [change, direction] = [(before * percent) / 100, random.sign()];
     const after = before + direction * change;
     return {
-      stem: `The price of a ${random.pick(PRODUCTS)} goes from ${money(before)} to ${money(after)}. By what percent does it ${direction > 0 ? "rise" : "fall"}? Leave off the % sign.`,
+      stem: `The price of a ${random.pick(PRODUCTS)} goes from ${money(before)} to ${money(after)}. By what percent does it ${direction > 0 ? "rise" : "fall"}? Enter a positive number, without the % sign.`,
       answer: percent,
-      acceptForms: [`${percent}%`],
       hints: [
         `How many dollars is the change? Compare that with the original ${money(before)}.`,
         `Divide the change, ${change}, by ${before}. Then multiply by 100.`,

@@ -8,9 +8,9 @@ import { grade } from "./grade";
 import { namedValue } from "./graders/grader";
 import { otherReadings } from "./readings";
 import { tidyAnswer } from "./tidy";
-import { convertCallsToProducts, renameStrayVariable } from "./variables";
+import { convertCallsToProducts, listMissingVariables, listRenamings } from "./variables";
 
-const KINDEST_FIRST: readonly Verdict[] = ["correct", "wrong-form", "incorrect", "unreadable"];
+const KINDEST_FIRST: readonly Verdict[] = ["correct", "wrong-form", "unreadable", "incorrect"];
 const DECIMAL_COMMA = /^(?:[a-z]\s*=\s*)?[-+]?\d+,\d+%?$/i;
 
 function orUnreadable(check: () => CheckResult): CheckResult {
@@ -24,11 +24,13 @@ function gradeAsIntended(typed: MathNode, expected: MathNode, key: AnswerKey): C
   const factors = variablesOf(namedValue(expected)?.value ?? expected);
   const node = restoreExactCoefficients(convertCallsToProducts(typed, factors), expected);
   const result = grade(node, expected, key);
-  const stray = result.verdict === "incorrect" && renameStrayVariable(node, expected);
-  if (stray && grade(stray.renamed, expected, key).verdict === "correct") {
-    throw new MathError("ambiguous", `Use ${stray.name} for the variable.`);
-  }
-  return result;
+  const isCorrect = (renamed: MathNode): boolean =>
+    orUnreadable(() => grade(renamed, expected, key)).verdict === "correct";
+  if (result.verdict !== "incorrect" || !listRenamings(node, expected).some(isCorrect))
+    return result;
+  const names = listMissingVariables(node, expected).sort();
+  const noun = names.length > 1 ? "variables" : "variable";
+  throw new MathError("ambiguous", `Use ${names.join(" and ")} for the ${noun}.`);
 }
 
 function checkAgainst(answer: string, key: AnswerKey, typed: string): CheckResult {

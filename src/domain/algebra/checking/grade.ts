@@ -1,4 +1,5 @@
 import type { AnswerForm, AnswerKey, CheckResult } from "../../models/answer";
+import { tryMath } from "../errors";
 import { valueOf } from "../exact/value";
 import { isExpr, type MathNode, type Phrase } from "../syntax/nodes";
 import { expressionsIn, signChoices } from "../syntax/traverse";
@@ -8,12 +9,13 @@ import {
   gradeScientific,
   gradeSimplified,
 } from "./graders/expressions";
-import { CORRECT, INCORRECT, type Grader } from "./graders/grader";
-import { gradeNumber, gradeRoots, gradeRounded } from "./graders/numbers";
+import { CORRECT, INCORRECT, wrongKind, type Grader } from "./graders/grader";
+import { gradeNumber, gradePercent, gradeRoots, gradeRounded } from "./graders/numbers";
 import { gradeAnyPair, gradePair } from "./graders/points";
 import {
   gradeEquation,
   gradeInequality,
+  gradeInterval,
   gradeIsolated,
   gradePointSlope,
   gradeSlopeIntercept,
@@ -23,6 +25,7 @@ import {
 
 const GRADERS: Readonly<Record<AnswerForm, Grader>> = {
   number: gradeNumber,
+  percent: gradePercent,
   rounded: gradeRounded,
   roots: gradeRoots,
   scientific: gradeScientific,
@@ -37,6 +40,7 @@ const GRADERS: Readonly<Record<AnswerForm, Grader>> = {
   vertex: gradeVertex,
   isolated: gradeIsolated,
   inequality: gradeInequality,
+  interval: gradeInterval,
   pair: gradePair,
   "any-pair": gradeAnyPair,
 };
@@ -53,17 +57,24 @@ export function samePhrase(left: Phrase, right: Phrase): boolean {
   return (SAME_MEANING[left] ?? left) === (SAME_MEANING[right] ?? right);
 }
 
+function gradeAgainstPhrase(typed: MathNode, expected: Phrase, key: AnswerKey): CheckResult {
+  if (typed.kind === "phrase") {
+    if (expected === "no solution" && (typed.phrase === "no" || typed.phrase === "undefined")) {
+      throw wrongKind("If you mean that there is no solution, enter None.");
+    }
+    return samePhrase(typed.phrase, expected) ? CORRECT : INCORRECT;
+  }
+  // 5/0 for an undefined slope is refused, as it is anywhere else, rather than marked wrong.
+  if (isExpr(typed)) signChoices(typed).forEach(valueOf);
+  // "0=0" and "R" may mean the phrase, and are not answers of the key's form.
+  if (tryMath(() => GRADERS[key.form](typed, typed, key)).ok) return INCORRECT;
+  throw wrongKind("That isn’t a final answer. Enter a value, or a word that the question offers.");
+}
+
 /** Grades a parsed answer against one that is right. Throws a `MathError` to refuse it. */
 export function grade(typed: MathNode, expected: MathNode, key: AnswerKey): CheckResult {
-  if (typed.kind === "phrase") {
-    const isSame = expected.kind === "phrase" && samePhrase(typed.phrase, expected.phrase);
-    return isSame ? CORRECT : INCORRECT;
-  }
-  if (expected.kind === "phrase") {
-    // 5/0 for an undefined slope is refused, as it is anywhere else, rather than marked wrong.
-    if (isExpr(typed)) signChoices(typed).forEach(valueOf);
-    return INCORRECT;
-  }
+  if (expected.kind === "phrase") return gradeAgainstPhrase(typed, expected.phrase, key);
+  if (typed.kind === "phrase") return INCORRECT;
   const grader = GRADERS[key.form];
   const result = grader(typed, expected, key);
   if (result.verdict !== "wrong-form") return result;

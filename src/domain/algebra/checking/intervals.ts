@@ -3,6 +3,7 @@ import { MathError } from "../errors";
 const INFINITY = /^[+-]?\s*(∞|inf(inity)?|oo)$/i;
 const INTERVAL = /^([([])([^,]+),([^,]+)([)\]])$/;
 const UNION = /([)\]])\s*(?:∪|u|or)\s*(?=[([])/gi;
+const INFINITE_BOUND = /^-\s*∞\s*<(?!=)|<\s*\+?∞$/;
 const SET_BUILDER = /^\{\s*[a-z]\s*[|:](.+)\}$/i;
 
 function inequalityFor(
@@ -20,7 +21,7 @@ function inequalityFor(
   return above + letter + below;
 }
 
-/** Respells interval and set-builder notation as inequalities. Other text comes back unchanged. */
+/** Respells interval and set-builder notation as inequalities, and drops a bound at infinity. */
 export function spellIntervals(text: string, letter: string): string {
   const condition = SET_BUILDER.exec(text)?.[1];
   if (condition) return condition;
@@ -29,6 +30,6 @@ export function spellIntervals(text: string, letter: string): string {
     .replace(UNION, "$1\n")
     .split("\n")
     .map((part) => INTERVAL.exec(part));
-  if (!intervals.every((interval) => interval !== null)) return text;
+  if (!intervals.every((interval) => interval !== null)) return text.replace(INFINITE_BOUND, "");
   return intervals.map((interval) => inequalityFor(interval, letter)).join(" or ");
 }

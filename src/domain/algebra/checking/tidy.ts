@@ -3,16 +3,18 @@ import { MathError } from "../errors";
 import { normalizeMath } from "../syntax/normalize";
 import { readPhrase } from "../syntax/phrases";
 import { spellIntervals } from "./intervals";
+import { removeKnownUnits, removeUnits } from "./units";
 
-const AMOUNT_FORMS: readonly AnswerForm[] = ["number", "rounded", "roots", "scientific"];
+const AMOUNT_FORMS: readonly AnswerForm[] = ["number", "percent", "rounded", "roots", "scientific"];
 
 const MATH_WORDS = /sqrt|cbrt|abs|\b(or|and)\b|pi\b/gi;
 const HEDGE =
   /^(?:(?:the )?(?:answer|solution)s?(?: is| are|:)?|about|approx(?:imately|\.)?|it'?s|[=≈~](?![<>]))\s*/i;
 const LABEL = /^[a-z][a-z -]{2,}(?:[=:]| is )\s*/i;
-/** After a number: a degree sign, a word, or a one-letter unit that stands apart or is a rate. */
-const UNIT =
-  /([\d)%])(?:\s*°\s*[cf]?|\s*(?!(?:or|and|pi)\b|sqrt|cbrt)[a-z]{2,}|\s+[mgshl]\b|[m](?=\/[a-z]))(?:[ /.-]+(?!(?:or|and)\b)[a-z]+)*(?:\^\(?[23]\)?)?(?=\s*($|,|or\b|and\b))/gi;
+/** Too long to be a product of variables: "range:", "cost =". */
+const WORD_LABEL = /^(?:[xy]-)?[a-z]{4,}\s*[=:]\s*/i;
+/** The name of a point or a set: "Q(1, 5)", "D = {1, 2}", "R: y > 0". */
+const LETTER_LABEL = /^[a-z]\s*(?::|[=∈]?\s*(?=[({][^()]*,[^()]*[)}]$))\s*/i;
 
 /** Gives each letter the case that the key uses, so X answers x, while b and B stay apart. */
 function matchCase(text: string, model: string): string {
@@ -24,14 +26,12 @@ function matchCase(text: string, model: string): string {
   });
 }
 
-function bareAmount(text: string): string {
+function respellAmount(text: string): string {
   return text
     .replace(LABEL, "")
-    .replace(/[$€£¢]/g, "")
-    .replace(/(\d)\s*x\s*(?=10\s*\^)/i, "$1×")
+    .replace(/([\d)])\s*x\s*(?=\(?10\s*\^)/i, "$1×")
     .replace(/(\d)e\+?(-?\d+)$/i, "$1×10^($2)")
-    .replace(/\b([a-z])([12])(?=\s*=)/gi, "$1_$2")
-    .replace(UNIT, "$1");
+    .replace(/\b([a-z])([12])(?=\s*=)/gi, "$1_$2");
 }
 
 /** Three or more letters in a row, most of them strangers to the question, are a word. */
@@ -53,12 +53,15 @@ export function tidyAnswer(typed: string, form: AnswerForm, expected: string): s
     .trim()
     .replace(/([^\s.])\s*[.!]$/, "$1")
     .replace(HEDGE, "")
+    .replace(WORD_LABEL, "")
+    .replace(LETTER_LABEL, "")
     .replace(/≈/g, "=");
   const words = readPhrase(text.replace(/^[a-z]+\s*(=|is |∈)\s*/i, "")) ?? readPhrase(text);
   if (words) return words;
-  if (AMOUNT_FORMS.includes(form)) text = bareAmount(text);
-  else text = text.replace(/\$/g, "");
-  if (form === "inequality") {
+  text = AMOUNT_FORMS.includes(form)
+    ? removeUnits(respellAmount(text))
+    : removeKnownUnits(text, expected);
+  if (form === "inequality" || form === "interval") {
     const letter = readPhrase(expected)
       ? undefined
       : /f\(x\)|[a-z]/i.exec(expected.replace(MATH_WORDS, ""));

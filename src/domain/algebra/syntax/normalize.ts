@@ -22,6 +22,7 @@ const LOOKALIKES: readonly (readonly [RegExp, string])[] = [
   [/≠/g, "!="],
   [/[∣│]/g, "|"],
   [/ˆ/g, "^"],
+  [/[º˚℉℃]/g, "°"],
 ];
 
 function lowered(run: string, alphabet: string): string {

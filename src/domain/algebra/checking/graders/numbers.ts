@@ -3,7 +3,14 @@ import { rationalOf, surdOf, valueOf } from "../../exact/value";
 import { sameSet, setOf } from "../../sets/real-set";
 import { solutionSet } from "../../sets/solution-set";
 import type { Expr, MathNode } from "../../syntax/nodes";
-import { itemsOf, mapChildren, signChoices, someNode, variablesOf } from "../../syntax/traverse";
+import {
+  itemsOf,
+  mapChildren,
+  signChoices,
+  someNode,
+  termsOf,
+  variablesOf,
+} from "../../syntax/traverse";
 import type { CheckResult } from "../../../models/answer";
 import { agrees, isPlainNumber, placesOf, roundsTo, withoutSign } from "../shapes/numbers";
 import { firstFault, type FormFault } from "../shapes/simplified";
@@ -11,12 +18,16 @@ import { byForm, INCORRECT, namedValue, valueIn, wrongKind, type Grader } from "
 
 const ONE_NUMBER = "Enter one number.";
 
+function hasDecimalTerm(expr: Expr): boolean {
+  return termsOf(expr).some(placesOf);
+}
+
 /** Exactly equal, or one of them a decimal that agrees with the other to four places. */
 export function sameNumber(typed: Expr, expected: Expr): boolean {
   if (equalRatios(valueOf(typed), valueOf(expected))) return true;
-  const [decimal, other] = placesOf(typed) ? [typed, expected] : [expected, typed];
+  const [decimal, other] = hasDecimalTerm(typed) ? [typed, expected] : [expected, typed];
   const [given, exact] = [surdOf(decimal), surdOf(other)];
-  return !!placesOf(decimal) && !!given && !!exact && agrees(given, exact);
+  return hasDecimalTerm(decimal) && !!given && !!exact && agrees(given, exact);
 }
 
 export function numberIn(node: MathNode, message = ONE_NUMBER): Expr {
@@ -67,6 +78,13 @@ export const gradeNumber: Grader = (typed, expected) => {
   if (unsolved) return unsolved;
   const given = numberIn(typed);
   return sameAmount(given, wanted) ? byForm(arithmeticFault(given)) : INCORRECT;
+};
+
+export const gradePercent: Grader = (typed, expected) => {
+  const [given, percent] = [numberIn(typed), withoutPercent(numberIn(expected))];
+  if (sameNumber(withoutPercent(given), percent)) return byForm(arithmeticFault(given));
+  const isUnconverted = sameNumber(given, { kind: "percent", operand: percent });
+  return isUnconverted ? byForm("Change it to a percent.") : INCORRECT;
 };
 
 export const gradeRounded: Grader = (typed, expected) => {

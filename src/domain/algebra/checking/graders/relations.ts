@@ -6,7 +6,13 @@ import { solutionSet } from "../../sets/solution-set";
 import { equation, variable } from "../../syntax/build";
 import { isExpr, type Expr, type MathNode } from "../../syntax/nodes";
 import { print } from "../../syntax/print";
-import { itemsOf, mapChildren, mapExpressions, variablesOf } from "../../syntax/traverse";
+import {
+  itemsOf,
+  mapChildren,
+  mapExpressions,
+  substitute,
+  variablesOf,
+} from "../../syntax/traverse";
 import {
   descendingFault,
   isLetter,
@@ -130,4 +136,15 @@ export const gradeInequality: Grader = (typed, expected) => {
   const solutions = solutionSet(wanted, letter);
   if (!sameSet(solutionSet(given, letter), solutions, agrees)) return INCORRECT;
   return byForm(solvedFault(given, letter, solutions));
+};
+
+/** A domain or a range is a set of numbers, so the right set in another letter is not a wrong value. */
+export const gradeInterval: Grader = (typed, expected, key) => {
+  const [name = "x"] = variablesOf(expected);
+  const [typedName = name, otherName] = variablesOf(withOneOutputName(typed, expected)[0]);
+  if (typedName === name || otherName) return gradeInequality(typed, expected, key);
+  const values = new Map([[typedName, variable(name)]]);
+  const renamed = mapExpressions(typed, (expr) => substitute(expr, values));
+  const { verdict } = gradeInequality(renamed, expected, key);
+  return verdict === "incorrect" ? INCORRECT : byForm(`Write it using ${name}.`);
 };

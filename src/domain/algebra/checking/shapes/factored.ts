@@ -25,6 +25,10 @@ function bracketFault(factor: Expr): FormFault {
     : undefined;
 }
 
+function hasFractionalTerm(factor: Expr): boolean {
+  return [...valueOf(factor).top.values()].some(({ coefficient }) => coefficient.d !== 1n);
+}
+
 /** Factoring is unique, so an equal product with as many factors as the key goes as far as it does. */
 export function factoredFault(expr: Expr, key: Expr): FormFault {
   const factors = repeatedFactors(expr);
@@ -32,6 +36,9 @@ export function factoredFault(expr: Expr, key: Expr): FormFault {
     return factors.length === 1 ? "Write it as a product of factors." : "It factors further.";
   }
   if (factors.length === 1 && bracketFault(expr)) return "Take out the common factor.";
+  if (factors.some(hasFractionalTerm) && !repeatedFactors(key).some(hasFractionalTerm)) {
+    return "Use only integers in the factors.";
+  }
   const numbers = factors.filter(
     (factor) => isPlainNumber(factor) && !rationalOf(factor)?.equals(1),
   );
