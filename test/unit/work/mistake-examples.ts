@@ -2,6 +2,7 @@
 export const MISTAKE_EXAMPLES = {
   "left-to-right": [
     "1+2*5 | 15",
+    "2+3*4+5*2 | 50",
     "3+2(x+1) | 5(x+1)",
     "x=20-8÷4 | x=3",
     "4+3*2-1 | 7*2-1",
@@ -35,6 +36,8 @@ export const MISTAKE_EXAMPLES = {
   ],
   "divide-fractions-no-flip": ["1/2÷3/4 | 3/8"],
   "distribute-first-term-only": [
+    "2(x+3)=2x+9 | 2x+3=2x+9",
+    "3(x+2)>3x+1 | 3x+2>3x+1",
     "2(x+7) | 2x+7",
     "4(2x-3)+5x | 13x-3",
     "2(x+3)+3(x+4) | 5x+7",
@@ -49,7 +52,12 @@ export const MISTAKE_EXAMPLES = {
     "(3x^2+x)-(x^2-2x+5) | 2x^2-x+5",
     "9-(2x+1)=4 | 9-2x+1=4",
   ],
-  "negative-factor-sign-lost": ["-2(x+5) | -2x+10", "-4(x-3)=8 | -4x-12=8", "5-2(x+4) | 13-2x"],
+  "negative-factor-sign-lost": [
+    "y=2x+1, 4x-2y=6 | 4x-2(2x+1)=6 | 4x-4x+2=6",
+    "-2(x+5) | -2x+10",
+    "-4(x-3)=8 | -4x-12=8",
+    "5-2(x+4) | 13-2x",
+  ],
   "distribute-over-product": [
     "2(3*x) | 12x",
     "3(4x)+1 | 36x+1",
@@ -64,12 +72,14 @@ export const MISTAKE_EXAMPLES = {
     "6x-2=12 | 4x=12",
   ],
   "bare-variable-counts-zero": [
+    "5x+x=0 | 5x=0",
     "4x+x | 4x",
     "5x-x+2 | 5x+2",
     "x+3x+2=14 | 3x=12",
     "2(x+3)+x | 2x+6",
   ],
   "like-terms-add-exponents": [
+    "(2x^2+3x)+(x^2+4x) | 3x^4+7x^2",
     "2x+5x | 7x^2",
     "3x+4x=28 | 7x^2=28",
     "x+x | x^2",
@@ -83,6 +93,7 @@ export const MISTAKE_EXAMPLES = {
     "(6x+9)/3+x | 3x+9",
   ],
   "move-term-keep-sign": [
+    "5x+3=2x+3 | 7x=0",
     "x+4=9 | x=13",
     "7x+3=2x+18 | 9x+3=18",
     "3x-5<10 | 3x<5",

@@ -43,6 +43,16 @@ test.each([
   "Find the 20th term of 3, 7, 11 | d=4 | a_20=3+4(20)",
   "Graph y=2x+1 | (0, 1) | (1, 4)",
   "Factor x^2+5x+6 | prime",
+  "Graph y=2x+3 | x=1 | y=9",
+  "Graph y=2x+3 | x=1, y=9",
+  "Graph y=2x+3 | y=2(1)+3 | y=17",
+  "Graph y=2x+3 | y-intercept = 5",
+  "Graph y=3 | y=4",
+  "4x+5x=0 | 7x=0",
+  "2(x+3)=2x+9 | 2x+5=2x+9",
+  "3x+4=3x+9 | 4=8",
+  "x^2+2x+5=0 | (x+1)^2=-7",
+  "|x|+5=2 | |x|=-4",
 ])("flags the last line of %s without naming a cause", (work) => {
   const lines = work.split(" | ");
   const { status, mistakeId } = checkWork(lines).lines.at(-1);

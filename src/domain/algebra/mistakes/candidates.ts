@@ -6,6 +6,7 @@ import {
   mapChildren,
   mapExpressions,
   replaceExpr,
+  termsOf,
 } from "../syntax/traverse";
 import { DISTRIBUTION_RULES } from "./rules/distribution";
 import { EQUATION_RULES } from "./rules/equations";
@@ -40,18 +41,26 @@ function runRule<Result>(rule: () => Result[]): Result[] {
   return outcome.ok ? outcome.value : [];
 }
 
+/** Applies `rule` again to its own result `expr`, for as long as it shortens that sum. */
+function repeatRule(rule: ExpressionRule, expr: Expr): Expr {
+  const [rewrite] = expr.kind === "sum" ? runRule(() => rule(expr)) : [];
+  return rewrite && termsOf(rewrite).length < termsOf(expr).length
+    ? repeatRule(rule, rewrite)
+    : expr;
+}
+
 /** Applies `rule` at each of `sites` separately, then at all of them, as a habitual mistake is. */
 function applyExpressionRule(rule: ExpressionRule, line: MathNode, sites: Expr[]): MathNode[] {
   const firstRewrites = new Map<Expr, Expr>();
   const results: MathNode[] = [];
   for (const site of sites) {
     for (const rewrite of runRule(() => rule(site))) {
-      if (!firstRewrites.has(site)) firstRewrites.set(site, rewrite);
+      if (!firstRewrites.has(site)) firstRewrites.set(site, repeatRule(rule, rewrite));
       results.push(mapExpressions(line, (expr) => replaceExpr(expr, site, rewrite)));
     }
   }
   const rewriteAll = (expr: Expr): Expr => firstRewrites.get(expr) ?? mapChildren(expr, rewriteAll);
-  return firstRewrites.size > 1 ? [...results, mapExpressions(line, rewriteAll)] : results;
+  return results.length > 1 ? [...results, mapExpressions(line, rewriteAll)] : results;
 }
 
 /** Applies `rule` to each relation of `line` separately, then to all of them. */

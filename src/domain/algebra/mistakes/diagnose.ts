@@ -23,6 +23,8 @@ interface DiagnosisInput {
   readonly sources?: Iterable<MathNode>;
   /** Faulty results that follow from the problem's data instead of from a line. */
   readonly problemCandidates?: readonly Candidate[];
+  /** Set when `written` has the correct solutions, which every harmless change would reproduce. */
+  readonly requiresSameSides?: boolean;
 }
 
 function findFactoringMistakes(source: MathNode, written: MathNode): Candidate[] {
@@ -69,7 +71,7 @@ export function diagnoseLine(input: DiagnosisInput): MistakeId | undefined {
     for (const { id, result } of candidates) {
       const strength = match(result);
       if (strength === "sides") return id;
-      if (strength) fallbackId ??= id;
+      if (strength && !input.requiresSameSides) fallbackId ??= id;
     }
     if (fallbackId) return fallbackId;
   }

@@ -27,7 +27,7 @@ function getSignature(node: MathNode): string {
   return node.kind === "phrase" ? node.phrase : node.kind;
 }
 
-function hasSameSides(first: MathNode, second: MathNode): boolean {
+export function hasSameSides(first: MathNode, second: MathNode): boolean {
   if (isExpr(first) && isExpr(second)) return hasSameValue(first, second);
   const [firstParts, secondParts] = [childrenOf(first), childrenOf(second)];
   return (

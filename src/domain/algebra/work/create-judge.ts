@@ -5,15 +5,11 @@ import { createUnsupportedError } from "../solvers/step-writer";
 import { rational } from "../syntax/build";
 import type { Relation } from "../syntax/nodes";
 import { variablesOf } from "../syntax/traverse";
-import {
-  getDiscriminantFacts,
-  getInterceptFacts,
-  getPlottingFacts,
-  getVertexFacts,
-} from "./facts/curves";
+import { getDiscriminantFacts, getInterceptFacts, getVertexFacts } from "./facts/curves";
 import type { Facts } from "./facts/facts";
 import { getFormulaFacts } from "./facts/formula";
 import { getLineEquationFacts, getSlopeBetweenFacts, getSlopeFacts } from "./facts/lines";
+import { getPlottingFacts } from "./facts/plotting";
 import { getSequenceFacts } from "./facts/sequence";
 import { getSystemFacts } from "./facts/system";
 import { EquationJudge } from "./judges/equation-judge";

@@ -2,7 +2,6 @@ import { grade } from "../../checking/grade";
 import { polynomialToExpr } from "../../exact/to-expression";
 import { listDiscriminantCandidates, listVertexCandidates } from "../../mistakes/rules/graphs";
 import type { Candidate } from "../../mistakes/rules/rule";
-import { isConstant } from "../../mistakes/rules/terms";
 import { solutionSet } from "../../sets/solution-set";
 import { getAnswerKey } from "../../solvers/answer-key";
 import { subtractSides } from "../../solvers/equations/sides";
@@ -27,7 +26,7 @@ import {
   type Facts,
   type Goal,
 } from "./facts";
-import { getGraphFacts, holdsAtPoint } from "./graph";
+import { getGraphFacts } from "./graph";
 import { getSlopeAndIntercept } from "./lines";
 
 function setToZero(graph: Relation, name: string): MathNode {
@@ -38,13 +37,13 @@ function listSwappedPoints(points: readonly Point[]): Candidate[] {
   return points.map(([x, y]) => ({ id: "coordinates-swapped", result: tuple([y, x]) }));
 }
 
-function listVertices(graph: Relation): Point[] {
+export function listVertices(graph: Relation): Point[] {
   const curve = findParabola(graph) ?? findCorner(graph);
   return curve ? [[rational(curve.h), rational(curve.k)]] : [];
 }
 
 /** The graph's facts, with m and b for a line, or a, b, c, h and k for a parabola. */
-function getCurveFacts(
+export function getCurveFacts(
   graph: Relation,
   points: Point[],
   relatedGraphs?: MathNode[],
@@ -107,25 +106,6 @@ export function getVertexFacts(graph: Relation, solution: Solution): Facts {
     return [axisGoal, heightGoal].map((goal) => createEitherGoal(goal, createPointGoal(vertex)));
   });
   return { ...facts, goals };
-}
-
-/** Any point may be plotted. The work is finished at two points of a line, or three of a curve. */
-export function getPlottingFacts(graph: Relation): Facts {
-  const boundary = equation(graph.sides[0], graph.sides[1]);
-  const vertices = listVertices(graph);
-  const facts = getCurveFacts(graph, vertices, [boundary]);
-  const plotted = new Set<string>();
-  const hasEnoughPoints: Goal = (item) =>
-    item.kind === "tuple" && plotted.add(print(item)).size >= 2 + vertices.length;
-  return {
-    ...facts,
-    goals: [hasEnoughPoints],
-    isValidPoint: (point) =>
-      [graph, boundary].some((statement) => holdsAtPoint(statement, requireAxes(graph), point)),
-    isConsequence: (link) =>
-      facts.isConsequence(link) ||
-      (link.comparator === "=" && link.left.kind === "variable" && isConstant(link.right)),
-  };
 }
 
 /** The facts for finding a discriminant or counting solutions. */

@@ -26,7 +26,8 @@ export interface Facts {
   readonly values?: readonly Expr[];
   readonly phrases?: readonly Phrase[];
   readonly goals: readonly Goal[];
-  isConsequence(link: Link): boolean;
+  /** `accepted` holds the earlier items and the givens, latest first. */
+  isConsequence(link: Link, accepted: readonly MathNode[]): boolean;
   isValidPoint?(point: Point): boolean;
   /** The meaning of function notation such as f(2). */
   expandCall?(argument: Expr): Expr;

@@ -1,5 +1,5 @@
 import { sideOpposite } from "../../checking/shapes/equations";
-import { ONE } from "../../exact/polynomial";
+import { degree, ONE } from "../../exact/polynomial";
 import { listSystemCandidates } from "../../mistakes/rules/systems";
 import { isConstant } from "../../mistakes/rules/terms";
 import { allLinks } from "../../sets/equivalence";
@@ -11,6 +11,7 @@ import type { Point, ProblemOf, Values } from "../../solvers/problem";
 import { list, relation, tuple } from "../../syntax/build";
 import type { MathNode, Phrase } from "../../syntax/nodes";
 import { variablesOf } from "../../syntax/traverse";
+import { hasHiddenSlip } from "../judges/hidden-slips";
 import { isFullySimplified, splitChain } from "../judges/statements";
 import { createPointGoal, isPhrase, listPoints, type Facts, type Goal } from "./facts";
 
@@ -38,12 +39,13 @@ export function getSystemFacts({ equations }: ProblemOf<"system">, answer: MathN
   if (isCombinationOf(ONE, rows)) phrases.push("no solution");
   else if (isDependent) phrases.push("infinitely many solutions");
 
-  const isConsequence = (link: Link): boolean => {
+  const isConsequence = (link: Link, accepted: readonly MathNode[]): boolean => {
     if (link.comparator !== "=") return false;
     const claim = relation(link.left, "=", link.right);
     if (hasNonRealValue(claim)) return phrases.includes("no solution");
     const { top } = differenceOf(link);
     if (top.size === 0) return isDependent;
+    if (degree(top) === 0 && hasHiddenSlip(claim, accepted.slice(0, 1))) return false;
     return isCombinationOf(top, rows) || points.some((point) => holds(claim, toValues(point)));
   };
   const pointGoals =

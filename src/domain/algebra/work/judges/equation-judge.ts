@@ -25,6 +25,7 @@ import {
   createUnknownVariableError,
   getEqualSides,
   isBareComparison,
+  isEqualityChain,
   isTruthRemark,
   splitChain,
   substituteLine,
@@ -71,10 +72,11 @@ export class EquationJudge implements Judge {
     const written = links[index] ?? statement;
     const previousLines =
       index > 0 ? links.slice(index - 1, index) : this.tracker.listRecentStatements();
-    // Every harmless change would reproduce a slip that leaves the solutions as they are.
-    const mistakeId = this.tracker.hasExactSolutions(written)
-      ? undefined
-      : diagnoseLine({ written, sources: generateSources(previousLines, written) });
+    const mistakeId = diagnoseLine({
+      written,
+      sources: generateSources(previousLines, written),
+      requiresSameSides: this.tracker.hasExactSolutions(written),
+    });
     const parts =
       written.kind === "list"
         ? written.items.filter(isWrong)
@@ -107,8 +109,9 @@ export class EquationJudge implements Judge {
       return isSideWork || this.tracker.isRestriction(statement) ? "note" : undefined;
     }
     // Before any value is found, "0 = 0" is a claim about the equation, not the end of a check.
-    if (!isAuxiliary && isBareComparison(statement) && !this.tracker.hasFoundValue())
-      return undefined;
+    const isClaim =
+      isBareComparison(statement) && (isEqualityChain(statement) || !this.tracker.isEquation());
+    if (!isAuxiliary && isClaim && !this.tracker.hasFoundValue()) return undefined;
     const isFailedCheck = statement.kind === "relation" && this.tracker.hasExtraneousValue();
     return isTrue || isFailedCheck ? "note" : undefined;
   }

@@ -77,7 +77,7 @@ export class FactJudge implements Judge {
 
   acceptLine(line: MathNode): Acceptance | undefined {
     const items = itemsOf(line);
-    const results = items.map((item) => this.judgeItem(item));
+    const results = this.judgeItems(line, items);
     if (results.includes(undefined)) return undefined;
     for (const item of items.filter((_, index) => results[index] === "correct")) {
       this.accepted.unshift(...splitChain(item).slice(-1));
@@ -89,7 +89,7 @@ export class FactJudge implements Judge {
 
   explainLine(line: MathNode): Fault {
     const claims = itemsOf(line).flatMap(splitChain);
-    const index = claims.findIndex((claim) => !this.judgeItem(claim));
+    const index = this.judgeItems(line, claims).indexOf(undefined);
     const wrongClaim = claims[index] ?? line;
     const accepted = [...claims.slice(0, Math.max(0, index)).reverse(), ...this.accepted];
     let mistakeId: MistakeId | undefined;
@@ -106,10 +106,15 @@ export class FactJudge implements Judge {
 
   /** Searches the student's own lines first, then the problem's data, then the engine's route. */
   private diagnoseClaim(written: MathNode, accepted: readonly MathNode[]): MistakeId | undefined {
-    const { givens, unknown } = this.facts;
+    const { givens, unknown, phrases } = this.facts;
+    const requiresSameSides = phrases?.includes("no solution");
     const diagnoseFrom = (lines: readonly MathNode[]): MistakeId | undefined =>
       lines.length > 0
-        ? diagnoseLine({ written, sources: generateSources(lines, written, unknown) })
+        ? diagnoseLine({
+            written,
+            sources: generateSources(lines, written, unknown),
+            requiresSameSides,
+          })
         : undefined;
     const related = filterSameVariables(accepted, written);
     const ownLines = related.filter((line) => !givens.includes(line)).slice(0, SOURCE_COUNT);
@@ -136,14 +141,26 @@ export class FactJudge implements Judge {
     return [claim, ...coordinates.filter((coordinate) => !this.judgeItem(coordinate))];
   }
 
-  private judgeItem(item: MathNode): Acceptance | undefined {
+  /** Each of the `items` of `line` continues the one before it, unless they are alternatives. */
+  private judgeItems(line: MathNode, items: readonly MathNode[]): (Acceptance | undefined)[] {
+    const areAlternatives = line.kind === "list" && line.joiner === "or";
+    return items.map((item, index) => {
+      const earlierItems = areAlternatives ? [] : items.slice(0, index).flatMap(splitChain);
+      return this.judgeItem(item, [...earlierItems.reverse(), ...this.accepted]);
+    });
+  }
+
+  private judgeItem(
+    item: MathNode,
+    accepted: readonly MathNode[] = this.accepted,
+  ): Acceptance | undefined {
     const { phrases = [] } = this.facts;
     if (item.kind === "phrase") {
       if (phrases.some((phrase) => samePhrase(phrase, item.phrase))) return "correct";
       return isTruthRemark(item) ? "note" : undefined;
     }
     return this.listReadings(item)
-      .map((reading) => this.judgeReading(item, reading))
+      .map((reading) => this.judgeReading(item, reading, accepted))
       .find(Boolean);
   }
 
@@ -163,7 +180,11 @@ export class FactJudge implements Judge {
     );
   }
 
-  private judgeReading(item: MathNode, reading: MathNode): Acceptance | undefined {
+  private judgeReading(
+    item: MathNode,
+    reading: MathNode,
+    accepted: readonly MathNode[],
+  ): Acceptance | undefined {
     const { values = [], phrases = [] } = this.facts;
     const sides = getEqualSides(reading);
     if (sides.some(isUndefined)) {
@@ -176,13 +197,13 @@ export class FactJudge implements Judge {
     }
     if (isExpr(reading)) {
       if (isValue(reading)) return "correct";
-      if (isConstant(reading)) return undefined;
+      if (isConstant(reading) && this.facts.values) return undefined;
       if (this.accepted.some((accepted) => isFragmentOf(reading, accepted))) return "note";
       if (values.every(isConstant)) throw new MathError("syntax", MESSAGES.missingSide);
       return undefined;
     }
     const links = signCases(reading).flatMap(allLinks);
-    const otherLinks = links.filter((link) => !this.facts.isConsequence(link));
+    const otherLinks = links.filter((link) => !this.facts.isConsequence(link, accepted));
     if (!otherLinks.every(isIdentity)) return undefined;
     if (otherLinks.length < links.length || reading !== item) return "correct";
     if (isBareComparison(reading) && sides.length > 0) {

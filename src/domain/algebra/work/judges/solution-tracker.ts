@@ -16,6 +16,7 @@ import type { MathNode } from "../../syntax/nodes";
 import { itemsOf } from "../../syntax/traverse";
 import { diagnoseLostSolution, findUncovered, isCaseOf, listCandidateRoots } from "./cases";
 import { isSolvedForm, isSquareOf } from "./equation-lines";
+import { hasHiddenSlip } from "./hidden-slips";
 import { MESSAGES, type Omission } from "./judge";
 
 /**
@@ -133,7 +134,7 @@ export class SolutionTracker {
     };
   }
 
-  private isEquation(): boolean {
+  isEquation(): boolean {
     return allLinks(this.problem.statement).every(({ comparator }) => comparator === "=");
   }
 
@@ -167,7 +168,14 @@ export class SolutionTracker {
 
   private classify(statement: MathNode, set: RealSet): Coverage | undefined {
     const solutions = this.problem.set;
-    if (sameSet(set, solutions)) return this.hasAlteredPart(statement) ? undefined : "exact";
+    if (sameSet(set, solutions)) {
+      const hasOnlyZeroCuts = set.cuts.every((cut) => cut.size === 0);
+      const hasSlip =
+        hasOnlyZeroCuts &&
+        !isSolvedForm(statement, this.unknown) &&
+        hasHiddenSlip(statement, this.listStatements());
+      return hasSlip || this.hasAlteredPart(statement) ? undefined : "exact";
+    }
     if (!this.isEquation()) {
       if (this.isBranch(set)) return "case";
       return set.cuts.length > 0 && isSubset(set, setOf(solutions.cuts)) ? "boundary" : undefined;
