@@ -105,6 +105,10 @@ export const ALL_PROBLEMS = {
   "function value": generateText`f(x)=${fc.oneof(linear, quadratic)}, find f(${number})`,
   "slope between points": generateText`Find the slope through ${point} and (7, ${integer})`,
   "solution count": generateText`How many solutions does ${fc.oneof(linear, quadratic)}=${side} have?`,
+  "related slope": generateText`Find the slope of a line ${fc.constantFrom("parallel", "perpendicular")} to ${line}`,
+  "common factor": generateText`Find the ${fc.constantFrom("GCF", "LCM")} of ${positive}x^2y and ${positive}x`,
+  degree: generateText`Find the degree of ${quadratic}+x^3`,
+  "standard form": generateText`Write ${quadratic}+x^3 in standard form`,
   verification: generateText`Is ${point} a solution of ${slantedLine}?`,
   sequence: generateText`Find the ${fc.constantFrom("next term", "next 3 terms", "12th term", "nth term")} of ${sequence}`,
 };

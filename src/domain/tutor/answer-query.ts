@@ -1,10 +1,11 @@
-import type { Refusal } from "../algebra/errors";
+import { tryMath, type Refusal } from "../algebra/errors";
+import { parse } from "../algebra/syntax/parse";
 import type { SkillId } from "../models/course";
 import type { TutorQuery, TutorReply } from "../models/tutor";
 import type { Random } from "../random";
 import { buildConceptReply } from "./concept-reply";
 import { answerFollowUp, restoreWalkthrough } from "./follow-up";
-import { isConceptQuestion, parseFollowUp } from "./intent";
+import { isAnswerRequest, isConceptQuestion, isThanks, parseFollowUp } from "./intent";
 import { findConceptCard, searchLessons } from "./lesson-search";
 import type { CourseLibrary } from "./library";
 import { parseMessage, splitStatedAnswer, type ParsedMessage } from "./parse-message";
@@ -47,6 +48,17 @@ function answerAttachment(query: TutorQuery, { library }: TutorContext): TutorRe
     : declineWith(outcome.message);
 }
 
+/** Reviews a bare "x = 2" as the student's answer to the thread's current problem. */
+function answerBareResult(
+  text: string,
+  { history, library }: TutorContext,
+): TutorResult | undefined {
+  const previous = history[history.length - 1];
+  if (previous?.kind !== "walkthrough" || !tryMath(() => parse(text)).ok) return undefined;
+  const walkthrough = restoreWalkthrough(previous.topic, library);
+  return walkthrough && answerProblem({ walkthrough, work: { answer: text } });
+}
+
 /** Answers a message that refers to the thread's current problem. */
 function answerInThread(
   { text, step }: TutorQuery,
@@ -56,6 +68,11 @@ function answerInThread(
   if (!previous) return undefined;
   const followUp = parseFollowUp(text, step);
   if (followUp) return answerFollowUp(followUp, { previous, library, random });
+  if (isAnswerRequest(text)) {
+    return declineWith(
+      "Try the last step first. If you're stuck, tap “Show me” under “Your turn”.",
+    );
+  }
   const { body, answer } = splitStatedAnswer(text);
   // Numbers before the stated answer belong to a new problem that failed to parse.
   const walkthrough =
@@ -95,7 +112,13 @@ function declineUnparsed(text: string, failure: Refusal, library: CourseLibrary)
 export function answerQuery(query: TutorQuery, context: TutorContext): TutorResult {
   if (mentionsSelfHarm(query.text)) return { refusal: { reason: "crisis" } };
   const message = parseMessage(query.text);
-  if (message.ok) return answerProblem(message.value);
+  if (message.ok) {
+    const { steps, solution } = message.value.walkthrough;
+    const isSolved = steps.length === 0 && solution?.problem.task === "solve";
+    return (isSolved && answerBareResult(query.text, context)) || answerProblem(message.value);
+  }
+  if (isThanks(query.text))
+    return declineWith("You're welcome! Type another problem whenever you're ready.");
   return (
     answerInThread(query, context) ??
     answerConcept(query, context) ??

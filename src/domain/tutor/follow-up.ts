@@ -81,10 +81,25 @@ interface FollowUpContext {
   readonly random: Random;
 }
 
+/** The 1-based number of a step that mentions `operation`, preferring `currentStepNumber`. */
+function findOperationStep(
+  { steps, ending }: TutorReply,
+  operation: string,
+  currentStepNumber?: number,
+): number | undefined {
+  // "Divide to undo multiplying" is a division step.
+  const pattern = new RegExp(`\\b${operation}(?!y?ing)`, "i");
+  const stepNumbers = [...steps, ...ending].flatMap((markup, index) =>
+    pattern.test(markup) ? [index + 1] : [],
+  );
+  return stepNumbers.find((stepNumber) => stepNumber === currentStepNumber) ?? stepNumbers[0];
+}
+
+/** Undefined for a question about an operation that the problem does not use. */
 export function answerFollowUp(
   followUp: FollowUp,
   { previous, library, random }: FollowUpContext,
-): TutorResult {
+): TutorResult | undefined {
   const walkthrough = restoreWalkthrough(previous.topic, library);
   if (!walkthrough) return declineWith("I've lost track of that problem. Please type it again.");
   switch (followUp.kind) {
@@ -97,6 +112,12 @@ export function answerFollowUp(
       return {
         reply: buildWalkthroughReply(findSimilarProblem(walkthrough, library, random), opening),
       };
+    }
+    case "explain-operation": {
+      const stepNumber = findOperationStep(previous, followUp.operation, followUp.stepNumber);
+      return stepNumber
+        ? explainStep(stepNumber, { previous, walkthrough, library, random })
+        : undefined;
     }
     case "explain-step":
       return explainStep(followUp.stepNumber ?? previous.steps.length, {

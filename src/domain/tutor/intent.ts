@@ -1,6 +1,8 @@
 export type FollowUp =
   /** `stepNumber` is 1-based. Missing means the last step shown. */
   | { readonly kind: "explain-step"; readonly stepNumber?: number }
+  /** `operation` is the stem of the verb in "why did you subtract 3?". */
+  | { readonly kind: "explain-operation"; readonly operation: string; readonly stepNumber?: number }
   | { readonly kind: "smaller-steps" | "another-method" | "similar-problem" };
 
 const CARDINALS = "one two three four five six seven eight nine ten".split(" ");
@@ -12,7 +14,13 @@ const NUMBERED_STEP = new RegExp(
 const CURRENT_STEP =
   /\b(that|this|last) (step|line|part|move)\b|^(but |wait |ok )?(why|how)( tho(ugh)?| come| so)?\W*$|\b(why|how) (did|do|would|d) (you|u|we) (do|get) (that|this|it)\b|\b(why|how) ?(did|d) (you|u|we)\b|\bwhere (did|does|d) .* (come from|go)\b/;
 
-const REQUEST_PATTERNS: readonly (readonly [FollowUp["kind"], RegExp])[] = [
+const NAMED_OPERATION =
+  /\bwhy ?(?:did|do|would|should|d) (?:you|u|we|i) (?:have to |need to )?(add|subtract|multipl|divid|distribut|flip|swap|factor|squar|combin|substitut|cancel)/;
+
+const REQUEST_PATTERNS: readonly (readonly [
+  Exclude<FollowUp["kind"], "explain-operation">,
+  RegExp,
+])[] = [
   [
     "another-method",
     /\b(an ?other|other|different|easier|faster|second) (way|method|approach|route)s?\b|\bdifferently\b/,
@@ -42,6 +50,8 @@ export function parseFollowUp(text: string, currentStepNumber?: number): FollowU
   const [, cardinal, ordinal] = NUMBERED_STEP.exec(normalized) ?? [];
   const stepWord = cardinal ?? ordinal;
   if (stepWord) return { kind: "explain-step", stepNumber: parseStepNumber(stepWord) };
+  const operation = NAMED_OPERATION.exec(normalized)?.[1];
+  if (operation) return { kind: "explain-operation", operation, stepNumber: currentStepNumber };
   const kind = REQUEST_PATTERNS.find(([, pattern]) => pattern.test(normalized))?.[0];
   return kind === "explain-step" ? { kind, stepNumber: currentStepNumber } : kind && { kind };
 }
@@ -59,4 +69,14 @@ export function isConceptQuestion(text: string): boolean {
     /\b(mean|means|difference between|explain)\b/i.test(text) ||
     (numberCount === 0 && /\bwhat/i.test(text));
   return asksForMeaning && numberCount <= MAX_CONCEPT_NUMBER_COUNT;
+}
+
+export function isThanks(text: string): boolean {
+  return /^\W*(ok(ay)?\W+)?(thanks?( you| u)?( so much| a lot)?|thx|ty|tysm)\W*$/i.test(text);
+}
+
+export function isAnswerRequest(text: string): boolean {
+  return /^\D*\b((give|tell|show)( me)?|what['’]?s|what is) the answer( please| pls)?\W*$/i.test(
+    text,
+  );
 }

@@ -1,6 +1,7 @@
 import { checkQuestion } from "../algebra/checking/check-question";
 import { tryMath } from "../algebra/errors";
 import { explainMistake } from "../algebra/mistakes/catalog";
+import { getAnswerKey } from "../algebra/solvers/answer-key";
 import type { Problem } from "../algebra/solvers/problem";
 import { solve } from "../algebra/solvers/solve";
 import { isExpr, type MathNode } from "../algebra/syntax/nodes";
@@ -87,8 +88,10 @@ function reviewAttempt(
 }
 
 function reviewAnswer(walkthrough: Walkthrough, answer: string): Markup {
-  const { key, choices, topic } = walkthrough;
-  const result = checkQuestion({ ...key, choices }, answer);
+  const { key, choices, topic, solution, formatted } = walkthrough;
+  // The tutor adds the choices of a formatted answer, so the student's own answer is not one of them.
+  const gradingKey = formatted?.choices && solution ? getAnswerKey(solution) : { ...key, choices };
+  const result = checkQuestion(gradingKey, answer);
   const quoted = `You answered: ${choices?.includes(answer) ? answer : formatStudentMath(answer)}`;
   switch (result.verdict) {
     case "correct":

@@ -10,9 +10,11 @@ import { findPrinciple } from "./principles";
 import { declineWith, type TutorResult } from "./result";
 import { findSimilarProblem } from "./similar-problem";
 import type { Walkthrough } from "./walkthrough";
+import { describeOnlyStep } from "./walkthrough-reply";
 
 /** Matches by suffix, because `displayed` may start with a principle. */
 function findEngineStep(walkthrough: Walkthrough, displayed: string): Step | undefined {
+  if (displayed === describeOnlyStep(walkthrough)) return walkthrough.steps[0]?.engineStep;
   return walkthrough.steps
     .flatMap(({ engineStep }) => (engineStep ? [engineStep, ...(engineStep.substeps ?? [])] : []))
     .find((step) => displayed.endsWith(stepMarkup(step)));

@@ -6,7 +6,7 @@ import { findPrinciple } from "./principles";
 import type { Walkthrough, WalkthroughStep } from "./walkthrough";
 
 /** For a one-step problem, whose only step is withheld: the idea behind it, without the result. */
-function describeOnlyStep({ steps: [step] }: Walkthrough): Markup {
+export function describeOnlyStep({ steps: [step] }: Walkthrough): Markup {
   const principle = findPrinciple(step?.engineStep) ?? "This one takes a single move.";
   return step?.engineStep ? `${principle}\n${formula(step.engineStep.before)}` : principle;
 }

@@ -1,4 +1,4 @@
-import type { Outcome } from "../algebra/errors";
+import { tryMath, type Outcome } from "../algebra/errors";
 import { surdOf } from "../algebra/exact/value";
 import { readProblem } from "../algebra/reading/read-problem";
 import { getAnswerKey } from "../algebra/solvers/answer-key";
@@ -26,6 +26,13 @@ import {
   describeQuestion,
   describeSetup,
 } from "../word-problems/wording";
+import {
+  describeAnswerFormat,
+  extractAnswerFormat,
+  type AnswerFormat,
+  type FormattedAnswer,
+} from "./answer-format/answer-format";
+import { formatAnswer } from "./answer-format/format-answer";
 
 export interface WalkthroughStep {
   readonly markup: Markup;
@@ -49,13 +56,15 @@ export interface Walkthrough {
   readonly topic: TutorTopic;
   /** Set when the engine solves the problem directly. */
   readonly solution?: Solution;
+  /** Set when the last two `steps` rewrite the exact answer, as by rounding it. */
+  readonly formatted?: FormattedAnswer;
 }
 
 export function toWalkthroughStep(engineStep: Step): WalkthroughStep {
   return { markup: stepMarkup(engineStep), engineStep };
 }
 
-export function buildSolutionWalkthrough(solution: Solution, problemText: string): Walkthrough {
+function buildSolutionWalkthrough(solution: Solution, problemText: string): Walkthrough {
   return {
     understood: describeProblem(solution.problem),
     steps: solution.steps.map(toWalkthroughStep),
@@ -66,6 +75,27 @@ export function buildSolutionWalkthrough(solution: Solution, problemText: string
     topic: { problemText, skillId: getProblemSkill(solution.problem) },
     solution,
   };
+}
+
+function listSolutionSteps(solution: Solution, formatted?: FormattedAnswer): WalkthroughStep[] {
+  const formatSteps = formatted
+    ? [{ markup: formatted.instruction }, { markup: formatted.result }]
+    : [];
+  return [...solution.steps.map(toWalkthroughStep), ...formatSteps];
+}
+
+function buildFormattedWalkthrough(
+  solution: Solution,
+  problemText: string,
+  format: AnswerFormat,
+): Walkthrough {
+  const exact = buildSolutionWalkthrough(solution, problemText);
+  const understood = `${exact.understood} ${describeAnswerFormat(format)}`;
+  const formatted = formatAnswer(solution, format);
+  if (!formatted) return { ...exact, understood };
+  const { key, choices, answer } = formatted;
+  const steps = listSolutionSteps(solution, formatted);
+  return { ...exact, understood, steps, key, choices, answer, formatted };
 }
 
 export function buildWordProblemWalkthrough(
@@ -101,15 +131,38 @@ function buildLastLineKey(
   return { form: "number", answer: print(line.sides[1]), acceptForms };
 }
 
+function solveText(text: string): Outcome<Solution> {
+  const problem = readProblem(text);
+  return problem.ok ? solve(problem.value) : problem;
+}
+
+/** "Graph x > 3" needs no solving, so drawing it is the whole problem. */
+function isNumberLineRequest(text: string, { problem, steps }: Solution): boolean {
+  return steps.length === 0 && problem.task === "solve" && /graph|number line/i.test(text);
+}
+
 /** Solves free text. A failure carries the engine's message, which names the cause. */
 export function buildTextWalkthrough(problemText: string): Outcome<Walkthrough> {
-  const problem = readProblem(problemText);
-  const solution = problem.ok ? solve(problem.value) : problem;
-  if (solution.ok)
-    return { ok: true, value: buildSolutionWalkthrough(solution.value, problemText) };
-  const wordProblem = solution.fault === "too-long" ? undefined : parseWordProblem(problemText);
+  const solution = solveText(problemText);
+  if (solution.ok) {
+    return tryMath(() =>
+      isNumberLineRequest(problemText, solution.value)
+        ? buildFormattedWalkthrough(solution.value, problemText, { kind: "number-line" })
+        : buildSolutionWalkthrough(solution.value, problemText),
+    );
+  }
+  if (solution.fault === "too-long") return solution;
+
+  const wordProblem = parseWordProblem(problemText);
   const walkthrough = wordProblem && buildWordProblemWalkthrough(wordProblem, { problemText });
-  return walkthrough ? { ok: true, value: walkthrough } : solution;
+  if (walkthrough) return { ok: true, value: walkthrough };
+
+  const request = extractAnswerFormat(problemText);
+  if (!request) return solution;
+  const exact = solveText(request.remainder);
+  return exact.ok
+    ? tryMath(() => buildFormattedWalkthrough(exact.value, problemText, request.format))
+    : exact;
 }
 
 export function buildQuestionWalkthrough(question: Question): Walkthrough {
@@ -134,5 +187,9 @@ export function buildQuestionWalkthrough(question: Question): Walkthrough {
 
 /** Replaces the steps of `walkthrough` with those of another solution of the same problem. */
 export function replaceSolution(walkthrough: Walkthrough, solution: Solution): Walkthrough {
-  return { ...walkthrough, steps: solution.steps.map(toWalkthroughStep), setupStepCount: 0 };
+  return {
+    ...walkthrough,
+    steps: listSolutionSteps(solution, walkthrough.formatted),
+    setupStepCount: 0,
+  };
 }

@@ -59,6 +59,30 @@ function matchNounPhrase<T>(name: string, value: T): Parser<T> {
   return matchAny(matchAs(noun, value), matchAs(`${noun} of …`, value));
 }
 
+/** Yields the percent inside `pattern` as a decimal. */
+function matchPercentIn(pattern: string): Parser<Expr> {
+  return matchSequence([matchNumberIn(pattern)], ({ value }) => {
+    const percent = value && rationalOf(value);
+    return percent && decimal(percent.div(100));
+  });
+}
+
+/** "20% more than x" and "x increased by 20%" are both x + 0.2x. */
+function matchPercentChange(
+  base: Parser<Expr>,
+  apply: Operator,
+  comparative: string,
+  verb: string,
+): Parser<Expr> {
+  const build = (amount: Expr, rate: Expr): Expr => apply(amount, buildProduct(rate, amount));
+  return matchAny(
+    matchSequence([matchPercentIn(`#% ${comparative} than`), base], (rate, amount) =>
+      build(amount, rate),
+    ),
+    matchSequence([base, matchPercentIn(`is? ${verb} by #%`)], build),
+  );
+}
+
 /** Matches a prefix that scales what follows: "twice", "two thirds of", "15% of". */
 function matchCoefficient(quantity: Parser<Expr>): Parser<Expr> {
   return matchAny<Expr>(
@@ -73,10 +97,7 @@ function matchCoefficient(quantity: Parser<Expr>): Parser<Expr> {
     matchSequence([matchNumberIn("# of?")], ({ value }) =>
       value?.kind === "quotient" ? value : undefined,
     ),
-    matchSequence([matchNumberIn("#% of")], ({ value }) => {
-      const percent = value && rationalOf(value);
-      return percent && decimal(percent.div(100));
-    }),
+    matchPercentIn("#% of"),
   );
 }
 
@@ -132,6 +153,8 @@ export function buildExpressionGrammar(type: ProblemType): ExpressionGrammar {
   const terms = matchChain(term, ADDITIVE_OPERATOR, term);
   const expression = matchAny(
     terms,
+    matchPercentChange(primary, buildSum, "more|greater", "increased"),
+    matchPercentChange(primary, buildDifference, "less", "decreased|reduced"),
     matchSequence([term, COMPARATIVE_OPERATOR, terms], (left, apply, right) => apply(left, right)),
   );
   return { quantity, group, expression };

@@ -3,13 +3,14 @@ import { tryMath } from "../algebra/errors";
 import { sameValue } from "../algebra/exact/value";
 import { removeNumbering } from "../algebra/reading/numbering";
 import { list } from "../algebra/syntax/build";
-import type { Expr } from "../algebra/syntax/nodes";
+import type { Expr, MathNode } from "../algebra/syntax/nodes";
 import { normalizeMath } from "../algebra/syntax/normalize";
 import { parse, parseExpression } from "../algebra/syntax/parse";
 import { print } from "../algebra/syntax/print";
 import { variablesOf } from "../algebra/syntax/traverse";
 import { buildClauseGrammar, type Clause } from "./clause-grammar";
 import type { Match, ParseContext } from "./combinators";
+import { hasMisleadingNarrative } from "./narrative";
 import type { ProblemType } from "./problem-type";
 import { hasMixedLengthUnits, tokenize, type Token } from "./tokenize";
 import { defineGeometryTypes } from "./types/geometry";
@@ -93,6 +94,12 @@ function listImplicitConstraints(
     });
 }
 
+function isGiven(symbol: Expr, constraints: readonly Constraint[]): boolean {
+  return constraints.some(
+    ({ equation: { sides } }) => print(sides[0]) === print(symbol) && sides[1].kind === "number",
+  );
+}
+
 function buildWordProblem(
   clauses: readonly ParsedClause[],
   type: ProblemType,
@@ -111,24 +118,31 @@ function buildWordProblem(
   ];
 
   const variables = listVariables(constraints, targetSymbols);
+  const usesKnownVariables = (node: MathNode): boolean =>
+    variablesOf(node).every((name) => variables.includes(name));
   const quantities = type.quantities
-    .map(({ symbol, meaning, isInterrogative }) => ({
+    .map(({ symbol, meaning, unitSuffix, isInterrogative }) => ({
       symbol: parseExpression(symbol),
       meaning,
+      unitSuffix,
       isInterrogative,
     }))
-    .filter(({ symbol }) => variablesOf(symbol).every((name) => variables.includes(name)));
+    .filter(({ symbol }) => usesKnownVariables(symbol));
   const targets = quantities.filter(
     ({ symbol, isInterrogative }) =>
       isInterrogative || targetSymbols.some((target) => print(target) === print(symbol)),
   );
   // A number puzzle implicitly asks for its numbers. A narrative has to name its target.
   if (targets.length === 0 && type.allowsNarrative) return undefined;
+  // Asking for a value that the text gives indicates a misparse, as of "principal and interest".
+  if (type.allowsNarrative && targetSymbols.some((symbol) => isGiven(symbol, explicit)))
+    return undefined;
   return {
     quantities,
     constraints,
     targets: targets.length > 0 ? targets : quantities,
     domain: type.domain,
+    conditions: type.conditions?.map((condition) => parse(condition)).filter(usesKnownVariables),
     decimalPlaces: clauses.find(({ decimalPlaces }) => decimalPlaces !== undefined)?.decimalPlaces,
   };
 }
@@ -144,7 +158,10 @@ export function parseWordProblem(input: string): WordProblem | undefined {
         tokens.some(({ word }) => keyword.test(word)),
       );
       const clauses = hasKeywords ? parseClauses(text, tokens, type) : undefined;
-      if (clauses) return buildWordProblem(clauses, type);
+      if (!clauses) continue;
+      return type.allowsNarrative && hasMisleadingNarrative(text)
+        ? undefined
+        : buildWordProblem(clauses, type);
     }
     return undefined;
   });

@@ -4,6 +4,8 @@ import type { ValueDomain } from "./word-problem";
 export interface QuantityDefinition {
   readonly symbol: string;
   readonly meaning: string;
+  /** Follows its value in the conclusion: "%". */
+  readonly unitSuffix?: string;
   /** Nouns that name it: "width". */
   readonly names: readonly string[];
   /** Patterns that give its value without naming it: "# wide". */
@@ -38,6 +40,8 @@ export interface ProblemType {
   /** The first group lists its larger member first, so "their difference" is unambiguous. */
   readonly isOrdered?: boolean;
   readonly formulas?: readonly Formula[];
+  /** Inequalities that a solution has to satisfy, such as "x>=y" for the larger of two numbers. */
+  readonly conditions?: readonly string[];
   readonly domain: ValueDomain;
   /** Whether unknown words are filler. In a number puzzle every word has to parse. */
   readonly allowsNarrative: boolean;

@@ -2,6 +2,7 @@ import { tryMath } from "../algebra/errors";
 import { asRational } from "../algebra/exact/polynomial";
 import { signOf, type Surd } from "../algebra/exact/surds";
 import { surdOf } from "../algebra/exact/value";
+import { holds } from "../algebra/sets/truth";
 import type { Problem, Solution, Values } from "../algebra/solvers/problem";
 import { simplifyLine } from "../algebra/solvers/simplify";
 import { solve } from "../algebra/solvers/solve";
@@ -9,7 +10,7 @@ import type { Step } from "../algebra/steps/step";
 import { equation, list, variable } from "../algebra/syntax/build";
 import type { Expr, MathNode, Relation } from "../algebra/syntax/nodes";
 import { print } from "../algebra/syntax/print";
-import { signChoices, substitute, variablesOf } from "../algebra/syntax/traverse";
+import { mapExpressions, signChoices, substitute, variablesOf } from "../algebra/syntax/traverse";
 import { formula } from "../typeset/markup";
 import { eliminateVariables } from "./eliminate-variables";
 import { createUnsupportedError, type ValueDomain, type WordProblem } from "./word-problem";
@@ -126,10 +127,17 @@ function solveOrThrow(problem: WordProblem): WordProblemSolution {
     return value;
   };
   const assignments = listAssignments(equationSolution.answer);
-  const validAssignments = assignments.filter((assignment) =>
-    problem.quantities.every(({ symbol }) =>
-      isInDomain(evaluateSymbol(symbol, assignment), problem.domain),
-    ),
+  const validAssignments = assignments.filter(
+    (assignment) =>
+      problem.quantities.every(({ symbol }) =>
+        isInDomain(evaluateSymbol(symbol, assignment), problem.domain),
+      ) &&
+      (problem.conditions ?? []).every((condition) =>
+        holds(
+          mapExpressions(condition, (side) => substitute(side, definitions)),
+          assignment,
+        ),
+      ),
   );
   const [first, second] = validAssignments;
   if (!first) throw createUnsupportedError();

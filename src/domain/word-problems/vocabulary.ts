@@ -8,7 +8,7 @@ function compileWordList(patterns: string): RegExp {
 /** Punctuation, conjunctions and courtesies, which may remain unparsed between clauses. */
 const CONNECTIVES = compileWordList(`
   [.,;:?!()"“”] is are was were has have had and if when then with whose that which by find what
-  please pls plz help me hi hey hello can could you u solve this thanks thank needed necessary`);
+  please pls plz help me hi hey hello can could you u solve this thanks thank such needed necessary`);
 
 const ARTICLES = compileWordList("a an the of");
 

@@ -1,11 +1,12 @@
 import { MathError } from "../algebra/errors";
-import type { Expr, Relation } from "../algebra/syntax/nodes";
+import type { Expr, MathNode, Relation } from "../algebra/syntax/nodes";
 import type { Markup } from "../typeset/markup";
 
 /** A quantity that the problem mentions, and the expression that represents it. */
 export interface Quantity {
   readonly symbol: Expr;
   readonly meaning: Markup;
+  readonly unitSuffix?: string;
 }
 
 /** An equation and the source text that it translates. */
@@ -25,6 +26,8 @@ export interface WordProblem {
   readonly constraints: readonly Constraint[];
   readonly targets: readonly Quantity[];
   readonly domain: ValueDomain;
+  /** Inequalities that a solution has to satisfy. */
+  readonly conditions?: readonly MathNode[];
   /** Set when the text asks for a rounded answer. */
   readonly decimalPlaces?: number;
 }

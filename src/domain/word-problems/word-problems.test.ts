@@ -17,6 +17,10 @@ test.each([
   ["7) THE SUM OF A NUMBER AND NEGATIVE FORTY-ONE IS −2", ["39"]],
   ["One number is 13 more than another. Their sum is 71. Find the numbers.", ["42", "29"]],
   ["The sum of three consecutive odd integers is 159. Find the integers.", ["51", "53", "55"]],
+  ["A number increased by 20% is 60. Find the number.", ["50"]],
+  ["What is 20% less than 80?", ["64"]],
+  ["The square of a negative number is 49. Find the number.", ["-7"]],
+  ["The product of two consecutive positive integers is 56. Find the integers.", ["7", "8"]],
   ["what is 35% of 140", ["49"]],
   ["18 is what percent of 240?", ["7.5"]],
   ["A price increased from $64 to $80. Find the percent increase.", ["25"]],
@@ -46,6 +50,27 @@ test.each([
   ["two possible parses", "The sum of a number and 6 divided by 2 is 10."],
   ["too few equations", "The sum of two numbers is 20. Find the numbers."],
   ["no solution in its domain", "The sum of two consecutive integers is 20. Find the integers."],
+  [
+    "a larger number that is smaller",
+    "The sum of two numbers is -30. The larger is twice the smaller. Find the numbers.",
+  ],
+  [
+    "sides that make no triangle",
+    "The perimeter of a triangle is 30. Two sides are 3 and 4. Find the third side.",
+  ],
+  [
+    "years in place of amounts",
+    "The population grew from 2010 to 2020. Find the percent increase.",
+  ],
+  [
+    "a question about another person",
+    "Ana invested $2000 at 5% for 3 years. How much interest did Ben earn?",
+  ],
+  [
+    "a question about another object",
+    "A rectangular pool is 8 feet long and 5 feet wide. Find the area of the deck.",
+  ],
+  ["a target that is given", "Find the principal and interest on $500 at 4% for 3 years."],
   ["a negative length", "The perimeter of a rectangle is 10 and its length is 9. Find the width."],
 ])("declines a problem with %s", (_description, text) => {
   expect(solveText(text)).toBeUndefined();

@@ -1,11 +1,11 @@
-import Fraction from "fraction.js";
 import { asRational } from "../algebra/exact/polynomial";
-import { approximate, type Surd } from "../algebra/exact/surds";
+import { roundToPlaces } from "../algebra/exact/round";
+import type { Surd } from "../algebra/exact/surds";
 import { polynomialToExpr } from "../algebra/exact/to-expression";
+import { sameValue } from "../algebra/exact/value";
 import { listInWords } from "../algebra/steps/reason";
 import { decimal } from "../algebra/syntax/build";
 import type { Expr } from "../algebra/syntax/nodes";
-import { print } from "../algebra/syntax/print";
 import { someNode } from "../algebra/syntax/traverse";
 import { escapeMarkup, formula, type Markup } from "../typeset/markup";
 import type { WordProblemSolution } from "./solve-word-problem";
@@ -17,8 +17,7 @@ const ESTIMATE_DECIMAL_PLACES = 2;
 /** Rounds `value` if `decimalPlaces` is given, and otherwise keeps it exact. */
 export function buildAnswerExpression(value: Surd, decimalPlaces?: number): Expr {
   if (decimalPlaces === undefined) return polynomialToExpr(value, asRational(value) && decimal);
-  const number = asRational(value) ?? new Fraction(approximate(value).toFixed(decimalPlaces));
-  return decimal(number.round(decimalPlaces));
+  return roundToPlaces(value, decimalPlaces);
 }
 
 /** Names the quantities, then shows which words became which symbols. */
@@ -35,14 +34,18 @@ export function describeSetup({ quantities, constraints }: WordProblem): Markup[
   ];
 }
 
-function describeValue(value: Surd, decimalPlaces: number | undefined): Markup {
+function describeValue(value: Surd, decimalPlaces: number | undefined, unitSuffix = ""): Markup {
   const exact = buildAnswerExpression(value);
   const isDecimal = !someNode(exact, ({ kind }) => kind === "quotient" || kind === "root");
   const rounded = buildAnswerExpression(
     value,
     decimalPlaces ?? (isDecimal ? undefined : ESTIMATE_DECIMAL_PLACES),
   );
-  return formula(exact) + (print(rounded) === print(exact) ? "" : ` (about ${formula(rounded)})`);
+  return (
+    formula(exact) +
+    unitSuffix +
+    (sameValue(rounded, exact) ? "" : ` (about ${formula(rounded)}${unitSuffix})`)
+  );
 }
 
 export function describeConclusion(
@@ -52,7 +55,8 @@ export function describeConclusion(
   const sentences = answers.map((values) =>
     listInWords(
       values.map(
-        (value, index) => `${targets[index]?.meaning} is ${describeValue(value, decimalPlaces)}`,
+        (value, index) =>
+          `${targets[index]?.meaning} is ${describeValue(value, decimalPlaces, targets[index]?.unitSuffix)}`,
       ),
     ),
   );

@@ -1,4 +1,5 @@
 import { normalizeMath } from "../syntax/normalize";
+import { removeBoilerplate } from "./boilerplate";
 import { convertLatex } from "./latex";
 import { removeNumbering } from "./numbering";
 
@@ -27,6 +28,7 @@ const PUNCTUATION: Respellings = [
   [/\(\d+ ?(?:points?|pts?|marks?)\)/gi, " "],
   [/(\b[a-z]{3,}) ?(?:-+>|=>|→)/gi, "$1:"],
   [/\bw\/ ?(?=[a-z]{5})/gi, "with "],
+  [/\b(help(?: me)?) w (?=\d|[a-z]{4})/gi, "$1 with "],
   [/^([a-z]) ?= ?\?/i, "$1,"],
   [/\(((?:i|[a-z]{2,})(?: [a-z]+)+|[a-z]{5,})\)/gi, ", $1,"],
   [/\{(?![^{]*\})(?=[^=]*=[^=]*=)/, " "],
@@ -49,6 +51,10 @@ const SPOKEN_MATH: Respellings = [
   [/\bminus\b|\bnegative (?=\d)/gi, "-"],
   [/\b(?:times|multiplied by)\b/gi, "*"],
   [/\bdivided by\b/gi, "÷"],
+  [/ is less than or equal to (?=-?\d)/gi, "<="],
+  [/ is greater than or equal to (?=-?\d)/gi, ">="],
+  [/ is less than (?=-?\d)/gi, "<"],
+  [/ is greater than (?=-?\d)/gi, ">"],
   [/\b(?:equals|is equal to)\b(?= (?:[-\d.(|√]|[a-z]\b))/gi, "="],
   [/\b((?:when|if|where|and) [a-z]) is (?=-?[\d.])/gi, "$1="],
 ];
@@ -78,7 +84,14 @@ const TERMS: Respellings = [
     /\b(?:not sure|no (?:idea|clue)|(?:this|another|last|next) one|one more(?= ?[:,.!]))\b/gi,
     "this",
   ],
-  [/\bgreatest common factor/gi, "gcf"],
+  [/\b(?:greatest|highest) common (?:factor|divisor)/gi, "gcf"],
+  [/\b(factor (?:out )?the) common factor/gi, "$1 gcf"],
+  [/\b(?:least|lowest) common multiple/gi, "lcm"],
+  [/\bsci\.? not\w*/gi, "scientific"],
+  [/\b(?:the )?number of (?=(?:real )?(?:solutions|roots|zeros))/gi, "many "],
+  [/\bwhere does (.+) (?:cross|hit|intersect) the ([xy])[- ]?axis/gi, "$2intercept of $1"],
+  [/\b(?:which|what) expression is equivalent to/gi, "simplify"],
+  [/\b(?:by )?cross[- ]?multipl\w+/gi, "equation"],
   [
     /\b(?:using|by|as|the) (?:an? |the )?(?:difference of (?:two )?squares|ac method)/gi,
     "grouping",
@@ -98,5 +111,8 @@ function applyRespellings(text: string, respellings: Respellings): string {
 export function cleanText(text: string): string {
   const plain = convertLatex(normalizeMath(applyRespellings(text, DECORATION)));
   const spaced = plain.replace(/[^\S\n]+/g, " ").trim();
-  return [PUNCTUATION, SPOKEN_MATH, TERMS].reduce(applyRespellings, removeNumbering(spaced));
+  return [PUNCTUATION, SPOKEN_MATH, TERMS].reduce(
+    applyRespellings,
+    removeBoilerplate(removeNumbering(spaced)),
+  );
 }

@@ -11,7 +11,7 @@ export const FILLERS = `
   please pls plz plss plez kindly help helping hlp hey hi hiya hello yo ok okay oh um umm uh hmm
   ugh lol omg bro bruh dude man idk asap urgent sorry thanks thank thx thanx ty tysm much lot
   appreciate appreciated advance good morning afternoon evening dear sir maam excuse bother well
-  alright wait
+  alright wait ngl tbh fr rn btw lmao tho tmrw tmr rly gonna cuz bc bestie
 
   tutor teacher says said asks asked asking gave assigned stuck confused confusing lost struggling
   trouble having hard tricky difficult dont didnt doesnt understand know idea clue sure forgot
@@ -25,7 +25,7 @@ export const FILLERS = `
   explain explaining walk through thru teach figure work working worked steps step answer answers
   result determine identify state write rewrite put convert change express make use using via
   method start begin go approach look perform indicated specified operation operations leave
-  necessary needed makes taking
+  necessary needed makes taking justify reasoning
 
   form notation value values equal equals expression expressions polynomial polynomials trinomial
   trinomials binomial binomials monomial monomials quadratic linear literal function parabola

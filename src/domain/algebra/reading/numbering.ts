@@ -25,6 +25,9 @@ const INNER_LABEL = new RegExp(
   "gi",
 );
 
+/** The same after a worksheet's instruction: "Solve each equation. 1) 2x=8". */
+const LABEL_AFTER_INSTRUCTION = /^([a-z ,.-]+[a-z]{3}[.:]\s+)\d{1,3}(?:\)|\.\s)\s*(?=\S)/i;
+
 /** "(3) (x+1)" may be problem 3 or a product. "(3) (-4)" and "(3) - (-4)" are arithmetic. */
 const AMBIGUOUS_LABEL = /^\(\d+\)(?= [-([])(?!(?: ?-? ?\(-?[\d.]+\))+$)/;
 
@@ -37,5 +40,5 @@ export function removeNumbering(text: string): string {
       `Is ${unclear} the problem's number? If so, leave it out. If not, remove the space after it.`,
     );
   }
-  return rest.replace(INNER_LABEL, ": ");
+  return rest.replace(LABEL_AFTER_INSTRUCTION, "$1").replace(INNER_LABEL, ": ");
 }

@@ -14,6 +14,9 @@ const SPELLINGS = {
     "Solve and check: 2x-3=7",
     "12. 2x-3=7",
     "(b) 2x-3=7",
+    "Solve each equation. 1) 2x-3=7",
+    "Solve each equation with decimal coefficients: 2x-3=7",
+    "can u help me w 2x-3=7",
     "Question 22\n2x-3=7",
     "find x 2x-3=7",
     "If 2x - 3 = 7, what is x?",
@@ -36,6 +39,13 @@ const SPELLINGS = {
   "Solve $A=bh$ for $h$.": ["Solve for h: A=bh", "make h the subject of A = bh"],
   "Solve $x^2=9$ for $x$ by factoring.": ["factor x²=9", "solve x**2=9 by factoring"],
   "Simplify $sqrt(50)+x^2$.": ["√50+x²", "simplfy sqrt(50)+x^2", "what's √50 + x² = ?"],
+  "Factor $3n^2+6in$.": ["factor 3n^2+6in"],
+  "Simplify $7x-(3x-2)$.": ["When 3x-2 is subtracted from 7x, the result is"],
+  "Simplify $m^2*m^3$.": [
+    "Simplify. Your answer should contain only positive exponents. m^2 ⋅ m^3",
+    "Simplify. Assume all variables are positive. m^2*m^3",
+  ],
+  "Find the x-intercept of $y=2x-6$.": ["where does y=2x-6 cross the x axis"],
   "Factor $x^2-9$.": ["factorise x^2-9", "factorr x^2-9", "what are the factors of x² – 9"],
   "Evaluate $at$ when $a=2$ and $t=3$.": [
     "Evaluate at when a=2 and t=3",
@@ -73,7 +83,7 @@ describe.each(Object.entries(SPELLINGS))("%s", (expected, texts) => {
 
 test.each([
   "if 2x+3=7 what is 4x",
-  "what is the degree of x^2+1",
+  "what is the leading coefficient of x^2+1",
   "what property is 2(x+3)=2x+6",
   "I need the domain. y=1/x",
   "x^2=5. Round to the nearest tenth.",
@@ -81,6 +91,7 @@ test.each([
   "is y=2x+1 a function",
   "distance between (1,2) and (3,4)",
   "factors of 12",
+  "Assume all variables are positive. x^2=9",
   "factor out the gcf 2x^2-8",
   "5 less than x is 7",
   "two plus two",
@@ -94,6 +105,7 @@ test.each([
   ["x2+5x+6=0", /x\^2/],
   ["help - 3x + 5 = 20", /minus sign/],
   ["Solve for x - 3x+5=20", /minus sign/],
+  ["80 plus 20%", /percent of what/],
   ["P=2l+2w", /which to solve for/],
   ["(30) (x+1)(x-2)", /problem's number/],
   ["x+1>2\nx-1<5", /“and” or “or”/],

@@ -66,6 +66,12 @@ function splitAdjacentItems(text: string): string[] {
 }
 
 function parsePiece(text: string, cues: ReadonlySet<Cue>): MathNode {
+  if ((cues.has("gcf") || cues.has("lcm")) && /\d,\d{3}/.test(text)) {
+    throw new MathError(
+      "ambiguous",
+      "That comma is unclear. Put “and” between the numbers, and leave out other commas.",
+    );
+  }
   const withTimesSigns = text.replace(/([\d)])(?: x (?=\d)| ?x ?(?=10 ?\^))/g, "$1×");
   const isArithmetic = !/[a-z=<>]/i.test(withTimesSigns);
   const isPoint = /^\([^()]*\)$/.test(text);

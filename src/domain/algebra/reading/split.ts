@@ -56,15 +56,17 @@ function isMathLetters(run: string, context: TokenContext): boolean {
   if (FUNCTION_NAME.test(run)) return true;
   if (run.length > MAX_TERM_LETTERS) return false;
   if (isEvaluatedProduct(run, context)) return true;
+  const { before, after, previous } = context;
+  const isInUse = (letter: string): boolean => previous?.text.includes(letter) ?? false;
+  // The "in" of 3n² + 5in is a product, and dropping it as a word would change the problem.
+  if (run.length === 2 && /\d$/.test(before) && [...run].some(isInUse)) return true;
   if (NEVER_MATH.test(word) || looksLikeWord(word)) return false;
   const isKnown = isKnownWord(word);
   if (isKnown && run.length > 2) return false;
-  const { before, after, previous } = context;
   if (touchesOperator(context) || /[\d)]$/.test(before) || /^ ?[)\]]/.test(after)) return true;
   if (isKnown) return false;
   if (run.length === 2 && (/\/ ?\d+ ?\) $/.test(before) || /^ ?(?:\(|-\S)/.test(after)))
     return true;
-  const isInUse = (letter: string): boolean => previous?.text.includes(letter) ?? false;
   const isAlphabetical = "abcdefghijklmnopqrstuvwxyz".includes(word);
   return previous?.kind === "math" && (isAlphabetical || [...run].every(isInUse));
 }

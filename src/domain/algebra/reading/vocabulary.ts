@@ -6,15 +6,17 @@ const CUE_WORDS = {
   solve: "solve solving solved isolate rearrange subject",
   solution: "solution solutions satisfy satisfies true",
   simplify: `simplify simplifying simplified simplest simp reduce lowest expand distribute
-    distributive combine combining collect foil rationalize rationalise`,
+    distributive combine combining collect foil pemdas rationalize rationalise`,
   evaluate: "evaluate eval calculate calc compute",
   factor: "factor factoring factored factorise factorize factorising factorization factorisation",
   factors: "factors",
-  gcf: "gcf",
+  gcf: "gcf gcd hcf",
+  lcm: "lcm",
+  degree: "degree",
   grouping: "grouping",
   part: "denominator parentheses brackets fraction fractions radical radicals exponents integers decimals",
   add: "add sum",
-  subtract: "subtract",
+  subtract: "subtract subtracted",
   multiply: "multiply product",
   divide: "divide quotient",
   difference: "difference",
@@ -36,7 +38,7 @@ const CUE_WORDS = {
   "x-intercept": "xintercept",
   "y-intercept": "yintercept",
   parallel: "parallel",
-  perpendicular: "perpendicular",
+  perpendicular: "perpendicular perp",
   horizontal: "horizontal",
   vertical: "vertical",
   "slope-intercept": "slopeintercept",
@@ -47,6 +49,8 @@ const CUE_WORDS = {
   many: "many",
   vertex: "vertex",
   axis: "axis",
+  maximum: "maximum max",
+  minimum: "minimum",
   "vertex-form": "vertexform",
   sequence: "sequence pattern",
   arithmetic: "arithmetic",
@@ -62,7 +66,7 @@ const CUE_WORDS = {
 export type Cue = keyof typeof CUE_WORDS;
 
 /** Real words within the edit distance of a cue that mean something else. */
-const NEAR_MISSES = /^(factorial|multiples?|dividend|divides|quadrant|rational|expanded)$/;
+const NEAR_MISSES = /^(factorial|multiples?|dividend|divides|quadrant|rational|expanded|degrees)$/;
 const MIN_CORRECTED_LENGTH = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 

@@ -1,4 +1,5 @@
 import type { AnswerForm, AnswerKey } from "../../models/answer";
+import { contains } from "../rules/read";
 import type { MathNode } from "../syntax/nodes";
 import { print } from "../syntax/print";
 import { someNode, variablesOf } from "../syntax/traverse";
@@ -22,6 +23,10 @@ function getAnswerForm({ problem, answer }: Solution): AnswerForm {
   switch (problem.task) {
     case "factor":
       return "factored";
+    case "simplify":
+      return problem.isStandardForm && answer.kind === "sum"
+        ? "standard"
+        : getExpressionForm(answer);
     case "scientific":
       return "scientific";
     case "solve":
@@ -64,7 +69,12 @@ export function getAnswerKey(solution: Solution): AnswerKey {
       return { ...key, condition: print(problem.equation) };
     case "solution-count":
       return key.answer === "0" ? { ...key, acceptForms: ["no solution"] } : key;
-
+    case "simplify": {
+      // Many courses assume positive variables, and write √(x²) as x instead of |x|.
+      const withoutBars = key.answer.replace(/\|([\w^]+)\|/g, "$1");
+      const hasAddedBars = withoutBars !== key.answer && !contains(problem.expr, "absolute");
+      return hasAddedBars ? { ...key, acceptForms: [withoutBars] } : key;
+    }
     default:
       return key;
   }

@@ -1,5 +1,5 @@
 import { formula, type Markup } from "../../typeset/markup";
-import { equality } from "../steps/reason";
+import { equality, listInWords } from "../steps/reason";
 import { list, tuple, variable } from "../syntax/build";
 import type { Expr } from "../syntax/nodes";
 import type {
@@ -24,10 +24,12 @@ const METHOD_NAMES: Readonly<Record<Method, string>> = {
 
 /** Instructions for the tasks that take one formula, which replaces "{}". */
 const TEMPLATES = {
-  simplify: "Simplify {}.",
   factor: "Factor {}.",
   scientific: "Write {} in scientific notation.",
   "standard-notation": "Write {} in standard notation.",
+  degree: "Find the degree of {}.",
+  "parallel-slope": "Find the slope of a line parallel to {}.",
+  "perpendicular-slope": "Find the slope of a line perpendicular to {}.",
   slope: "Find the slope of {}.",
   "slope-and-intercept": "Find the slope and y-intercept of {}.",
   intercepts: "Find the intercepts of {}.",
@@ -38,6 +40,8 @@ const TEMPLATES = {
   discriminant: "Find the discriminant of {}.",
   "solution-count": "How many real solutions does {} have?",
   vertex: "Find the vertex of {}.",
+  maximum: "Find the maximum value of {}.",
+  minimum: "Find the minimum value of {}.",
   axis: "Find the axis of symmetry of {}.",
   "vertex-form": "Write {} in vertex form.",
 } as const;
@@ -103,6 +107,10 @@ function describeFunctionValue({
 /** States `problem` as a textbook instruction. `readProblem` reads it back to the same problem. */
 export function describeProblem(problem: Problem): Markup {
   switch (problem.task) {
+    case "simplify":
+      return problem.isStandardForm
+        ? `Write ${formula(problem.expr)} in standard form.`
+        : `Simplify ${formula(problem.expr)}.`;
     case "evaluate":
       return `Evaluate ${formula(problem.expr)} when ${formatValues(problem.values)}.`;
     case "solve": {
@@ -119,6 +127,11 @@ export function describeProblem(problem: Problem): Markup {
     case "line": {
       const isImplied = problem.form === "slope-intercept" && problem.facts.kind !== "equation";
       return `Write ${describeLine(problem.facts)}${isImplied ? "" : ` in ${problem.form} form`}.`;
+    }
+    case "gcf":
+    case "lcm": {
+      const name = problem.task === "gcf" ? "greatest common factor" : "least common multiple";
+      return `Find the ${name} of ${listInWords(problem.terms.map((term) => formula(term)))}.`;
     }
     case "function-value":
       return describeFunctionValue(problem);

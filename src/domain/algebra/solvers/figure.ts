@@ -78,6 +78,8 @@ function buildFigure(solution: Solution): Figure | undefined {
         [],
         requireAxes(problem.equation),
       );
+    case "parallel-slope":
+    case "perpendicular-slope":
     case "discriminant":
     case "solution-count":
       return undefined;

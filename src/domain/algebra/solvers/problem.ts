@@ -34,7 +34,11 @@ export type Problem =
   | {
       readonly task: "simplify" | "factor" | "scientific" | "standard-notation";
       readonly expr: Expr;
+      /** For "simplify": the terms are also put in descending order. */
+      readonly isStandardForm?: true;
     }
+  | { readonly task: "degree"; readonly expr: Expr }
+  | { readonly task: "gcf" | "lcm"; readonly terms: readonly Expr[] }
   | { readonly task: "evaluate"; readonly expr: Expr; readonly values: Values }
   | {
       readonly task: "solve";
@@ -56,6 +60,8 @@ export type Problem =
       readonly task:
         | "slope"
         | "slope-and-intercept"
+        | "parallel-slope"
+        | "perpendicular-slope"
         | "intercepts"
         | "x-intercept"
         | "y-intercept"
@@ -65,6 +71,8 @@ export type Problem =
         | "solution-count"
         | "vertex"
         | "axis"
+        | "maximum"
+        | "minimum"
         | "vertex-form";
       readonly equation: Relation;
     }

@@ -67,7 +67,11 @@ function classifyProblem(problem: Problem): SkillId {
   switch (problem.task) {
     case "simplify":
       return getExpressionSkill(problem.expr);
+    case "degree":
+      return "polynomial-operations";
     case "factor":
+    case "gcf":
+    case "lcm":
       return "factoring";
     case "scientific":
     case "standard-notation":
@@ -90,6 +94,8 @@ function classifyProblem(problem: Problem): SkillId {
     case "slope-between":
       return "slope";
     case "line":
+    case "parallel-slope":
+    case "perpendicular-slope":
       return "writing-lines";
     case "function-value":
       return "functions";

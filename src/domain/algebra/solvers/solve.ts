@@ -1,14 +1,21 @@
 import { tryMath, type Outcome } from "../errors";
+import { findGcfOrLcm } from "./common-factors";
 import { solveEquation } from "./equations/solve-equation";
 import { evaluate } from "./evaluate";
 import { factorExpression } from "./factor";
 import { findFunctionValue } from "./function-value";
 import { drawGraph } from "./graphs/graph";
 import { findIntercepts } from "./graphs/intercepts";
-import { convertToVertexForm, findAxisOfSymmetry, findVertex } from "./graphs/vertex";
+import {
+  convertToVertexForm,
+  findAxisOfSymmetry,
+  findExtremeValue,
+  findVertex,
+} from "./graphs/vertex";
 import { countSolutions, findDiscriminant, findZeros } from "./graphs/zeros";
-import { findLineEquation } from "./lines/line-equation";
+import { findLineEquation, findRelatedSlope } from "./lines/line-equation";
 import { findSlope, findSlopeAndIntercept, findSlopeBetween } from "./lines/slope";
+import { convertToDescendingOrder, findDegree } from "./polynomial-terms";
 import type { Problem, Solution, SolverResult } from "./problem";
 import { toScientific, toStandardNotation } from "./scientific";
 import { solveSequence } from "./sequences/sequence";
@@ -19,13 +26,20 @@ import { verifySolution } from "./verify";
 function runSolver(problem: Problem): SolverResult {
   switch (problem.task) {
     case "simplify":
-      return simplifyExpression(problem.expr);
+      return problem.isStandardForm
+        ? convertToDescendingOrder(problem.expr)
+        : simplifyExpression(problem.expr);
     case "factor":
       return factorExpression(problem.expr);
     case "scientific":
       return toScientific(problem.expr);
     case "standard-notation":
       return toStandardNotation(problem.expr);
+    case "degree":
+      return findDegree(problem.expr);
+    case "gcf":
+    case "lcm":
+      return findGcfOrLcm(problem);
     case "evaluate":
       return evaluate(problem.expr, problem.values);
     case "solve":
@@ -40,6 +54,10 @@ function runSolver(problem: Problem): SolverResult {
       return findSlope(problem.equation);
     case "slope-and-intercept":
       return findSlopeAndIntercept(problem.equation);
+    case "parallel-slope":
+      return findRelatedSlope("parallel", problem.equation);
+    case "perpendicular-slope":
+      return findRelatedSlope("perpendicular", problem.equation);
     case "line":
       return findLineEquation(problem);
     case "intercepts":
@@ -58,6 +76,9 @@ function runSolver(problem: Problem): SolverResult {
       return countSolutions(problem.equation);
     case "vertex":
       return findVertex(problem.equation);
+    case "maximum":
+    case "minimum":
+      return findExtremeValue(problem.equation, problem.task);
     case "axis":
       return findAxisOfSymmetry(problem.equation);
     case "vertex-form":

@@ -10,7 +10,7 @@ export const ARITHMETIC_PRINCIPLES: readonly Principle[] = [
     text: "Think of a negative as a debt. Adding a debt leaves you with less, and taking a debt away leaves you with more.",
   },
   {
-    rules: ["cancel-opposites", "drop-zero"],
+    rules: ["cancel-opposites", "drop-zero", "negative-zero"],
     text: "A number and its opposite add up to zero, and adding zero changes nothing.",
   },
   {
@@ -41,8 +41,16 @@ export const ARITHMETIC_PRINCIPLES: readonly Principle[] = [
     text: "A factor on both the top and the bottom is really a multiplication by one, so removing it keeps the value. Only factors cancel, never terms that are added.",
   },
   {
+    rules: ["opposite-factors"],
+    text: "Reversing a subtraction gives its opposite: $b-a=-(a-b)$. Taking out that minus sign makes the two factors match.",
+  },
+  {
+    rules: ["division-as-fraction"],
+    text: "A fraction bar is a division sign: it means the top divided by the bottom.",
+  },
+  {
     rules: ["multiply-fractions"],
-    text: "Multiplying fractions takes a part of a part. The pieces get cut smaller, which is why the denominators multiply too.",
+    text: "Each fraction multiplies by its top and divides by its bottom. So the tops multiply together, and so do the bottoms.",
   },
   {
     rules: ["multiply-by-reciprocal"],
@@ -61,7 +69,11 @@ export const ARITHMETIC_PRINCIPLES: readonly Principle[] = [
     text: "Replacing a part with something equal to it changes how the line looks, but never what it means.",
   },
   {
-    rules: ["substitute", "compare-sides"],
+    rules: ["compare-sides"],
+    text: "A solution is a value that makes the statement true when you put it in.",
+  },
+  {
+    rules: ["substitute"],
     text: "Things that are equal can take each other's place. Wherever a letter stands, you may put what it equals.",
   },
 ];

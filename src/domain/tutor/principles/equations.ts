@@ -1,4 +1,10 @@
+import { isInequality } from "../../algebra/solvers/equations/sides";
+import type { Step } from "../../algebra/steps/step";
 import type { Principle } from "./principle";
+
+function isInequalityStep({ before }: Step): boolean {
+  return (before.kind === "relation" || before.kind === "list") && isInequality(before);
+}
 
 export const EQUATION_PRINCIPLES: readonly Principle[] = [
   {
@@ -6,12 +12,17 @@ export const EQUATION_PRINCIPLES: readonly Principle[] = [
     text: "Think of a balance scale. If you add or take away the same amount on every side, it does not tip. Choose the move that undoes the term in your way.",
   },
   {
+    rules: ["divide-both-sides", "multiply-both-sides", "multiply-by-reciprocal"],
+    appliesTo: isInequalityStep,
+    text: "Multiplying or dividing every side by a positive number keeps them in the same order. A negative number reverses the order, so the inequality sign flips: $2<4$, but $-2>-4$.",
+  },
+  {
     rules: ["divide-both-sides", "multiply-both-sides"],
     text: "Multiplying and dividing undo each other. Do it to every side, so that they all change by the same factor.",
   },
   {
     rules: ["clear-fractions", "clear-decimals", "cross-multiply"],
-    text: "Multiplying every term on each side by the same amount keeps things fair. We pick an amount that leaves whole numbers, which are easier to work with.",
+    text: "Multiplying every term on each side by the same amount changes both sides in the same way. We pick an amount that gets rid of the fractions or decimals.",
   },
   {
     rules: ["swap-sides", "order-chain"],
@@ -22,12 +33,21 @@ export const EQUATION_PRINCIPLES: readonly Principle[] = [
     text: "A solution is a number that makes the statement true. Sometimes the choice of number makes no difference: then either every number works or none does.",
   },
   {
+    rules: ["union"],
+    appliesTo: (step) => !isInequalityStep(step),
+    text: "Each case can give its own solutions. The answer is all of them together.",
+  },
+  {
     rules: ["intersection", "union", "split-chain"],
     text: "With “and”, a number has to pass both tests. With “or”, passing one is enough.",
   },
   {
-    rules: ["square-both-sides", "reject-extraneous"],
-    text: "Equal amounts stay equal when you square or multiply both. But those moves can let in an extra answer, so each answer has to be tested in the original.",
+    rules: ["square-both-sides"],
+    text: "Equal amounts stay equal when you square both. But opposites become equal too, which can let in an extra answer, so each answer has to be tested in the original.",
+  },
+  {
+    rules: ["reject-extraneous"],
+    text: "Squaring, clearing a denominator and removing absolute value bars can each let in an extra answer. So every answer has to be tested in the original.",
   },
   {
     rules: ["restrict-to-domain"],
@@ -54,8 +74,12 @@ export const EQUATION_PRINCIPLES: readonly Principle[] = [
     text: "The quadratic formula is completing the square, done once with letters. So it works for every equation of the form $ax^2+bx+c=0$.",
   },
   {
-    rules: ["discriminant", "count-solutions"],
+    rules: ["discriminant"],
     text: "The discriminant is the part under the root in the quadratic formula. A positive number has two square roots, zero has one, and a negative has no real ones.",
+  },
+  {
+    rules: ["count-solutions"],
+    text: "A solution is a number that makes the equation true. There may be none, a few, or infinitely many.",
   },
   {
     rules: ["add-equations", "subtract-equations"],

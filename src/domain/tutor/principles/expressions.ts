@@ -10,8 +10,12 @@ export const EXPRESSION_PRINCIPLES: readonly Principle[] = [
     text: "Parentheses hold a group. Whatever multiplies the group has to multiply everything in it, the way doubling a recipe doubles every ingredient.",
   },
   {
-    rules: ["divide-each-term", "long-division"],
+    rules: ["divide-each-term"],
     text: "Dividing a sum shares out every part of it, so no term can be skipped.",
+  },
+  {
+    rules: ["long-division"],
+    text: "This works like long division with numbers: divide, multiply back and subtract. Then repeat with what is left.",
   },
   {
     rules: ["multiply-polynomials", "square-binomial", "multiply-conjugates"],
@@ -22,7 +26,7 @@ export const EXPRESSION_PRINCIPLES: readonly Principle[] = [
     text: "You can add in any order and multiply in any order, as long as each sign travels with its own term.",
   },
   {
-    rules: ["evaluate-power"],
+    rules: ["evaluate-power", "expand-power"],
     text: "An exponent counts how many times the base is used as a factor. It does not multiply the base.",
   },
   {
@@ -31,11 +35,19 @@ export const EXPRESSION_PRINCIPLES: readonly Principle[] = [
   },
   {
     rules: ["power-of-power", "stacked-powers", "power-of-product"],
-    text: "An exponent outside parentheses makes that many copies of everything inside.",
+    text: "An exponent outside parentheses applies to every factor inside. A positive one makes that many copies, and the same rule holds for any other.",
   },
   {
     rules: ["zero-exponent", "negative-exponent"],
     text: "Each time an exponent goes down by one, the value is divided by the base. The pattern keeps going through zero and into the negatives.",
+  },
+  {
+    rules: ["zero-to-the-zero"],
+    text: "A zero exponent comes from dividing a power by itself. With a base of zero, that would be dividing by zero.",
+  },
+  {
+    rules: ["even-power"],
+    text: "In an even power the minus signs pair up, so a number and its opposite give the same result.",
   },
   {
     rules: ["rational-exponent"],
@@ -47,11 +59,19 @@ export const EXPRESSION_PRINCIPLES: readonly Principle[] = [
       "move-decimal-point",
       "multiply-scientific",
       "divide-scientific",
+      "raise-scientific",
     ],
     text: "Each place in a number is worth ten times the next, so a power of ten only keeps track of where the decimal point goes.",
   },
   {
-    rules: ["simplify-root", "root-of-fraction", "undo-root"],
+    rules: [
+      "simplify-root",
+      "root-of-fraction",
+      "undo-root",
+      "power-of-root",
+      "multiply-roots",
+      "divide-roots",
+    ],
     text: "A root undoes a power. With positive numbers it can be split over multiplying or dividing, but never over adding.",
   },
   {
@@ -71,8 +91,29 @@ export const EXPRESSION_PRINCIPLES: readonly Principle[] = [
     text: "Terms can be split up and grouped without changing their sum. The aim is two groups that share a factor.",
   },
   {
-    rules: ["factor-trinomial", "prime"],
-    text: "Factoring undoes multiplying. In $(x+p)(x+q)$, the numbers $p$ and $q$ add to make the middle term and multiply to make the last.",
+    rules: ["prime-factor", "prime"],
+    appliesTo: ({ rule, before }) => rule === "prime-factor" || before.kind === "number",
+    text: "A prime is a whole number above one that divides only by one and itself. Every other whole number above one is a product of primes, in just one way.",
+  },
+  {
+    rules: ["prime"],
+    text: "Look for a common factor first, then for a pattern or a pair of numbers that fits. Not every polynomial can be factored with integers.",
+  },
+  {
+    rules: ["gcf"],
+    text: "A common factor has to divide every term, so it can use a prime or a letter only as often as the term that has the fewest.",
+  },
+  {
+    rules: ["lcm"],
+    text: "Every term has to divide a common multiple, so it needs each prime or letter as often as the term that has the most.",
+  },
+  {
+    rules: ["degree"],
+    text: "The degree of a term counts how many letters are multiplied in it, repeats included. A polynomial takes the greatest degree among its terms.",
+  },
+  {
+    rules: ["factor-trinomial"],
+    text: "Factoring undoes multiplying. In $(x+p)(x+q)$, the numbers $p$ and $q$ add to make the middle coefficient and multiply to make the last term.",
   },
   {
     rules: ["difference-of-squares"],

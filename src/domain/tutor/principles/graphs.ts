@@ -14,8 +14,12 @@ export const GRAPH_PRINCIPLES: readonly Principle[] = [
     text: "From a known point to any other point on the line, the rise is the slope times the run. Point-slope form says exactly that.",
   },
   {
-    rules: ["parallel-slope", "perpendicular-slope"],
-    text: "Lines that climb at the same rate never meet. Giving a line a quarter turn swaps its rise and run, and reverses one of them.",
+    rules: ["parallel-slope"],
+    text: "Two different lines that rise or fall at the same rate never meet.",
+  },
+  {
+    rules: ["perpendicular-slope"],
+    text: "Perpendicular lines are a quarter turn apart. That turn swaps the rise and the run, and reverses one of them.",
   },
   {
     rules: ["horizontal-line", "zero-slope", "vertical-line", "vertical-slope"],
@@ -30,8 +34,28 @@ export const GRAPH_PRINCIPLES: readonly Principle[] = [
     text: "The line is where the two sides are equal. The inequality is true on one whole side of it, and false on the other.",
   },
   {
-    rules: ["axis-formula", "write-vertex"],
+    rules: ["axis-formula", "write-axis"],
     text: "A parabola is its own mirror image. It turns around at the vertex, which sits on the mirror line.",
+  },
+  {
+    rules: ["write-vertex"],
+    text: "The vertex is where the graph turns around. It is a point, so it has two coordinates.",
+  },
+  {
+    rules: ["extreme-value"],
+    text: "A parabola turns around only at its vertex, so that is as high or as low as it gets.",
+  },
+  {
+    rules: ["find-corner"],
+    text: "An absolute value is smallest when its inside is zero. That is where the graph turns around.",
+  },
+  {
+    rules: ["plot-points"],
+    text: "A graph is all the points that make the equation true. A few of them are enough to show where it goes.",
+  },
+  {
+    rules: ["constant-function"],
+    text: "If the rule has no letter in it, the output is the same for every input.",
   },
   {
     rules: ["read-vertex-form"],

@@ -6,12 +6,17 @@ import { EXPRESSION_PRINCIPLES } from "./expressions";
 import { GRAPH_PRINCIPLES } from "./graphs";
 
 const PRINCIPLES = [
-  ...ARITHMETIC_PRINCIPLES,
-  ...EXPRESSION_PRINCIPLES,
   ...EQUATION_PRINCIPLES,
+  ...EXPRESSION_PRINCIPLES,
+  ...ARITHMETIC_PRINCIPLES,
   ...GRAPH_PRINCIPLES,
 ];
 
 export function findPrinciple(step: Step | undefined): Markup | undefined {
-  return step && PRINCIPLES.find(({ rules }) => rules.includes(step.rule))?.text;
+  return (
+    step &&
+    PRINCIPLES.find(
+      ({ rules, appliesTo }) => rules.includes(step.rule) && (appliesTo?.(step) ?? true),
+    )?.text
+  );
 }

@@ -142,7 +142,10 @@ function defineShapeTypes(): ProblemType[] {
       [defineArea("a trapezoid is half its height times the sum of its bases", "A=(1/2)h(a+b)")],
       [{ symbols: ["a", "b"], name: "bases" }],
     ),
-    ...defineTriangleTypes("side", [PERIMETER], definePerimeter("P=a+b+c")),
+    ...defineTriangleTypes("side", [PERIMETER], definePerimeter("P=a+b+c")).map((type) => ({
+      ...type,
+      conditions: ["a+b>c", "a+c>b", "b+c>a"],
+    })),
   ];
 }
 

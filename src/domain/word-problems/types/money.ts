@@ -8,14 +8,16 @@ const SIMPLE_INTEREST: ProblemType = {
   quantities: [
     {
       symbol: "I",
-      meaning: "the interest in dollars",
+      meaning: "the interest",
+      unitSuffix: " dollars",
       names: ["simple? interest earned|paid|owed?"],
       valuePatterns: ["plus? #$ in|of? simple? interest"],
       questionPatterns: ["how much simple? interest"],
     },
     {
       symbol: "P",
-      meaning: "the principal in dollars",
+      meaning: "the principal",
+      unitSuffix: " dollars",
       names: ["principal"],
       valuePatterns: [
         `${PRINCIPAL_VERBS} … #$`,
@@ -42,7 +44,8 @@ const SIMPLE_INTEREST: ProblemType = {
   ],
   formulas: [
     {
-      description: "Simple interest is the principal times the rate times the time.",
+      description:
+        "Simple interest is the principal times the rate times the time. Dividing by 100 turns the percent into a fraction.",
       equation: "I=P*r/100*t",
     },
   ],
@@ -59,6 +62,7 @@ function definePercentChange(direction: "increase" | "decrease", change: string)
       {
         symbol: "p",
         meaning: `the percent ${direction}`,
+        unitSuffix: "%",
         names: [`percent|percentage of? ${direction}`],
       },
     ],

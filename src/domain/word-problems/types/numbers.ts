@@ -7,15 +7,27 @@ const ONE_NUMBER: ProblemType = {
     { symbol: "n", meaning: "the number", names: ["certain|same|unknown? number", "itself"] },
     {
       symbol: "x",
-      meaning: "the number asked for",
+      meaning: "the missing number",
       names: ["what number?", "how much"],
       isInterrogative: true,
     },
-    { symbol: "p", meaning: "the percent", names: [], isInterrogative: true },
+    { symbol: "p", meaning: "the percent", unitSuffix: "%", names: [], isInterrogative: true },
   ],
   domain: "any",
   allowsNarrative: false,
 };
+
+const SIGN_CONDITIONS = { positive: ">0", negative: "<0" } as const;
+
+function defineSignedNumberType(sign: keyof typeof SIGN_CONDITIONS): ProblemType {
+  return {
+    keywords: [new RegExp(`^${sign}$`)],
+    quantities: [{ symbol: "n", meaning: "the number", names: [`${sign}? number`, "itself"] }],
+    conditions: [`n${SIGN_CONDITIONS[sign]}`],
+    domain: "any",
+    allowsNarrative: false,
+  };
+}
 
 /**
  * Two unknowns, named by size or by order. The namings are separate types because nothing says
@@ -47,6 +59,7 @@ export function definePairTypes(
       { symbols: ["x", "y"], name: `each|two ${noun}` },
     ],
     isOrdered,
+    conditions: isOrdered ? ["x>=y"] : [],
     formulas,
     domain,
     allowsNarrative: false,
@@ -73,7 +86,11 @@ export function definePairTypes(
 const COUNTS = ["two|2", "three|3", "four|4", "five|5"];
 const ORDINALS = ["first", "second", "third", "fourth", "fifth"];
 
-function defineConsecutiveType(count: number, domain: "integer" | "even" | "odd"): ProblemType {
+function defineConsecutiveType(
+  count: number,
+  domain: "integer" | "even" | "odd",
+  isPositive: boolean,
+): ProblemType {
   const kind = domain === "integer" ? "" : `${domain} `;
   const quantities = ORDINALS.slice(0, count).map((ordinal, index): QuantityDefinition => {
     const bySize =
@@ -90,10 +107,14 @@ function defineConsecutiveType(count: number, domain: "integer" | "even" | "odd"
   });
   const symbols = quantities.map(({ symbol }) => symbol);
   return {
-    keywords: [/^consecutive$/],
+    keywords: isPositive ? [/^consecutive$/, /^positive$/] : [/^consecutive$/],
+    conditions: isPositive ? ["n>0"] : [],
     quantities,
     groups: [
-      { symbols, name: `${COUNTS[count - 2]} consecutive ${kind}integers|numbers` },
+      {
+        symbols,
+        name: `${COUNTS[count - 2]} consecutive ${isPositive ? "positive " : ""}${kind}integers|numbers`,
+      },
       { symbols, name: `the|these|those ${COUNTS[count - 2]}? integers|numbers` },
     ],
     domain,
@@ -103,7 +124,15 @@ function defineConsecutiveType(count: number, domain: "integer" | "even" | "odd"
 
 export function defineNumberTypes(): ProblemType[] {
   const consecutive = [2, 3, 4, 5].flatMap((count) =>
-    (["integer", "even", "odd"] as const).map((domain) => defineConsecutiveType(count, domain)),
+    (["integer", "even", "odd"] as const).flatMap((domain) =>
+      [false, true].map((isPositive) => defineConsecutiveType(count, domain, isPositive)),
+    ),
   );
-  return [...consecutive, ONE_NUMBER, ...definePairTypes("number", [/^numbers?$/], "any")];
+  return [
+    ...consecutive,
+    ONE_NUMBER,
+    defineSignedNumberType("positive"),
+    defineSignedNumberType("negative"),
+    ...definePairTypes("number", [/^numbers?$/], "any"),
+  ];
 }

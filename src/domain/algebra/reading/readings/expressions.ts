@@ -1,9 +1,11 @@
+import { MathError } from "../../errors";
 import { polynomialOf } from "../../exact/value";
 import { factorize } from "../../factoring/factorize";
+import { unsigned } from "../../rules/read";
 import type { Problem } from "../../solvers/problem";
 import { negation, product, quotient, sum } from "../../syntax/build";
 import { isExpr, type Expr } from "../../syntax/nodes";
-import { someNode, variablesOf } from "../../syntax/traverse";
+import { someNode, termsOf, variablesOf } from "../../syntax/traverse";
 import { getOnlyNode, takeValues } from "../items";
 import type { Reading, Request } from "../request";
 import type { Cue } from "../vocabulary";
@@ -24,12 +26,27 @@ function toAddend(expr: Expr): Expr {
   return expr.kind === "negation" ? { ...expr, bracketed: true } : expr;
 }
 
+/** "80 + 20%" is 80.2 in algebra and 96 on a calculator or a receipt. */
+function refuseAddedPercent(expr: Expr): void {
+  const [startsWithPercent, ...others] = termsOf(expr).map(
+    (term) => unsigned(term).kind === "percent",
+  );
+  if (!startsWithPercent && others.includes(true)) {
+    throw new MathError(
+      "ambiguous",
+      "That is a percent of what? Ask it like “What is 80 increased by 20%?”, or use a decimal.",
+    );
+  }
+}
+
 function readSingleExpression(
-  task: "simplify" | "factor" | "scientific" | "standard-notation",
+  task: Exclude<Extract<Problem, { expr: unknown }>["task"], "evaluate">,
   { items }: Request,
 ): Problem | undefined {
   const expr = getOnlyNode(items);
-  return expr && isExpr(expr) ? { task, expr } : undefined;
+  if (!expr || !isExpr(expr)) return undefined;
+  refuseAddedPercent(expr);
+  return { task, expr };
 }
 
 /** "Subtract 2x from 5x + 1", or "Subtract: (5x + 1) − 2x". */
@@ -39,8 +56,8 @@ function readOperation(request: Request): Problem | undefined {
   if (!first || !second) return readSingleExpression("simplify", request);
   if (extra || !isExpr(first.node) || !isExpr(second.node)) return undefined;
   if (OPERATION_CUES.filter((cue) => cues.has(cue)).length > 1) return undefined;
-  const [, , combine] =
-    OPERATIONS.find(([cue, link]) => cues.has(cue) && second.words.join() === link) ?? [];
+  const linkWords = second.words.join(" ").replace(/^(is )?subtracted /, "");
+  const [, , combine] = OPERATIONS.find(([cue, link]) => cues.has(cue) && linkWords === link) ?? [];
   return combine && { task: "simplify", expr: combine(first.node, second.node) };
 }
 
@@ -56,13 +73,25 @@ function readEvaluation({ items }: Request): Problem | undefined {
 
 /** "Standard form" means plain digits for a power of ten, and descending order for a polynomial. */
 function readStandardForm(request: Request): Problem | undefined {
-  const node = getOnlyNode(request.items);
-  if (!node) return undefined;
-  if (variablesOf(node).length > 0) {
-    return request.cues.has("decimal") ? undefined : readSingleExpression("simplify", request);
+  const operation = readOperation(request);
+  if (operation?.task !== "simplify") return undefined;
+  const { expr } = operation;
+  if (variablesOf(expr).length > 0) {
+    return request.cues.has("decimal")
+      ? undefined
+      : { task: "simplify", expr, isStandardForm: true };
   }
-  const hasPower = someNode(node, (part) => part.kind === "power");
-  return hasPower ? readSingleExpression("standard-notation", request) : undefined;
+  const hasPower = someNode(expr, (part) => part.kind === "power");
+  return hasPower ? { task: "standard-notation", expr } : undefined;
+}
+
+/** "The GCF of 12x and 18", or of the terms of one polynomial. */
+function readTermList(task: "gcf" | "lcm", { items }: Request): Problem | undefined {
+  const listed = items.map(({ node }) => node);
+  const isOneList = items.slice(1).every(({ words }) => words.every((word) => word === "and"));
+  if (!listed.every(isExpr) || !isOneList) return undefined;
+  const terms = task === "gcf" && listed.length === 1 ? listed.flatMap(termsOf) : listed;
+  return terms.length > 1 ? { task, terms } : undefined;
 }
 
 /** Whether factoring out the greatest common factor factors `expr` completely. */
@@ -98,6 +127,9 @@ export const EXPRESSION_READINGS: readonly Reading[] = [
     allows: ["gcf", "grouping", "solve", "simplify", "equation"],
     read: readFactoring,
   },
+  { needs: ["gcf"], allows: ["term", "evaluate"], read: (request) => readTermList("gcf", request) },
+  { needs: ["lcm"], allows: ["term", "evaluate"], read: (request) => readTermList("lcm", request) },
+  { needs: ["degree"], allows: [], read: (request) => readSingleExpression("degree", request) },
   {
     needs: ["scientific"],
     allows: ["simplify", "evaluate", "multiply", "divide"],

@@ -28,6 +28,15 @@ function createGraphReading(
   };
 }
 
+/** Without "slope", the request is for an equation of the line, which needs a point. */
+function createRelatedSlopeReading(direction: "parallel" | "perpendicular"): Reading {
+  const reading = createGraphReading(`${direction}-slope`, [direction], ["slope"]);
+  return {
+    ...reading,
+    read: (request) => (request.cues.has("slope") ? reading.read(request) : undefined),
+  };
+}
+
 /** For a parabola's features, x² − 4x + 3 = 0 stands for y = x² − 4x + 3. */
 function toFunction(line: Relation): Relation {
   const [left, right] = line.sides;
@@ -48,6 +57,8 @@ function readGraph({ cues, items }: Request): ProblemOf<"graph"> | undefined {
 /** A reading that allows fewer cues comes before one that would also take its requests. */
 export const GRAPH_READINGS: readonly Reading[] = [
   createGraphReading("slope", ["slope"]),
+  createRelatedSlopeReading("parallel"),
+  createRelatedSlopeReading("perpendicular"),
   createGraphReading("x-intercept", ["x-intercept"]),
   createGraphReading("y-intercept", ["y-intercept"]),
   createGraphReading("intercepts", ["intercepts", "x-intercept", "y-intercept"]),
@@ -61,6 +72,8 @@ export const GRAPH_READINGS: readonly Reading[] = [
   ),
   createGraphReading("axis", ["axis"]),
   createGraphReading("vertex", ["vertex"], ["axis"]),
+  createGraphReading("maximum", ["maximum"]),
+  createGraphReading("minimum", ["minimum"]),
   createGraphReading("vertex-form", ["vertex-form"], ["completing-the-square"]),
   { needs: [], allows: ["graph", "equation", "line"], read: readGraph },
 ];

@@ -82,7 +82,7 @@ function readSlopeBetween({ items }: Request): Problem | undefined {
 export const LINE_READINGS: readonly Reading[] = [
   { needs: ["slope"], allows: ["line", "evaluate", "solve", "rule"], read: readSlopeBetween },
   {
-    needs: ["line", "equation", ...FORMS],
+    needs: ["line", "equation", "parallel", "perpendicular", ...FORMS],
     allows: ["slope", "x-intercept", "y-intercept", "solve", ...DIRECTIONS],
     read: readLine,
   },

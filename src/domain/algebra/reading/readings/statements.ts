@@ -123,7 +123,11 @@ export const STATEMENT_READINGS: readonly Reading[] = [
     read: readVerification,
   },
   { needs: [], allows: [...SOLVING, "rule"], read: readSolveWithValues },
-  { needs: [], allows: [...SOLVING, "system", "substitution", "elimination"], read: readSystem },
+  {
+    needs: [],
+    allows: [...SOLVING, "system", "substitution", "elimination", "many"],
+    read: readSystem,
+  },
   { needs: [], allows: [...SOLVING, ...METHOD_CUES, "factor", "zeros"], read: readSolve },
   { needs: ["solve"], allows: [...SOLVING, "rule", "part"], read: readSolve },
 ];

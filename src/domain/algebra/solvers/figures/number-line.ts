@@ -1,5 +1,5 @@
 import type { Endpoint, NumberLineFigure } from "../../../models/figure";
-import { equals } from "../../exact/polynomial";
+import { equals, symbol } from "../../exact/polynomial";
 import { approximate } from "../../exact/surds";
 import { surdOf } from "../../exact/value";
 import { solutionSet } from "../../sets/solution-set";
@@ -20,7 +20,7 @@ export function buildNumberLine(answer: MathNode, unknown: string): NumberLineFi
 
   const endpoints = cuts.map((cut, index): Endpoint => {
     const endpoint = { at: approximate(cut), open: !cells[2 * index + 1] };
-    const written = getSides(answer).find((side) => equals(surdOf(side) ?? new Map(), cut));
+    const written = getSides(answer).find((side) => equals(surdOf(side) ?? symbol(unknown), cut));
     return written && !Number.isInteger(endpoint.at)
       ? { ...endpoint, label: print(written) }
       : endpoint;

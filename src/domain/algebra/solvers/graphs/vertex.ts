@@ -1,4 +1,5 @@
 import type Fraction from "fraction.js";
+import { MathError } from "../../errors";
 import type { Worked } from "../../steps/step";
 import {
   equation,
@@ -93,6 +94,21 @@ export function findVertex(graph: Relation): Worked {
   const corner = findCorner(graph);
   if (corner) writeCorner(writer, graph, corner);
   else writeVertex(writer, graph, requireParabola(graph));
+  return writer.getResult();
+}
+
+export function findExtremeValue(graph: Relation, extreme: "maximum" | "minimum"): Worked {
+  const parabola = requireParabola(graph);
+  const [direction, actual] = parabola.a.lt(0) ? ["down", "maximum"] : ["up", "minimum"];
+  if (extreme !== actual) {
+    throw new MathError(
+      "ambiguous",
+      `That parabola opens ${direction}, so it has no ${extreme}. Did you mean its ${actual}?`,
+    );
+  }
+  const writer = new StepWriter(graph);
+  writeVertex(writer, graph, parabola);
+  writer.writeStep(wording.explainExtremeValue(extreme), writer.writeNumber(parabola.k));
   return writer.getResult();
 }
 

@@ -46,7 +46,7 @@ export function explainDiscriminant(quadratic: Quadratic, writeNumber: NumberWri
 
 export function explainDiscriminantSign(): Explanation {
   return {
-    rule: "count-solutions",
+    rule: "discriminant",
     reason:
       "A positive discriminant means two real solutions, zero means one, and a negative one means none. Count the solutions.",
   };
@@ -54,6 +54,15 @@ export function explainDiscriminantSign(): Explanation {
 
 export function explainCountSolutions(): Explanation {
   return { rule: "count-solutions", reason: "Count the values that make the equation true." };
+}
+
+export function explainExtremeValue(extreme: "maximum" | "minimum"): Explanation {
+  const [sign, direction, position] =
+    extreme === "maximum" ? ["negative", "down", "highest"] : ["positive", "up", "lowest"];
+  return {
+    rule: "extreme-value",
+    reason: `The squared term has a ${sign} coefficient, so the parabola opens ${direction} and the vertex is its ${position} point. The ${extreme} value is the height of the vertex.`,
+  };
 }
 
 export function explainReadVertexForm(): Explanation {

@@ -5,6 +5,7 @@ import {
   equation,
   list,
   negation,
+  phrase,
   product,
   quotient,
   rational,
@@ -101,6 +102,17 @@ function writeRelatedSlope(
   const explanation = wording.explainPerpendicularSlope(slope);
   writer.writeStep(explanation, buildSlopeLine(perpendicular), [perpendicular]);
   return perpendicular;
+}
+
+export function findRelatedSlope(
+  direction: "parallel" | "perpendicular",
+  reference: Relation,
+): Worked {
+  const writer = new StepWriter(reference);
+  const slope = writeRelatedSlope(writer, direction, reference);
+  if (!slope) writer.writeStep(wording.explainUndefinedSlope(), phrase("undefined"));
+  else if (isZero(slope)) writer.writeStep(wording.explainZeroRise(), buildSlopeLine(slope));
+  return writer.getResult(slope);
 }
 
 function listGivens(facts: LineFacts): MathNode[] {

@@ -64,6 +64,14 @@ export function explainVerticalSlope(): Explanation {
   };
 }
 
+export function explainUndefinedSlope(): Explanation {
+  return { rule: "vertical-slope", reason: "Its run is $0$, and you can't divide by $0$." };
+}
+
+export function explainZeroRise(): Explanation {
+  return { rule: "zero-slope", reason: "It has no rise, however far it runs." };
+}
+
 export function explainMissingTerm(input: string): Explanation {
   return {
     rule: "zero-slope",
