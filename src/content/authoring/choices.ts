@@ -1,5 +1,7 @@
+import type { PredictedAnswer } from "../../domain/models/course";
 import type { Random } from "../../domain/random";
 import type { Markup } from "../../domain/typeset/markup";
+import { formatAsChoices } from "./predictions";
 import { step } from "./steps";
 import { person } from "./stories";
 
@@ -13,6 +15,7 @@ interface Choices {
 interface ChoiceQuestion extends Choices {
   readonly stem: Markup;
   readonly steps: readonly Markup[];
+  readonly predictedAnswers?: readonly PredictedAnswer[];
 }
 
 /**
@@ -68,14 +71,16 @@ interface NextLine {
   readonly reason: Markup;
   readonly right: string;
   /** Lines that do not follow, so that a student who would start another way is not misled. */
-  readonly wrong: readonly string[];
+  readonly wrong: readonly PredictedAnswer[];
 }
 
 export function whichStepIsNext(random: Random, next: NextLine): ChoiceQuestion {
-  const wrong = next.wrong.map((line) => `$${line}$`);
+  const predictedAnswers = formatAsChoices(next.wrong);
+  const wrong = predictedAnswers.map(([, choice]) => choice);
   return {
     stem: `You want to ${next.goal}. Which line is a correct next step?\n$${next.from}$`,
     ...shuffledChoices(random, `$${next.right}$`, wrong),
+    predictedAnswers,
     steps: [step(next.reason, next.right)],
   };
 }

@@ -8,7 +8,7 @@ import type { MathPart } from "./math";
 /** What a template writes. The catalog adds the rest of the question. */
 export interface Draft extends Pick<
   Question,
-  "stem" | "figure" | "choices" | "condition" | "hints" | "problem"
+  "stem" | "figure" | "choices" | "condition" | "hints" | "problem" | "predictedAnswers"
 > {
   /** Built from the numbers that were drawn, never by the engine, which later confirms it. */
   readonly answer: MathPart;

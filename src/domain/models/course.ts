@@ -70,6 +70,9 @@ export interface LessonCard {
   readonly question?: Question;
 }
 
+/** The answer, or the text of the choice, that results from a mistake. */
+export type PredictedAnswer = readonly [mistakeId: MistakeId, answer: string];
+
 /** For a choice question, `answer` is the text of the right choice. */
 export interface Question extends AnswerKey {
   /** Holds its template and seed, so the question can be made again. */
@@ -90,6 +93,8 @@ export interface Question extends AnswerKey {
   readonly extraKeys: readonly string[];
   /** The problem as the engine reads it ("Solve: 2x+3=7"), where the engine can solve it. */
   readonly problem?: string;
+  /** The mistakes that cannot be diagnosed from `problem`, most likely first. */
+  readonly predictedAnswers?: readonly PredictedAnswer[];
 }
 
 /** What choosing a question needs to know of a template, without making one. */

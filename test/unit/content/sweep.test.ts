@@ -1,7 +1,10 @@
-import { uniq } from "es-toolkit";
+import { difference, uniq } from "es-toolkit";
 import { makeQuestion, questionById, templatesOf } from "../../../src/content/catalog";
+import { checkQuestion } from "../../../src/domain/algebra/checking/check-question";
 import { SKILL_IDS } from "../../../src/domain/models/course";
+import { diagnoseQuestionAnswer } from "../../../src/domain/practice/likely-mistake";
 import { hintShowsAnswer, questionFaults } from "./support/question-faults";
+import { listSpellings } from "./support/spellings";
 
 // The app omits the steps of a problem that the engine declines. Here that fails the template.
 jest.mock("../../../src/content/authoring/steps", () => {
@@ -18,7 +21,8 @@ jest.mock("../../../src/content/authoring/steps", () => {
 
 const SEED_COUNT = Number(process.env.SWEEP_SEEDS ?? 12);
 const MAX_REPORTED_QUESTIONS = 2;
-const TEMPLATE_IDS = SKILL_IDS.flatMap(templatesOf).map(({ id }) => id);
+const TEMPLATES = SKILL_IDS.flatMap(templatesOf);
+const TEMPLATE_IDS = TEMPLATES.map(({ id }) => id);
 
 function reportFaults(question) {
   const { id, stem, choices, answer } = question;
@@ -35,6 +39,27 @@ describe.each(TEMPLATE_IDS)("%s", (templateId) => {
 
   test("generates no faulty question", () => {
     expect(questions.flatMap(reportFaults).slice(0, MAX_REPORTED_QUESTIONS)).toEqual([]);
+  });
+
+  test("accepts each way to type the key", () => {
+    const rejected = questions.slice(0, SEED_COUNT / 3).flatMap((question) =>
+      listSpellings(question)
+        .filter((typed) => checkQuestion(question, typed).verdict !== "correct")
+        .map((typed) => [question.id, typed]),
+    );
+    expect(rejected.slice(0, MAX_REPORTED_QUESTIONS)).toEqual([]);
+  });
+
+  test("names a mistake that it practices for each wrong answer that it predicts", () => {
+    const { mistakes } = TEMPLATES.find(({ id }) => id === templateId);
+    const namedIds = questions.flatMap((question) =>
+      (question.predictedAnswers ?? [])
+        .map(([, answer]) => answer)
+        .filter((answer) => question.choices?.includes(answer) ?? true)
+        .filter((answer) => checkQuestion(question, answer).verdict !== "correct")
+        .map((answer) => diagnoseQuestionAnswer(question, answer)),
+    );
+    expect(difference(namedIds, mistakes)).toHaveLength(0);
   });
 
   test("keeps the answer out of its hints", () => {

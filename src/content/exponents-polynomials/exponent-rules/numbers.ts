@@ -19,13 +19,19 @@ const sameBase: Template = {
   make(random) {
     const [base, m, n] = [random.int(2, 7), random.int(2, 5), random.int(7, 9)];
     const product = `${base}^${m}*${base}^${n}`;
+    const multipliedBases = `$${base * base}^${m + n}$`;
+    const multipliedExponents = `$${base}^${m * n}$`;
     return {
       stem: `Which power is equal to this product?\n$${product}$`,
       ...shuffledChoices(random, `$${base}^${m + n}$`, [
-        `$${base * base}^${m + n}$`,
-        `$${base}^${m * n}$`,
+        multipliedBases,
+        multipliedExponents,
         `$${base * base}^${m * n}$`,
       ]),
+      predictedAnswers: [
+        ["product-multiplies-bases", multipliedBases],
+        ["product-multiplies-exponents", multipliedExponents],
+      ],
       hints: [
         `Picture it written out as a long row of $${base}$’s. How many are there?`,
         `The base stays $${base}$. Count $${m}$ copies of it, and then $${n}$ more.`,
@@ -93,6 +99,7 @@ const writeScientific: Template = {
   name: "write-scientific",
   difficulty: 1,
   form: "scientific",
+  mistakes: ["scientific-exponent-sign"],
   make(random) {
     const coefficient = random.int(1, 9) + random.int(1, 9) / 10;
     const exponent = random.signed(2, 5);
@@ -103,6 +110,7 @@ const writeScientific: Template = {
         written(Number(`${written(coefficient)}e${exponent}`)),
       ),
       answer: formatScientific(coefficient, exponent),
+      predictedAnswers: [["scientific-exponent-sign", formatScientific(coefficient, -exponent)]],
       hints: [
         `This number is ${exponent > 0 ? "greater than $10$" : "less than $1$"}. What does that say about the sign of the exponent?`,
         `Move the decimal point until you have $${written(coefficient)}$. Count the places it moved.`,

@@ -1,5 +1,6 @@
 import { inline } from "../../authoring/math";
 import { formatPoint, pickPoint } from "../../authoring/plane";
+import { predictComparatorMistakes } from "../../authoring/predictions";
 import { step } from "../../authoring/steps";
 import { task } from "../../authoring/tasks";
 import type { Draft, Template } from "../../authoring/types";
@@ -79,12 +80,14 @@ const parabolaRange: Template = {
   difficulty: 2,
   form: "interval",
   suits: ["chapterTest"],
+  mistakes: ["boundary-misread", "direction-misread"],
   make(random) {
     const [a, vertex] = [random.signed(1, 4), pickPoint(random, 9)];
     const answer = `y${a > 0 ? ">=" : "<="}${vertex[1]}`;
     return {
       stem: `What is the range of this function? Write an inequality using $y$.\n$${formatVertexForm(a, vertex)}$`,
       answer,
+      predictedAnswers: predictComparatorMistakes(answer),
       hints: [
         `The range is every height that the graph reaches. With $a=${a}$, does it open up or down?`,
         `The vertex is $${formatPoint(vertex)}$. Decide whether that is the lowest point or the highest.`,

@@ -9,6 +9,7 @@ import {
   isOnPlane,
   pickPoint,
 } from "../../authoring/plane";
+import { predictSwappedPoint } from "../../authoring/predictions";
 import { step } from "../../authoring/steps";
 import type { Template } from "../../authoring/types";
 import { formatFactors, pickIntegerPair } from "../polynomials";
@@ -57,6 +58,7 @@ const readVertex: Template = {
       stem: "What is the vertex of this parabola? Enter a pair $(x, y)$.",
       figure: buildParabolaPlane(a, [h, k]),
       answer: formatPoint([h, k]),
+      predictedAnswers: predictSwappedPoint([h, k]),
       hints: [
         `This parabola opens ${a > 0 ? "up" : "down"}, so its vertex is its ${extreme} point.`,
         `From the origin, count ${h > 0 ? "right" : "left"} for $x$. Then count ${k > 0 ? "up" : "down"} to that point for $y$.`,
@@ -116,6 +118,7 @@ const matchFactoredForm: Template = {
         formatChoice(-a, 1),
         formatChoice(-a, -1),
       ]),
+      predictedAnswers: [["root-sign-copied", formatChoice(a, -1)]],
       hints: [
         `The curve crosses the $x$-axis at $${p}$ and $${q}$. Each of those makes one factor $0$.`,
         `Which factor is $0$ when $x=${p}$? Then check whether the parabola opens up or down.`,
@@ -148,6 +151,7 @@ const equationFromGraph: Template = {
       stem: "Write the equation of this parabola in vertex form, $y=a(x-h)^2+k$.",
       figure: buildParabolaPlane(a, [h, k], [[h, k], neighbor]),
       answer: formatVertexForm(a, [h, k]),
+      predictedAnswers: [["vertex-sign", formatVertexForm(a, [-h, k])]],
       hints: [
         `The ${a > 0 ? "lowest" : "highest"} point gives $h$ and $k$. The other dot helps you find $a$.`,
         `The vertex gives $${partialForm}$. For $a$, see how far $y$ changes one step to the right of it.`,

@@ -29,6 +29,7 @@ const describeShift: Template = {
         formatChoice(h, -k),
         formatChoice(-h, -k),
       ]),
+      predictedAnswers: [["vertex-sign", formatChoice(-h, k)]],
       hints: [
         `Follow the vertex. It starts at $(0, 0)$ and moves to where ${inline`x - ${h}`} is $0$.`,
         `Solve ${inline`x - ${h} = 0`} for the sideways move. The $${k}$ outside is the move up or down.`,

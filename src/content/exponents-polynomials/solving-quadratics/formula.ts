@@ -98,13 +98,20 @@ const formulaSetup: Template = {
     const radicand = computeDiscriminant(trinomial);
     const formatChoice = (first: number, underRoot: number, denominator: number): Markup =>
       `$x=(${first}±sqrt(${underRoot}))/${denominator}$`;
+    const unnegatedB = formatChoice(b, radicand, 2 * a);
+    const added4ac = formatChoice(-b, b * b + 4 * a * c, 2 * a);
     return {
       stem: `What does the quadratic formula give for this equation?\n$${polynomial(trinomial)}=0$`,
       ...shuffledChoices(random, formatChoice(-b, radicand, 2 * a), [
-        formatChoice(b, radicand, 2 * a),
-        formatChoice(-b, b * b + 4 * a * c, 2 * a),
+        unnegatedB,
+        added4ac,
         formatChoice(random.sign() * b, radicand, 2),
       ]),
+      predictedAnswers: [
+        ["formula-b-sign", unnegatedB],
+        ["discriminant-sign", added4ac],
+        ["formula-denominator", formatChoice(-b, radicand, 2)],
+      ],
       hints: [
         `Here ${describeCoefficients(trinomial)}. The formula starts with the opposite of $b$.`,
         `Under the root, work out $${formatDiscriminant(trinomial)}$. The bottom is $2a$.`,

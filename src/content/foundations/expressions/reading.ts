@@ -100,6 +100,7 @@ const words: Template = {
   difficulty: 2,
   form: "equivalent",
   suits: ["chapterTest"],
+  mistakes: ["subtraction-order", "group-not-multiplied"],
   make(random) {
     const a = random.int(3, 9);
     const b = random.intExcept(2, 15, a);
@@ -107,17 +108,48 @@ const words: Template = {
     const product = [`the product of ${a} and $x$`, `${a}x`] as const;
     const quotient = [`the quotient of $x$ and ${a}`, `x/${a}`] as const;
     const total = [`the sum of $x$ and ${b}`, `x+${b}`] as const;
-    const [opening, [phrase, part], reason, answer] = random.pick([
-      [`${b} more than`, times, `Add $${b}$ to that.`, `${a}x+${b}`],
-      [`${b} less than`, times, `Take $${b}$ away from that.`, `${a}x-${b}`],
-      [`${b} less than`, quotient, `Take $${b}$ away from that.`, `x/${a}-${b}`],
-      [`${b} subtracted from`, product, `Take $${b}$ away from that.`, `${a}x-${b}`],
-      [`${b} decreased by`, product, `Take that away from $${b}$.`, `${b}-${a}x`],
-      [`${a} times`, total, "The whole sum is multiplied, so use parentheses.", `${a}(x+${b})`],
+    const [opening, [phrase, part], reason, answer, prediction] = random.pick([
+      [`${b} more than`, times, `Add $${b}$ to that.`, `${a}x+${b}`, undefined],
+      [
+        `${b} less than`,
+        times,
+        `Take $${b}$ away from that.`,
+        `${a}x-${b}`,
+        ["subtraction-order", `${b}-${a}x`],
+      ],
+      [
+        `${b} less than`,
+        quotient,
+        `Take $${b}$ away from that.`,
+        `x/${a}-${b}`,
+        ["subtraction-order", `${b}-x/${a}`],
+      ],
+      [
+        `${b} subtracted from`,
+        product,
+        `Take $${b}$ away from that.`,
+        `${a}x-${b}`,
+        ["subtraction-order", `${b}-${a}x`],
+      ],
+      [
+        `${b} decreased by`,
+        product,
+        `Take that away from $${b}$.`,
+        `${b}-${a}x`,
+        ["subtraction-order", `${a}x-${b}`],
+      ],
+      [
+        `${a} times`,
+        total,
+        "The whole sum is multiplied, so use parentheses.",
+        `${a}(x+${b})`,
+        ["group-not-multiplied", `${a}x+${b}`],
+      ],
     ] as const);
     return {
       stem: `Write this phrase as an expression.\n“${opening} ${phrase}”`,
       answer,
+      predictedAnswers: prediction && [prediction],
       hints: [
         `Try it with a plain number. How would you work out “${opening} 20”?`,
         `Start with “${phrase},” which is $${part}$.`,
@@ -131,12 +163,17 @@ const costExpression: Template = {
   name: "cost-expression",
   difficulty: 2,
   form: "equivalent",
+  mistakes: ["start-rate-swapped", "combine-unlike-terms"],
   make(random) {
     const { seller, fee, feeFor, rate, unit } = bill(random);
     const answer = math`${rate}x + ${fee}`;
     return {
       stem: `${seller} charges ${money(fee)} for ${feeFor}, plus ${money(rate)} per ${unit}. Write an expression for the total cost of $x$ ${unit}s, in dollars.`,
       answer,
+      predictedAnswers: [
+        ["start-rate-swapped", math`${fee}x + ${rate}`],
+        ["combine-unlike-terms", math`${fee + rate}x`],
+      ],
       hints: [
         `Which charge is paid again for every ${unit}: the ${money(fee)} or the ${money(rate)}?`,
         `Two ${unit}s cost $${rate}*2$ dollars, and three cost $${rate}*3$. What do $x$ ${unit}s cost?`,

@@ -66,6 +66,7 @@ const nextOperation: Template = {
     return {
       stem: `By the order of operations, what do you do first?\n$${expression}$`,
       ...shuffledChoices(random, right, wrong),
+      predictedAnswers: [["left-to-right", difference]],
       hints: [
         `Reading from the left, $${a}-${b}$ comes first. Does anything outrank it?`,
         `Scan $${expression}$ for parentheses, then exponents, then the leftmost multiplication or division.`,

@@ -2,6 +2,7 @@ import { range, uniq } from "es-toolkit";
 import type { Point } from "../../../domain/models/figure";
 import { shuffledChoices } from "../../authoring/choices";
 import { buildPlane, formatPoint, pickPoint } from "../../authoring/plane";
+import { predictBoundaryMistakes, predictComparatorMistakes } from "../../authoring/predictions";
 import { step } from "../../authoring/steps";
 import type { Template } from "../../authoring/types";
 import { money } from "../../authoring/words";
@@ -49,6 +50,7 @@ const listDomainRange: Template = {
   name: "list-domain-range",
   difficulty: 2,
   form: "roots",
+  mistakes: ["domain-range-swapped"],
   make(random) {
     const { term, index, role, ordinal } = random.pick([DOMAIN, RANGE]);
     const inputs = random.shuffle(range(-6, 10)).slice(0, 4);
@@ -60,6 +62,9 @@ const listDomainRange: Template = {
     return {
       stem: `A function is made of these pairs. List its **${term}**, with commas between the numbers.\n${pairs.join(", ")}`,
       answer,
+      predictedAnswers: [
+        ["domain-range-swapped", points.map((point) => point[1 - index]).join(", ")],
+      ],
       hints: [
         `The ${term} is all the ${role}. Which number in ${pairs[0]} is one of them?`,
         `Take the ${ordinal} number from ${pairs[0]}, then do the same for each other pair.`,
@@ -79,6 +84,7 @@ const graphDomain: Template = {
   difficulty: 2,
   form: "interval",
   suits: ["placement", "chapterTest"],
+  mistakes: ["boundary-misread"],
   make(random) {
     const points = pickZigzagPath(random, random.sign());
     const [first, , , last] = points;
@@ -93,6 +99,7 @@ const graphDomain: Template = {
         { kind: "point", at: last, open: last === openEnd },
       ]),
       answer,
+      predictedAnswers: predictBoundaryMistakes(answer),
       hints: [
         `The domain is all the $x$-values. The graph starts at $${formatPoint(first)}$. How far right does it go?`,
         `Put $x$ between $${first[0]}$ and the $x$-value of the right end. Use $<=$ for a filled dot and $<$ for an open circle.`,
@@ -115,6 +122,7 @@ const graphRange: Template = {
   difficulty: 2,
   form: "interval",
   suits: ["chapterTest"],
+  mistakes: ["boundary-misread", "domain-range-swapped"],
   make(random) {
     const points = pickZigzagPath(random, random.sign());
     const outputs = points.map(([, y]) => y);
@@ -124,6 +132,10 @@ const graphRange: Template = {
       stem: "What is the **range** of this function? Write a compound inequality using $y$.",
       figure: buildPlane([{ kind: "path", points }], points),
       answer,
+      predictedAnswers: [
+        ...predictBoundaryMistakes(answer),
+        ["domain-range-swapped", `${points[0][0]}<=y<=${points[3][0]}`],
+      ],
       hints: [
         `The range runs from the lowest $y$-value to the highest. Check corners like $${formatPoint(points[1])}$ as well as the ends.`,
         `The lowest point has $y=${min}$. Find the highest, then put $y$ between them.`,
@@ -140,6 +152,7 @@ const unboundedDomainRange: Template = {
   name: "unbounded-domain-range",
   difficulty: 3,
   form: "interval",
+  mistakes: ["boundary-misread", "direction-misread", "domain-range-swapped"],
   make(random) {
     const { term, letter } = random.pick([DOMAIN, RANGE, RANGE]);
     const a = random.sign();
@@ -161,6 +174,10 @@ const unboundedDomainRange: Template = {
       stem: `Both arms of this graph go on forever. What is its **${term}**? Write an inequality using $${letter}$, or enter **All** for all real numbers.`,
       figure: buildPlane([{ kind: "absolute", a, vertex }], [vertex]),
       answer,
+      predictedAnswers:
+        term === "domain"
+          ? [["domain-range-swapped", `x${comparator}${vertex[1]}`]]
+          : [...predictComparatorMistakes(answer), ["domain-range-swapped", "all real numbers"]],
       hints: [
         `The ${term} is all the $${letter}$-values that the graph reaches, even past the edge of the picture.`,
         `Follow each arm out from the corner ${corner}. Are there any $${letter}$-values that neither arm will ever reach?`,

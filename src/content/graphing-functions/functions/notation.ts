@@ -104,6 +104,7 @@ const solveForInput: Template = {
   difficulty: 2,
   form: "number",
   suits: ["chapterTest"],
+  mistakes: ["output-used-as-input"],
   make(random) {
     const a = random.signed(2, 7);
     const b = random.signed(1, 12);
@@ -114,6 +115,7 @@ const solveForInput: Template = {
       stem: `For what value of $x$ is $f(x)=${output}$? Enter a number.\n$f(x)=${rule}$`,
       problem: `f(x)=${rule}, f(x)=${output}, find x`,
       answer: input,
+      predictedAnswers: [["output-used-as-input", `${a * output + b}`]],
       hints: [
         `Here $${output}$ is the output. You are looking for the input.`,
         `Set the rule equal to the output, and solve $${rule}=${output}$.`,

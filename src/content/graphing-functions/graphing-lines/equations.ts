@@ -13,6 +13,7 @@ import {
 } from "../../authoring/lines";
 import { fraction, inline, math, written } from "../../authoring/math";
 import { buildPlane, formatPoint, pickPoint } from "../../authoring/plane";
+import { predictLineMistakes, formatAsChoices } from "../../authoring/predictions";
 import { step, undoAdding } from "../../authoring/steps";
 import { task } from "../../authoring/tasks";
 import type { Template } from "../../authoring/types";
@@ -36,6 +37,7 @@ const slopeOrIntercept: Template = {
     return {
       stem: `What is the ${quantity} of this line? Enter an integer or a fraction.\n$${equation}$`,
       answer,
+      predictedAnswers: [["slope-intercept-swapped", written(letter === "m" ? intercept : slope)]],
       hints: [
         `Compare $${equation}$ with $y=mx+b$. Which letter is the ${quantity}?`,
         `The $x$ term is ${inline`${slope}x`}. You want ${description}, along with its sign.`,
@@ -69,7 +71,7 @@ const matchGraph: Template = {
   difficulty: 2,
   form: "choice",
   suits: ["chapterTest"],
-  mistakes: ["slope-intercept-swapped"],
+  mistakes: ["slope-intercept-swapped", "slope-sign", "slope-run-over-rise"],
   make(random) {
     const line = pickGraphedLine(random);
     const [start, end] = getGridPoints(line);
@@ -78,6 +80,7 @@ const matchGraph: Template = {
       stem: "Which equation has this graph?",
       figure: buildPlane([buildLinePlot(line)], [start, end]),
       ...shuffledChoices(random, formatChoice(line), listMisreadLines(line).map(formatChoice)),
+      predictedAnswers: formatAsChoices(predictLineMistakes(line)),
       hints: [
         `The line crosses the $y$-axis at $${formatPoint(start)}$. Which part of $y=mx+b$ does that give you?`,
         `Find rise over run from $${formatPoint(start)}$ to $${formatPoint(end)}$. That number multiplies $x$.`,
@@ -92,6 +95,7 @@ const horizontalVertical: Template = {
   difficulty: 2,
   form: "equation",
   suits: ["timed", "chapterTest"],
+  mistakes: ["horizontal-vertical-swapped"],
   make(random) {
     const [x, y] = pickPoint(random);
     const [direction, letter, value, mirrored] = random.pick<[string, "x" | "y", number, Point]>([
@@ -111,6 +115,10 @@ const horizontalVertical: Template = {
     return {
       ...prompt,
       answer,
+      predictedAnswers: [x, y].map((coordinate) => [
+        "horizontal-vertical-swapped",
+        `${letter === "x" ? "y" : "x"}=${coordinate}`,
+      ]),
       hints: [
         `Slide along the line from $${formatPoint([x, y])}$. Which coordinate never changes?`,
         `Both ${points} are on the line. Write an equation that says what they share.`,

@@ -15,6 +15,7 @@ import {
   formatPoint,
   pickPoint,
 } from "../../authoring/plane";
+import { predictSwappedPoint } from "../../authoring/predictions";
 import { step } from "../../authoring/steps";
 import { task } from "../../authoring/tasks";
 import type { Template } from "../../authoring/types";
@@ -33,6 +34,7 @@ const readPoint: Template = {
       stem: `What are the coordinates of point $${label}$? Write them as $(x, y)$.`,
       figure: buildPlane([{ kind: "point", at: [x, y], label }]),
       answer,
+      predictedAnswers: predictSwappedPoint([x, y]),
       hints: [
         `Start where the axes cross. How far ${x > 0 ? "right" : "left"} is $${label}$? That comes first.`,
         `You go ${describeHorizontalMove(x)}, so $x$ is $${x}$. Now count ${y > 0 ? "up" : "down"} to find $y$.`,

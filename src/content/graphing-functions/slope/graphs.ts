@@ -12,6 +12,7 @@ import {
   formatPoint,
   MAX_COORDINATE,
 } from "../../authoring/plane";
+import { predictSlopeMistakes } from "../../authoring/predictions";
 import { step } from "../../authoring/steps";
 import type { Template } from "../../authoring/types";
 import { counted } from "../../authoring/words";
@@ -48,7 +49,7 @@ const readGraph: Template = {
   difficulty: 1,
   form: "number",
   suits: ["timed", "chapterTest"],
-  mistakes: ["slope-run-over-rise"],
+  mistakes: ["slope-run-over-rise", "slope-sign", "slope-rise-only"],
   make(random) {
     const from: Point = [random.int(-4, 1), random.int(-4, 4)];
     const run = random.int(1, 4);
@@ -62,6 +63,7 @@ const readGraph: Template = {
       stem: "What is the slope of this line? Enter an integer or a fraction.",
       figure: buildPlane([buildLinePlot(createLine(from, slope))], [from, to]),
       answer: slope,
+      predictedAnswers: predictSlopeMistakes(rise, run),
       hints: [
         `Count the squares from $${formatPoint(from)}$ to $${formatPoint(to)}$. How far up or down, and how far right?`,
         `You go ${rise > 0 ? "up" : "down"} ${counted(Math.abs(rise), "square")}, so the rise is ${rise > 0 ? "positive" : "negative"}. Count the run, then divide rise by run.`,
@@ -79,6 +81,7 @@ const classify: Template = {
   difficulty: 1,
   form: "choice",
   suits: ["timed"],
+  mistakes: ["horizontal-vertical-swapped", "slope-sign"],
   make(random) {
     const { name, riseSign, runSign, reason } = random.pick(SLOPE_KINDS);
     const from: Point = [random.intExcept(-4, 2, 0), random.signed(1, 2)];
@@ -90,6 +93,10 @@ const classify: Template = {
       figure: buildPlane([{ kind: "line", ...createStandardLine(from, rise, -run) }]),
       choices: SLOPE_KINDS.map((kind) => kind.name),
       answer: name,
+      predictedAnswers:
+        rise * run === 0
+          ? [["horizontal-vertical-swapped", rise === 0 ? "Undefined" : "Zero"]]
+          : [["slope-sign", rise > 0 ? "Negative" : "Positive"]],
       hints: [
         `Stand on the line at $${formatPoint(from)}$ and try to walk to the right. What happens?`,
         `Find the rise and the run from $${formatPoint(from)}$ to $${formatPoint(to)}$. What is rise divided by run?`,
@@ -104,7 +111,7 @@ const riseAndRun: Template = {
   difficulty: 1,
   form: "number",
   suits: ["timed"],
-  mistakes: ["slope-run-over-rise"],
+  mistakes: ["slope-run-over-rise", "slope-sign", "slope-rise-only"],
   make(random) {
     const rise = random.signed(1, 12);
     const run = random.intExcept(2, 8, Math.abs(rise));
@@ -113,6 +120,7 @@ const riseAndRun: Template = {
     return {
       stem: `To get from one point on a line to another, you go ${moves.join(" and ")}. What is the slope of the line? Enter an integer or a fraction.`,
       answer: fraction(rise, run),
+      predictedAnswers: predictSlopeMistakes(rise, run),
       hints: [
         `Is “${vertical}” the rise or the run? Is it positive or negative?`,
         `The rise is $${rise}$. It goes on top, and the run goes underneath.`,

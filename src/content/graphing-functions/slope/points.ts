@@ -41,7 +41,7 @@ const zeroOrUndefined: Template = {
   difficulty: 2,
   form: "number",
   suits: ["timed"],
-  mistakes: ["slope-run-over-rise"],
+  mistakes: ["slope-run-over-rise", "horizontal-vertical-swapped"],
   make(random) {
     const from = pickPoint(random, 8);
     const distance = random.signed(2, 7);
@@ -50,6 +50,7 @@ const zeroOrUndefined: Template = {
     return {
       ...buildSlopeTask(from, to),
       answer: isVertical ? "undefined" : 0,
+      predictedAnswers: [["horizontal-vertical-swapped", isVertical ? "0" : "undefined"]],
       hints: [
         `Both points have $${isVertical ? `x=${from[0]}` : `y=${from[1]}`}$. What does the line through them look like?`,
         `Work out the top and the bottom of $${formatSlopeQuotient(from, to)}$. Can you do that division?`,

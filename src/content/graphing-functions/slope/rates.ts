@@ -3,6 +3,7 @@ import type { Markup } from "../../../domain/typeset/markup";
 import { formatReduction, formatSlopeQuotient } from "../../authoring/lines";
 import { bracketed, fraction, math } from "../../authoring/math";
 import { buildPlane, buildPointTable, formatPoint } from "../../authoring/plane";
+import { predictSlopeMistakes } from "../../authoring/predictions";
 import { step } from "../../authoring/steps";
 import type { Template } from "../../authoring/types";
 
@@ -70,7 +71,7 @@ const tableRate: Template = {
   difficulty: 2,
   form: "number",
   suits: ["chapterTest"],
-  mistakes: ["slope-run-over-rise"],
+  mistakes: ["slope-run-over-rise", "slope-sign", "slope-rise-only"],
   make(random) {
     const [x, y] = [random.int(-4, 4), random.int(-9, 12)];
     const rise = random.signed(1, 12);
@@ -80,6 +81,7 @@ const tableRate: Template = {
       stem: "This table shows a linear function. What is its rate of change? Enter an integer or a fraction.",
       figure: buildPointTable([0, 1, 2, random.int(3, 5)].map(getRow)),
       answer: fraction(rise, run),
+      predictedAnswers: predictSlopeMistakes(rise, run),
       hints: [
         `Watch both columns. $x$ goes from $${x}$ to $${x + run}$, which is more than one step.`,
         `In the first two rows, $y$ changes by $${y + rise}-${bracketed(y)}$. Divide that by the change in $x$.`,
@@ -96,6 +98,7 @@ const storyRate: Template = {
   name: "story-rate",
   difficulty: 2,
   form: "number",
+  mistakes: ["slope-run-over-rise", "slope-sign", "slope-rise-only"],
   make(random) {
     const { event, state, unit, time, rates, starts } = random.pick(STEADY_CHANGES);
     const rate = random.int(rates[0], rates[1]);
@@ -106,6 +109,7 @@ const storyRate: Template = {
     return {
       stem: `${event} at a steady rate. After ${t1} ${time}s, ${state} ${y1} ${unit}. After ${t2} ${time}s, ${state} ${y2} ${unit}.\nWhat is the rate of change in ${unit} per ${time}? Enter a number, negative for a decrease.`,
       answer: rate,
+      predictedAnswers: predictSlopeMistakes(y2 - y1, t2 - t1),
       hints: [
         `How big is the change from ${y1} to ${y2} ${unit}? How many ${time}s does it take?`,
         `Work out $${y2}-${y1}$, and divide it by the time that passed.`,
@@ -120,6 +124,7 @@ const averageRate: Template = {
   difficulty: 3,
   form: "number",
   suits: ["chapterTest"],
+  mistakes: ["slope-run-over-rise", "slope-sign", "slope-rise-only"],
   make(random) {
     const b = random.int(-5, 5);
     const c = random.int(-8, 8);
@@ -131,6 +136,7 @@ const averageRate: Template = {
     return {
       stem: `Find the average rate of change of this function from $x=${x1}$ to $x=${x2}$. Enter a number.\n$f(x)=${math`x^2 + ${b}x + ${c}`}$`,
       answer: x1 + x2 + b,
+      predictedAnswers: predictSlopeMistakes(evaluateAt(x2) - evaluateAt(x1), x2 - x1),
       hints: [
         `You need the slope between two points of the graph: the one at $x=${x1}$ and the one at $x=${x2}$.`,
         `Find $f(${x1})$ and $f(${x2})$. Then divide the change in output by the change in $x$.`,
@@ -152,6 +158,7 @@ const curveRate: Template = {
   name: "curve-rate",
   difficulty: 3,
   form: "number",
+  mistakes: ["slope-run-over-rise", "slope-sign", "slope-rise-only"],
   make(random) {
     const a = random.sign();
     const [h, k] = [random.int(-2, 2), -a * random.int(4, 5)];
@@ -163,6 +170,7 @@ const curveRate: Template = {
       stem: `Find the average rate of change of this curve from $x=${from[0]}$ to $x=${to[0]}$. Enter a number.`,
       figure: buildPlane([{ kind: "parabola", a, vertex: [h, k] }], [from, to]),
       answer: fraction(to[1] - from[1], to[0] - from[0]),
+      predictedAnswers: predictSlopeMistakes(to[1] - from[1], to[0] - from[0]),
       hints: [
         `Picture a straight line joining the dots at $x=${from[0]}$ and $x=${to[0]}$. You want its slope.`,
         `The left dot is $${formatPoint(from)}$. Read the right dot, then find rise over run.`,

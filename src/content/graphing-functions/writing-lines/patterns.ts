@@ -12,6 +12,7 @@ const directVariation: Template = {
   difficulty: 2,
   form: "equation",
   suits: ["timed", "chapterTest"],
+  mistakes: ["divide-upside-down"],
   make(random) {
     const constant = random.coin() ? fraction(random.signed(2, 9), 1) : pickFractionalSlope(random);
     const { rise, run } = splitSlope(constant);
@@ -21,6 +22,7 @@ const directVariation: Template = {
     return {
       stem: `$y$ varies directly with $x$, and $y=${y}$ when $x=${x}$. Write the direct variation equation, in the form $y=kx$.`,
       answer,
+      predictedAnswers: [["divide-upside-down", math`y = ${constant.inverse()}x`]],
       hints: [
         `Direct variation has the form $y=kx$. What do you multiply $${x}$ by to get $${y}$?`,
         `Divide $${y}$ by $${x}$ to find $k$. Then put it into $y=kx$.`,
@@ -40,6 +42,7 @@ const sequenceTerm: Template = {
   name: "sequence-term",
   difficulty: 2,
   form: "number",
+  mistakes: ["sequence-extra-step"],
   make(random) {
     const first = random.intExcept(-9, 25, 0);
     const difference = random.signed(2, 9);
@@ -49,6 +52,7 @@ const sequenceTerm: Template = {
       stem: `Find the ${position}th term of this arithmetic sequence. Enter a number.\n$${terms}, …$`,
       problem: `Find the ${position}th term of the sequence ${terms}`,
       answer: first + (position - 1) * difference,
+      predictedAnswers: [["sequence-extra-step", `${first + position * difference}`]],
       hints: [
         `What is added to get from $${first}$ to $${first + difference}$? How many of those jumps reach the ${position}th term?`,
         `Start at $${first}$ and make $${position - 1}$ jumps of $${difference}$.`,
@@ -62,6 +66,7 @@ const sequenceRule: Template = {
   difficulty: 3,
   form: "equivalent",
   suits: ["chapterTest"],
+  mistakes: ["sequence-extra-step"],
   make(random) {
     const first = random.intExcept(-9, 25, 0);
     const difference = random.signed(2, 9);
@@ -69,6 +74,7 @@ const sequenceRule: Template = {
     return {
       stem: `Write an expression for the $n$th term of this arithmetic sequence. Use $n$, starting from $n=1$.\n$${formatFirstTerms(first, difference)}, …$`,
       answer: math`${difference}n + ${first - difference}`,
+      predictedAnswers: [["sequence-extra-step", math`${difference}n + ${first}`]],
       hints: [
         `Find the common difference. What is added to get from $${first}$ to $${first + difference}$?`,
         `Start with $${first}$, and add $${difference}$ once for each of the $n-1$ jumps.`,

@@ -16,6 +16,7 @@ import {
 } from "../../authoring/lines";
 import { bracketed, formatProduct, inline, written } from "../../authoring/math";
 import { buildPlane, buildPointTable, formatPoint } from "../../authoring/plane";
+import { predictLineMistakes } from "../../authoring/predictions";
 import { step, workedSteps } from "../../authoring/steps";
 import type { Template } from "../../authoring/types";
 
@@ -63,7 +64,7 @@ const fromGraph: Template = {
   difficulty: 1,
   form: "slope-intercept",
   suits: ["chapterTest"],
-  mistakes: ["slope-intercept-swapped"],
+  mistakes: ["slope-intercept-swapped", "slope-sign", "slope-run-over-rise"],
   make(random) {
     const line = pickGraphedLine(random);
     const [start, end] = getGridPoints(line);
@@ -71,6 +72,7 @@ const fromGraph: Template = {
       stem: `Write the equation of this line. ${FORM_INSTRUCTION}`,
       figure: buildPlane([buildLinePlot(line)], [start, end]),
       answer: formatLine(line),
+      predictedAnswers: predictLineMistakes(line),
       hints: [
         `The dot at $${formatPoint(start)}$ is on the $y$-axis. Does it give you $m$ or $b$?`,
         `You have $b=${line.intercept}$. For $m$, count rise over run from there to $${formatPoint(end)}$.`,
@@ -123,7 +125,7 @@ const fromTable: Template = {
   difficulty: 2,
   form: "slope-intercept",
   suits: ["placement"],
-  mistakes: ["point-as-intercept"],
+  mistakes: ["point-as-intercept", "slope-sign", "slope-run-over-rise", "slope-intercept-swapped"],
   make(random) {
     const line = { slope: pickSlope(random), intercept: random.signed(1, 9) };
     const { run } = splitSlope(line.slope);
@@ -135,6 +137,10 @@ const fromTable: Template = {
       stem: `Write the equation of the line that fits this table. ${FORM_INSTRUCTION}`,
       figure: buildPointTable([0, 1, 2, 3].map(getRow)),
       answer: formatLine(line),
+      predictedAnswers: [
+        ["point-as-intercept", formatLine({ ...line, intercept: getRow(0)[1] })],
+        ...predictLineMistakes(line),
+      ],
       hints: [
         `Each row is a point. Use ${rows} to find the slope.`,
         `The slope is $${formatSlopeQuotient(getRow(0), getRow(1))}$. Put it into point-slope form with any row, then get $y$ alone.`,

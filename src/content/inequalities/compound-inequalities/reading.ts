@@ -2,6 +2,7 @@ import type { Endpoint } from "../../../domain/models/figure";
 import type { Markup } from "../../../domain/typeset/markup";
 import { shuffledChoices } from "../../authoring/choices";
 import { isStrict } from "../../authoring/inequalities";
+import { predictBoundaryMistakes } from "../../authoring/predictions";
 import { step } from "../../authoring/steps";
 import type { Template } from "../../authoring/types";
 import { between, drawBounds, outside } from "./bounds";
@@ -15,7 +16,7 @@ const readGraph: Template = {
   difficulty: 1,
   form: "inequality",
   suits: ["timed", "chapterTest"],
-  mistakes: ["and-or-swapped", "boundary-changed"],
+  mistakes: ["and-or-swapped", "boundary-changed", "boundary-misread"],
   make(random) {
     const bounds = drawBounds(random);
     const low = { at: bounds.low, open: isStrict(bounds.lowSymbol) };
@@ -32,6 +33,7 @@ const readGraph: Template = {
       stem: "Write the compound inequality that this graph shows. Use $x$.",
       figure: { kind: "number-line", axis: { min: low.at - 2, max: high.at + 2 }, intervals },
       answer,
+      predictedAnswers: predictBoundaryMistakes(answer),
       hints: [
         `Is the shading between $${low.at}$ and $${high.at}$, or outside them?`,
         `The graph is ${shading}. Then check which of $${low.at}$ and $${high.at}$ are included.`,
@@ -85,7 +87,7 @@ const intervalNotation: Template = {
   difficulty: 2,
   form: "choice",
   suits: ["timed"],
-  mistakes: ["boundary-changed"],
+  mistakes: ["boundary-changed", "boundary-misread"],
   make(random) {
     const bounds = drawBounds(random);
     const { low, high, lowSymbol, highSymbol } = bounds;
@@ -94,13 +96,15 @@ const intervalNotation: Template = {
       `$${opensRound ? "(" : "["}${low}, ${high}${closesRound ? ")" : "]"}$`;
     const explain = (end: number, open: boolean): Markup =>
       `$${end}$ is ${open ? "left out, so it gets a parenthesis" : "included, so it gets a square bracket"}.`;
+    const distractors = [
+      interval(!lowOpen, !highOpen),
+      interval(!lowOpen, highOpen),
+      interval(lowOpen, !highOpen),
+    ];
     return {
       stem: `Which is this inequality in interval notation?\n$${between(bounds)}$`,
-      ...shuffledChoices(random, interval(lowOpen, highOpen), [
-        interval(!lowOpen, !highOpen),
-        interval(!lowOpen, highOpen),
-        interval(lowOpen, !highOpen),
-      ]),
+      ...shuffledChoices(random, interval(lowOpen, highOpen), distractors),
+      predictedAnswers: distractors.map((choice) => ["boundary-misread", choice]),
       hints: [
         `Can $x$ equal $${low}$? Can it equal $${high}$?`,
         `The symbol next to $${low}$ is $${lowSymbol}$. A square bracket goes with $<=$, and a parenthesis goes with $<$.`,

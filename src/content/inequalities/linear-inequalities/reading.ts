@@ -1,5 +1,6 @@
 import { anySymbol, isLess, isStrict } from "../../authoring/inequalities";
 import { math } from "../../authoring/math";
+import { predictComparatorMistakes } from "../../authoring/predictions";
 import { step, workedSteps } from "../../authoring/steps";
 import { bill, person } from "../../authoring/stories";
 import type { Template } from "../../authoring/types";
@@ -33,7 +34,7 @@ const readNumberLine: Template = {
   difficulty: 1,
   form: "inequality",
   suits: ["timed", "chapterTest"],
-  mistakes: ["boundary-changed"],
+  mistakes: ["boundary-changed", "boundary-misread", "direction-misread"],
   make(random) {
     const at = random.int(-9, 9);
     const min = at - random.int(2, 6);
@@ -49,6 +50,7 @@ const readNumberLine: Template = {
         intervals: [isLess(symbol) ? { to: end } : { from: end }],
       },
       answer,
+      predictedAnswers: predictComparatorMistakes(answer),
       hints: [
         `Look at the circle at $${at}$. Is it open or closed, and which way does the shading go?`,
         `The shaded numbers are ${size} than $${at}$. Only a closed circle adds “or equal to.”`,
@@ -69,7 +71,7 @@ const translateLimit: Template = {
   difficulty: 2,
   form: "inequality",
   suits: ["chapterTest"],
-  mistakes: ["boundary-changed"],
+  mistakes: ["boundary-changed", "boundary-misread", "direction-misread"],
   make(random) {
     const [opening, unit, quantity, limits, min, max] = random.pick(RULES);
     const [words, symbol] = random.pick([...limits]);
@@ -80,6 +82,7 @@ const translateLimit: Template = {
       stem: `${opening} ${words} ${limit} ${unit}. Write this as an inequality, with $x$ for the ${quantity}.`,
       answer,
       acceptForms: isNeverNegative ? [`0<${answer}`, `0<=${answer}`] : [],
+      predictedAnswers: predictComparatorMistakes(answer),
       hints: [
         `Which one follows the rule: $${limit - 1}$ or $${limit + 1}$?`,
         `Numbers ${isLess(symbol) ? "below" : "above"} $${limit}$ work. Now decide whether “${words} ${limit}” allows $${limit}$ itself.`,
@@ -99,6 +102,7 @@ const budgetStory: Template = {
   difficulty: 3,
   form: "number",
   suits: ["chapterTest"],
+  mistakes: ["budget-rounded-up"],
   make(random) {
     const { seller, fee, feeFor, rate, unit, count } = bill(random);
     const budget = fee + rate * count + random.int(1, rate - 1);
@@ -107,6 +111,7 @@ const budgetStory: Template = {
     return {
       stem: `${seller} charges ${money(fee)} for ${feeFor}, plus ${money(rate)} per ${unit}. ${name} can spend at most ${money(budget)}. What is the greatest whole number of ${unit}s that ${name} can pay for?`,
       answer: count,
+      predictedAnswers: [["budget-rounded-up", `${count + 1}`]],
       hints: [
         `The cost of $x$ ${unit}s, with the ${money(fee)}, has to be ${money(budget)} or less.`,
         `Solve $${inequality}$. Then think about which way to round.`,

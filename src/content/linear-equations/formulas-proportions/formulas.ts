@@ -88,7 +88,7 @@ const nextFormulaStep: Template = {
   name: "next-formula-step",
   difficulty: 2,
   form: "choice",
-  mistakes: ["move-term-keep-sign", "divide-some-terms"],
+  mistakes: ["move-term-keep-sign", "divide-some-terms", "subtract-coefficient"],
   make(random) {
     const [whole, letter, other] = threeLetters(random);
     const a = random.int(2, 9);
@@ -102,9 +102,9 @@ const nextFormulaStep: Template = {
         reason: `${move}.`,
         right: math`${whole} - ${b}${other} = ${target}`,
         wrong: [
-          math`${whole} + ${b}${other} = ${target}`,
-          math`${whole}/${a} = ${letter} + ${b}${other}`,
-          math`${whole} - ${a} = ${letter} + ${b}${other}`,
+          ["move-term-keep-sign", math`${whole} + ${b}${other} = ${target}`],
+          ["divide-some-terms", math`${whole}/${a} = ${letter} + ${b}${other}`],
+          ["subtract-coefficient", math`${whole} - ${a} = ${letter} + ${b}${other}`],
         ],
       }),
       hints: [`What is in the way of $${target}$ being alone on its side?`, `${move}.`],

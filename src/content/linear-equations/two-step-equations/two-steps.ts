@@ -111,7 +111,11 @@ const nextStep: Template = {
         from: math`${a}x + ${b} = ${c}`,
         reason: `${undoAdding(b)}.`,
         right: math`${a}x = ${c - b}`,
-        wrong: [math`${a}x = ${c + b}`, math`${a}x = ${c}`, math`x + ${b} = ${c / a}`],
+        wrong: [
+          ["move-term-keep-sign", math`${a}x = ${c + b}`],
+          ["change-one-side-only", math`${a}x = ${c}`],
+          ["divide-some-terms", math`x + ${b} = ${c / a}`],
+        ],
       }),
       hints: [
         `A correct step does the same thing to all of ${inline`${a}x + ${b}`} and to $${c}$.`,

@@ -1,6 +1,7 @@
 import type { Random } from "../../../domain/random";
 import type { Markup } from "../../../domain/typeset/markup";
 import { isLess, isStrict } from "../../authoring/inequalities";
+import { predictComparatorMistakes } from "../../authoring/predictions";
 import { step, workedSteps } from "../../authoring/steps";
 import { person } from "../../authoring/stories";
 import type { Template } from "../../authoring/types";
@@ -61,6 +62,7 @@ const remainingBudget: Template = {
   name: "remaining-budget",
   difficulty: 2,
   form: "number",
+  mistakes: ["budget-rounded-up"],
   make(random) {
     const { xGoods, yGoods, xPrice, yPrice, sentence } = pickPriceList(random);
     const [x, y] = [random.int(2, 5), random.int(2, 9)];
@@ -70,6 +72,7 @@ const remainingBudget: Template = {
     return {
       stem: `${sentence} ${name} has ${money(budget)} for $x$ ${xGoods} and $y$ ${yGoods}.\n$${xPrice}x+${yPrice}y<=${budget}$\nAfter buying ${x} ${xGoods}, what is the greatest whole number of ${yGoods} that ${name} can buy?`,
       answer: y,
+      predictedAnswers: [["budget-rounded-up", `${y + 1}`]],
       hints: [
         `How much of the ${money(budget)} is left after ${x} ${xGoods}?`,
         `Put $${x}$ in place of $x$, and solve $${substituted}$. The answer has to be a whole number.`,
@@ -88,6 +91,7 @@ const budgetConstraint: Template = {
   difficulty: 3,
   form: "inequality",
   suits: ["chapterTest"],
+  mistakes: ["boundary-misread", "direction-misread"],
   make(random) {
     const { xGoods, yGoods, xPrice, yPrice, sentence } = pickPriceList(random);
     const [action, goal, limitWords, comparator] = random.pick(GOALS);
@@ -97,6 +101,7 @@ const budgetConstraint: Template = {
     return {
       stem: `${sentence} ${person(random)} ${action} $x$ ${xGoods} and $y$ ${yGoods}, and ${goal} ${limitWords} ${money(limit)}. Write this as one inequality.`,
       answer,
+      predictedAnswers: predictComparatorMistakes(answer),
       hints: [
         `How many dollars are $x$ ${xGoods} at ${money(xPrice)} each? What about the ${yGoods}?`,
         `The total is $${total}$. Which symbol means “${limitWords}”?`,

@@ -13,6 +13,7 @@ import {
 } from "../../authoring/lines";
 import { fraction, math } from "../../authoring/math";
 import { buildPlane, formatPoint } from "../../authoring/plane";
+import { predictComparatorMistakes } from "../../authoring/predictions";
 import { step, undoAdding } from "../../authoring/steps";
 import { scaleLine } from "../../authoring/systems";
 import { task } from "../../authoring/tasks";
@@ -36,6 +37,7 @@ const boundaryAndShading: Template = {
   difficulty: 1,
   form: "choice",
   suits: ["timed"],
+  mistakes: ["boundary-misread", "direction-misread"],
   make(random) {
     const line = { slope: pickSlope(random), intercept: random.int(-9, 9) };
     const comparator = random.pick(COMPARATORS);
@@ -43,6 +45,10 @@ const boundaryAndShading: Template = {
       stem: `What does the graph of this inequality look like?\n$${formatLine(line, comparator)}$`,
       choices: COMPARATORS.map(describeGraph),
       answer: describeGraph(comparator),
+      predictedAnswers: predictComparatorMistakes(comparator).map(([id, misread]) => [
+        id,
+        describeGraph(misread as InequalityComparator),
+      ]),
       hints: [
         `Does $${comparator}$ let $y$ be equal to $${formatRule(line)}$? That decides the kind of line.`,
         `You want the points where $y$ is ${isLess(comparator) ? "less" : "greater"} than it is on the line. Are they higher or lower?`,
@@ -60,6 +66,7 @@ const oneVariableRegion: Template = {
   difficulty: 1,
   form: "inequality",
   suits: ["timed"],
+  mistakes: ["boundary-misread", "direction-misread", "horizontal-vertical-swapped"],
   make(random) {
     const letter = random.pick(["x", "y"] as const);
     const boundary = random.signed(1, 4);
@@ -69,6 +76,10 @@ const oneVariableRegion: Template = {
       stem: "Write the inequality that this graph shows. It needs only one letter.",
       figure: buildPlane([{ ...buildConstantPlot(letter, boundary), comparator }]),
       answer,
+      predictedAnswers: [
+        ...predictComparatorMistakes(answer),
+        ["horizontal-vertical-swapped", `${letter === "x" ? "y" : "x"}${comparator}${boundary}`],
+      ],
       hints: [
         `The boundary crosses the $${letter}$-axis at $${boundary}$. What is its equation?`,
         `Start from $${letter}=${boundary}$. Are the shaded $${letter}$-values greater or less? Only a solid line adds “or equal to.”`,
@@ -92,6 +103,7 @@ const fromGraph: Template = {
   difficulty: 2,
   form: "inequality",
   suits: ["placement", "chapterTest"],
+  mistakes: ["boundary-misread", "direction-misread"],
   make(random) {
     const line = pickGraphedLine(random);
     const comparator = random.pick(COMPARATORS);
@@ -102,6 +114,7 @@ const fromGraph: Template = {
       stem: `The boundary line goes through $${formatPoint(start)}$ and $${formatPoint(end)}$. Write the inequality that this graph shows.`,
       figure: buildPlane([buildLinePlot(line, comparator)]),
       answer,
+      predictedAnswers: predictComparatorMistakes(answer),
       hints: [
         `First write the boundary as $y=mx+b$. The point $${formatPoint(start)}$ gives you $b$.`,
         `The boundary is $${formatLine(line)}$. Choose a symbol: is the line solid or dashed, and which side is shaded?`,
@@ -148,6 +161,7 @@ const matchSystem: Template = {
   difficulty: 2,
   form: "choice",
   suits: ["chapterTest"],
+  mistakes: ["direction-misread"],
   make(random) {
     const [risingLine, fallingLine] = pickCrossingLines(random);
     const rising = { line: risingLine, comparator: random.pick(COMPARATORS) };
@@ -155,14 +169,12 @@ const matchSystem: Template = {
     /** A sign of −1 shades the other side of that line. */
     const formatChoice = (risingSign: number, fallingSign: number): string =>
       `$${formatLine(risingLine, scaledSymbol(rising.comparator, risingSign))}, ${formatLine(fallingLine, scaledSymbol(falling.comparator, fallingSign))}$`;
+    const distractors = [formatChoice(-1, 1), formatChoice(1, -1), formatChoice(-1, -1)];
     return {
       stem: "The solutions are where the two shadings overlap. Which system is this?",
       figure: buildPlane([rising, falling].map(buildHalfPlanePlot)),
-      ...shuffledChoices(random, formatChoice(1, 1), [
-        formatChoice(-1, 1),
-        formatChoice(1, -1),
-        formatChoice(-1, -1),
-      ]),
+      ...shuffledChoices(random, formatChoice(1, 1), distractors),
+      predictedAnswers: distractors.map((choice) => ["direction-misread", choice]),
       hints: [
         `Take one line at a time. The one that goes uphill is $${formatLine(risingLine)}$.`,
         `The overlap is ${describeSide(rising.comparator)} the uphill line, so you need $${formatHalfPlane(rising)}$. Now check the downhill line.`,

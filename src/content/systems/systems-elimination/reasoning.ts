@@ -81,13 +81,11 @@ const equivalentSystem: Template = {
     );
     const scaled = scaleLine(second, factor);
     const formatChoice = (line: StandardLine): string => `$${formatSystem([first, line])}$`;
+    const distractors = listPartlyScaledLines(second, factor).map(formatChoice);
     return {
       stem: `Which system has the same solution as this one?\n$${formatSystem([first, second])}$`,
-      ...shuffledChoices(
-        random,
-        formatChoice(scaled),
-        listPartlyScaledLines(second, factor).map(formatChoice),
-      ),
+      ...shuffledChoices(random, formatChoice(scaled), distractors),
+      predictedAnswers: distractors.map((choice) => ["scale-some-terms", choice]),
       hints: [
         `Only $${formatStandardLine(second)}$ has changed. What can you do to an equation without changing its solutions?`,
         `${inline`${second.a}x`} was multiplied by $${factor}$. Do the same to the other two terms.`,

@@ -15,6 +15,7 @@ import {
   formatPoint,
   pickPoint,
 } from "../../authoring/plane";
+import { formatAsChoices, predictSwappedPoint } from "../../authoring/predictions";
 import { step } from "../../authoring/steps";
 import { formatSystem, pickSystem, scaleLine } from "../../authoring/systems";
 import type { Template } from "../../authoring/types";
@@ -47,6 +48,7 @@ const testPair: Template = {
   difficulty: 1,
   form: "choice",
   suits: ["chapterTest"],
+  mistakes: ["coordinates-swapped"],
   make(random) {
     const solution = pickPoint(random);
     const [x, y] = solution;
@@ -65,6 +67,7 @@ const testPair: Template = {
     return {
       stem: `Which pair is the solution of this system?\n$${formatSystem(system)}$`,
       ...shuffledChoices(random, formatChoice(solution), distractors.map(formatChoice)),
+      predictedAnswers: formatAsChoices(predictSwappedPoint(solution)),
       hints: [
         `Making $${formatStandardLine(system[0])}$ true is not enough. The pair has to work in both equations.`,
         `Put each pair into the first equation. Test the ones that pass in $${formatStandardLine(system[1])}$.`,
@@ -84,6 +87,7 @@ const readIntersection: Template = {
   difficulty: 1,
   form: "pair",
   suits: ["timed", "chapterTest"],
+  mistakes: ["coordinates-swapped"],
   make(random) {
     const [x, y] = pickPoint(random, 4);
     // Slopes of opposite sign cross at a wide angle, which keeps the intersection legible.
@@ -92,6 +96,7 @@ const readIntersection: Template = {
       stem: "This is the graph of a system. What is its solution? Write it as $(x, y)$.",
       figure: buildPlane(slopes.map((slope) => buildLinePlot(createLine([x, y], slope)))),
       answer: formatPoint([x, y]),
+      predictedAnswers: predictSwappedPoint([x, y]),
       hints: [
         `The solution is on both lines. Look ${y > 0 ? "above" : "below"} the $x$-axis, on the ${x > 0 ? "right" : "left"}.`,
         `The lines cross where $x$ is $${x}$. Read the $y$-value of that point.`,

@@ -10,6 +10,7 @@ import {
 } from "../../authoring/lines";
 import { formatProduct, fraction, inline, math, sumOf } from "../../authoring/math";
 import { formatPoint, pickPoint } from "../../authoring/plane";
+import { predictSwappedPoint } from "../../authoring/predictions";
 import { step, workedSteps } from "../../authoring/steps";
 import { twoPeople } from "../../authoring/stories";
 import { buildSystemTask, formatSystem, pickSystem, scaleLine } from "../../authoring/systems";
@@ -154,6 +155,7 @@ const totalStory: Template = {
   name: "total-story",
   difficulty: 3,
   form: "pair",
+  mistakes: ["coordinates-swapped"],
   make(random) {
     const [first, second] = twoPeople(random);
     const [verb, items] = random.pick(TALLIES);
@@ -166,6 +168,7 @@ const totalStory: Template = {
     return {
       stem: `${first} ${verb} $x$ ${items} and ${second} ${verb} $y$. Together they ${verb} ${x + y}. ${second}’s number is ${Math.abs(offset)} ${offset > 0 ? "more" : "less"} than ${factor} times ${first}’s.\nFind both numbers. Write them as $(x, y)$.`,
       answer: formatPoint([x, y]),
+      predictedAnswers: predictSwappedPoint([x, y]),
       hints: [
         `Write one equation for the total of ${x + y}, and another that compares ${second} with ${first}.`,
         `The comparison is $${comparison}$. Substitute it into $x+y=${x + y}$.`,

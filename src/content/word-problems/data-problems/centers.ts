@@ -109,11 +109,13 @@ const listMedian: Template = {
   difficulty: 1,
   form: "number",
   suits: ["timed"],
+  mistakes: ["median-unsorted"],
   make(random) {
     const values = random.shuffle(range(10, 36)).slice(0, random.int(5, 6));
     return {
       stem: `These are ${random.pick(LIST_SUBJECTS)}. What is the **median**? Enter a number.\n$${values.join(", ")}$`,
       answer: median(values),
+      predictedAnswers: [["median-unsorted", `${median(values.slice(2, -2))}`]],
       hints: [
         `Put the values in order first, starting with $${Math.min(...values)}$.`,
         describeMedianPosition(values.length),

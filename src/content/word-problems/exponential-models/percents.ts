@@ -104,12 +104,14 @@ const writeModel: Template = {
   difficulty: 2,
   form: "equation",
   suits: ["placement", "chapterTest"],
+  mistakes: ["percent-as-factor"],
   make(random) {
     const { quantity, period, start, percent, equation } = pickPercentModel(random);
     const rate = Math.abs(percent);
     return {
       stem: `${capitalized(quantity)} starts at ${grouped(start)} and ${percent > 0 ? "rises" : "falls"} by ${rate}% each ${period}. Write an equation for the amount $y$ after $x$ ${period}s.`,
       answer: equation,
+      predictedAnswers: [["percent-as-factor", `y=${start}(${written(rate / 100)})^x`]],
       hints: [
         `Use $y=a(b)^x$. After a ${percent > 0 ? "rise" : "fall"} of ${rate}%, what percent of the old amount do you have?`,
         `The start $a$ is $${start}$. The factor $b$ is $1${percent > 0 ? "+" : "-"}${written(rate / 100)}$.`,

@@ -34,6 +34,7 @@ const geometricTerm: Template = {
   difficulty: 2,
   form: "number",
   suits: ["chapterTest"],
+  mistakes: ["sequence-extra-step"],
   make(random) {
     const [first, ratio] = [random.signed(1, 6), random.pick([2, 2, 3, -2])];
     const position = ratio === 3 ? 6 : random.int(6, 8);
@@ -42,6 +43,7 @@ const geometricTerm: Template = {
       stem: `Find the ${position}th term of this geometric sequence. Enter a number.\n$${terms}, …$`,
       problem: `Find the ${position}th term of the sequence ${terms}`,
       answer: first * ratio ** (position - 1),
+      predictedAnswers: [["sequence-extra-step", `${first * ratio ** position}`]],
       hints: [
         `What do you multiply $${first}$ by to get $${first * ratio}$? How many jumps reach the ${position}th term?`,
         `The ratio is $${ratio}$. Start at $${first}$ and multiply by it ${position - 1} times.`,
@@ -54,6 +56,7 @@ const geometricRule: Template = {
   name: "geometric-rule",
   difficulty: 3,
   form: "equivalent",
+  mistakes: ["sequence-extra-step"],
   make(random) {
     const ratio = random.int(2, 5);
     const first = random.sign() * random.intExcept(2, 7, ratio);
@@ -62,6 +65,7 @@ const geometricRule: Template = {
       stem: `Write an expression for the $n$th term of this geometric sequence. Use $n$, starting from $n=1$.\n$${terms}, …$`,
       problem: `Find the nth term of the sequence ${terms}`,
       answer: `${first}(${ratio})^(n-1)`,
+      predictedAnswers: [["sequence-extra-step", `${first}(${ratio})^n`]],
       hints: [
         `Find the common ratio. What do you multiply $${first}$ by to get $${first * ratio}$?`,
         `Start with $${first}$, and multiply by $${ratio}$ once for each of the $n-1$ jumps.`,

@@ -55,7 +55,7 @@ const writeEquation: Template = {
   difficulty: 1,
   form: "equation",
   suits: ["timed", "chapterTest"],
-  mistakes: ["slope-intercept-swapped"],
+  mistakes: ["slope-intercept-swapped", "start-rate-swapped"],
   make(random) {
     const [start, rate] = [5 * random.int(6, 24), random.int(2, 12)];
     const { text, output, direction } = pickLinearStory(random, start, rate);
@@ -63,6 +63,7 @@ const writeEquation: Template = {
     return {
       stem: `${text} Write an equation for $y$, ${output}.`,
       answer,
+      predictedAnswers: [["start-rate-swapped", math`y = ${direction * rate} + ${start}x`]],
       hints: [
         `Which number is there from the start, ${start} or ${rate}? Which one repeats?`,
         `The total change is $${rate}x$. Decide whether to add it to $${start}$ or subtract it.`,

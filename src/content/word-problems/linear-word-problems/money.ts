@@ -77,6 +77,7 @@ const budget: Template = {
   name: "budget",
   difficulty: 2,
   form: "number",
+  mistakes: ["budget-rounded-up"],
   make(random) {
     const { purchase, item } = random.pick(SHOPPING_TRIPS);
     const name = person(random);
@@ -89,6 +90,7 @@ const budget: Template = {
     return {
       stem: `${name} has ${money(total)} and buys ${purchase} for ${money(spent)}. Each ${item} costs ${money(price)}. What is the greatest number of ${item}s that ${name} can buy with the rest?`,
       answer: count,
+      predictedAnswers: [["budget-rounded-up", `${count + 1}`]],
       hints: [
         `The whole trip can cost at most ${money(total)}. How much is left after buying ${purchase}?`,
         `Solve $${inequality}$. Remember that you can’t buy part of a ${item}.`,

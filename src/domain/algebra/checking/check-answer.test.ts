@@ -120,6 +120,11 @@ test.each([
   expect(checkQuestion(question, typed).verdict).toBe(verdict);
 });
 
+test("a unit from the figure is accepted when the stem names none", () => {
+  const question = { form: "number", answer: "5.5", stem: "What is the median of the data?" };
+  expect(checkQuestion(question, "5.5 inches").verdict).toBe("correct");
+});
+
 test.each([
   ["1+".repeat(5000), /too long/],
   [`${"(".repeat(500)}1${")".repeat(500)}`, /too long/],

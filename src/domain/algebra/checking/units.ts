@@ -12,22 +12,14 @@ const KNOWN_UNIT =
 const VALUE_WORD =
   /\d\s*(hundred|thousand|[mb]illion|dozen|half|halves|(?:third|fourth|fifth|sixth|eighth|tenth)s?|squared|cubed|below|negative|repeating|root(?= ?\d))(?:th)?s?\b/i;
 
-/** The spellings of each unit that has a larger or smaller sibling. */
-const CONVERTIBLE_UNITS: readonly RegExp[] = [
-  "seconds?|secs?",
-  "minutes?|mins?",
-  "hours?|hrs?",
-  "days?",
-  "weeks?",
-  "months?",
-  "years?",
-  "inch|inches",
-  "foot|feet|ft",
-  "yards?",
-  "miles?",
-  "cents?|¢",
-  "percent|%",
-].map((spellings) => new RegExp(`(?:^|[^a-z])(?:${spellings})(?![a-z])`, "i"));
+/** The units of time, of length and of money, each with its spellings. */
+const UNITS_BY_DIMENSION: readonly (readonly RegExp[])[] = [
+  ["seconds?|secs?", "minutes?|mins?", "hours?|hrs?", "days?", "weeks?", "months?", "years?"],
+  ["inch|inches", "foot|feet|ft", "yards?", "miles?", "meters?"],
+  ["dollars?", "cents?|¢"],
+].map((units) => units.map((spellings) => new RegExp(`(^|[^a-z])(${spellings})(?![a-z])`, "i")));
+
+const PERCENT = /percent|%/i;
 
 /** Removes the unit after each number. Throws a `MathError` for a word such as "thousand". */
 export function removeUnits(text: string): string {
@@ -45,7 +37,13 @@ export function removeKnownUnits(text: string, expected: string): string {
     );
 }
 
-/** Whether `typed` names a unit that `stem` does not, as "120 minutes" does for "How many hours". */
+/** Whether `typed` has another unit than `stem`, as "120 minutes" has for "How many hours". */
 export function hasOtherUnit(typed: string, stem: string): boolean {
-  return CONVERTIBLE_UNITS.some((unit) => unit.test(typed) && !unit.test(stem));
+  const isOnlyTyped = (unit: RegExp): boolean => unit.test(typed) && !unit.test(stem);
+  return (
+    isOnlyTyped(PERCENT) ||
+    UNITS_BY_DIMENSION.some(
+      (units) => units.some(isOnlyTyped) && units.some((unit) => unit.test(stem)),
+    )
+  );
 }

@@ -55,12 +55,16 @@ function applyExpressionRule(rule: ExpressionRule, line: MathNode, sites: Expr[]
   const results: MathNode[] = [];
   for (const site of sites) {
     for (const rewrite of runRule(() => rule(site))) {
-      if (!firstRewrites.has(site)) firstRewrites.set(site, repeatRule(rule, rewrite));
+      if (!firstRewrites.has(site)) firstRewrites.set(site, rewrite);
       results.push(mapExpressions(line, (expr) => replaceExpr(expr, site, rewrite)));
     }
   }
-  const rewriteAll = (expr: Expr): Expr => firstRewrites.get(expr) ?? mapChildren(expr, rewriteAll);
-  return results.length > 1 ? [...results, mapExpressions(line, rewriteAll)] : results;
+  if (results.length < 2) return results;
+  const rewriteAll = (expr: Expr): Expr => {
+    const rewrite = firstRewrites.get(expr);
+    return rewrite ? repeatRule(rule, rewrite) : mapChildren(expr, rewriteAll);
+  };
+  return [...results, mapExpressions(line, rewriteAll)];
 }
 
 /** Applies `rule` to each relation of `line` separately, then to all of them. */

@@ -2,9 +2,15 @@ import type { Markup } from "../../typeset/markup";
 import type { MistakeEntry } from "./entries/entry";
 import { EXPRESSION_MISTAKES } from "./entries/expressions";
 import { GRAPH_MISTAKES } from "./entries/graphs";
+import { READING_MISTAKES } from "./entries/reading";
 import { SOLVING_MISTAKES } from "./entries/solving";
 
-const ENTRIES = { ...EXPRESSION_MISTAKES, ...SOLVING_MISTAKES, ...GRAPH_MISTAKES };
+const ENTRIES = {
+  ...EXPRESSION_MISTAKES,
+  ...SOLVING_MISTAKES,
+  ...GRAPH_MISTAKES,
+  ...READING_MISTAKES,
+};
 
 /** Attempts store these ids, so they are never renamed. */
 export type MistakeId = keyof typeof ENTRIES;

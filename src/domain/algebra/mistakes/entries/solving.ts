@@ -34,7 +34,7 @@ export const SOLVING_MISTAKES = {
   "divide-upside-down": {
     skillId: "two-step-equations",
     title: "Dividing upside down",
-    cause: "The division was done the wrong way round.",
+    cause: "The division was done the wrong way around.",
     advice: "You divide by the coefficient, so it goes on the bottom.",
   },
   "drop-negative-coefficient": {
