@@ -8,6 +8,7 @@ const MARK = "(?: ?[:)]|\\.(?!\\d))";
 const LEADING_LABEL = new RegExp(
   `^(?:${[
     `(?:${NAME}\\.? ?#? ?|# ?|q)${NUMBER}(?:${MARK}|,?\\s(?![+*/=^<>]))`,
+    "algebra (?:1|i|one)(?:[,:]|(?= [\\w(]| -\\S))",
     "(?:lesson|section|chapter|unit) \\d+(?:[.-]\\d+)?[,:]? ",
     `part [a-h]${MARK}?(?![a-z])`,
     `(?:${NUMBER}|[a-h]|i{1,3}|iv)\\.?\\)`,
@@ -31,7 +32,19 @@ const LABEL_AFTER_INSTRUCTION = /^([a-z ,.-]+[a-z]{3}[.:]\s+)\d{1,3}(?:\)|\.\s)\
 /** "(3) (x+1)" may be problem 3 or a product. "(3) (-4)" and "(3) - (-4)" are arithmetic. */
 const AMBIGUOUS_LABEL = /^\(\d+\)(?= [-([])(?!(?: ?-? ?\(-?[\d.]+\))+$)/;
 
+/** The 5 of "Problem 5 - 2x = 8" or "hw 5 x + 3 = 7" may be a label or part of the math. */
+const AMBIGUOUS_NUMBER = new RegExp(
+  `^(?:(?:${NAME}|#|hw|worksheet|quiz) ?\\d+ - (?![a-z]{3})|(?:hw|worksheet|quiz|step) \\d+ (?:[-(]|[a-z]\\b))`,
+  "i",
+);
+
 export function removeNumbering(text: string): string {
+  if (AMBIGUOUS_NUMBER.test(text)) {
+    throw new MathError(
+      "ambiguous",
+      "I can't tell where the math starts. Type it without the problem's number.",
+    );
+  }
   const rest = text.replace(LEADING_LABEL, "").replace(LEADING_LABEL, "");
   const [unclear] = AMBIGUOUS_LABEL.exec(rest) ?? [];
   if (unclear) {

@@ -4,6 +4,7 @@ import type { Problem } from "../solvers/problem";
 import { cleanText } from "./clean";
 import { refuseAmbiguousDash } from "./dash";
 import { foldLetterCase } from "./letter-case";
+import { refuseMissingSymbol } from "./missing-symbols";
 import { EXPRESSION_READINGS } from "./readings/expressions";
 import { FUNCTION_READINGS } from "./readings/functions";
 import { GRAPH_READINGS } from "./readings/graphs";
@@ -12,6 +13,7 @@ import { STATEMENT_READINGS } from "./readings/statements";
 import { createUnreadableError, toRequest, type Reading, type Request } from "./request";
 import { removeSmallTalk } from "./small-talk";
 import { splitText } from "./split";
+import { hasUnsupportedSense } from "./word-senses";
 
 /** Room for the longest line of math, and as much again for words. */
 const MAX_TEXT_LENGTH = 2 * LIMITS.characters;
@@ -44,8 +46,11 @@ export function readProblem(text: string): Outcome<Problem> {
     if (!text.trim()) throw new MathError("empty", "Nothing has been entered yet.");
     const cleaned = cleanText(text);
     refuseAmbiguousDash(cleaned);
+    refuseMissingSymbol(text, cleaned);
     const pieces = foldLetterCase(splitText(cleaned), !/[a-z]/.test(text));
-    const request = toRequest(removeSmallTalk(pieces));
+    const relevant = removeSmallTalk(pieces);
+    if (hasUnsupportedSense(relevant)) throw createUnreadableError();
+    const request = toRequest(relevant);
     for (const reading of READINGS) {
       const problem = isApplicable(reading, request) && reading.read(request);
       if (problem) return problem;

@@ -1,7 +1,7 @@
 import { MathError } from "../../errors";
 import type { Problem, QuadraticMethod, Statement, Values } from "../../solvers/problem";
 import type { Expr } from "../../syntax/nodes";
-import { variablesOf } from "../../syntax/traverse";
+import { someNode, variablesOf } from "../../syntax/traverse";
 import {
   hasCall,
   isEquation,
@@ -41,11 +41,20 @@ function getNamedMethod(cues: ReadonlySet<Cue>): QuadraticMethod | undefined {
   return cues.has("factor") ? "factoring" : METHOD_CUES.find((cue) => cues.has(cue));
 }
 
+function hasVariablePowerOrRoot(statement: Statement): boolean {
+  return someNode(
+    statement,
+    (part) => (part.kind === "power" || part.kind === "root") && variablesOf(part).length > 0,
+  );
+}
+
 function readSolve({ cues, items }: Request): Problem | undefined {
   const { names, rest } = takeNames(items);
   const statement = toStatement(rest);
   if (!statement || names.length > 1) return undefined;
   if (hasCall(statement)) return undefined;
+  // With no square to undo, "square root" was part of the math and not the name of a method.
+  if (cues.has("square-roots") && !hasVariablePowerOrRoot(statement)) return undefined;
   // "2x + 3 = 7, x = 5" is a problem and an attempted answer, not two conditions.
   const isJoinedByAnd = statement.kind === "list" && statement.joiner === "and";
   if (isJoinedByAnd && statement.items.some(isEquation)) return undefined;
