@@ -9,6 +9,7 @@ import { parse } from "../algebra/syntax/parse";
 import { print } from "../algebra/syntax/print";
 import { checkWork } from "../algebra/work/check-work";
 import { diagnoseAnswer } from "../algebra/work/diagnose-answer";
+import { diagnoseQuestionAnswer } from "../practice/likely-mistake";
 import { escapeMarkup, type Markup } from "../typeset/markup";
 import { formatStudentMath } from "./format-student-math";
 import type { StudentWork } from "./parse-message";
@@ -88,7 +89,7 @@ function reviewAttempt(
 }
 
 function reviewAnswer(walkthrough: Walkthrough, answer: string): Markup {
-  const { key, choices, topic, solution, formatted } = walkthrough;
+  const { key, choices, topic, solution, formatted, question } = walkthrough;
   // The tutor adds the choices of a formatted answer, so the student's own answer is not one of them.
   const gradingKey = formatted?.choices && solution ? getAnswerKey(solution) : { ...key, choices };
   const result = checkQuestion(gradingKey, answer);
@@ -97,7 +98,9 @@ function reviewAnswer(walkthrough: Walkthrough, answer: string): Markup {
     case "correct":
       return `${quoted}\nThat is right. Here is why it works.`;
     case "incorrect": {
-      const mistakeId = topic.problemText && diagnoseAnswer(topic.problemText, answer);
+      const mistakeId = question
+        ? diagnoseQuestionAnswer(question, answer)
+        : topic.problemText && diagnoseAnswer(topic.problemText, answer);
       return mistakeId
         ? `${quoted}\nNot quite. Here is what probably happened. ${explainMistake(mistakeId)}`
         : `${quoted}\nNot quite. Compare each step with your own to see where they part.`;

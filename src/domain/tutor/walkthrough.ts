@@ -56,6 +56,7 @@ export interface Walkthrough {
   readonly topic: TutorTopic;
   /** Set when the engine solves the problem directly. */
   readonly solution?: Solution;
+  readonly question?: Question;
   /** Set when the last two `steps` rewrite the exact answer, as by rounding it. */
   readonly formatted?: FormattedAnswer;
 }
@@ -182,6 +183,7 @@ export function buildQuestionWalkthrough(question: Question): Walkthrough {
     solutionFigure: question.figure ? undefined : solved?.solutionFigure,
     topic: { questionId: question.id, problemText: problem, skillId: question.skillId },
     solution: solved?.solution,
+    question,
   };
 }
 

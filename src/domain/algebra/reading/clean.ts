@@ -1,7 +1,7 @@
 import { normalizeMath } from "../syntax/normalize";
 import { removeBoilerplate } from "./boilerplate";
 import { convertLatex } from "./latex";
-import { removeNumbering } from "./numbering";
+import { refuseAmbiguousNumber, removeNumbering } from "./numbering";
 
 type Respellings = readonly (readonly [RegExp, string])[];
 
@@ -120,6 +120,7 @@ function applyRespellings(text: string, respellings: Respellings): string {
 export function cleanText(text: string): string {
   const plain = convertLatex(normalizeMath(applyRespellings(text, DECORATION)));
   const spaced = plain.replace(/[^\S\n]+/g, " ").trim();
+  refuseAmbiguousNumber(spaced);
   return [PUNCTUATION, SPOKEN_MATH, TERMS].reduce(
     applyRespellings,
     removeBoilerplate(removeNumbering(spaced)),

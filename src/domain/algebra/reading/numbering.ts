@@ -38,13 +38,16 @@ const AMBIGUOUS_NUMBER = new RegExp(
   "i",
 );
 
-export function removeNumbering(text: string): string {
+export function refuseAmbiguousNumber(text: string): void {
   if (AMBIGUOUS_NUMBER.test(text)) {
     throw new MathError(
       "ambiguous",
       "I can't tell where the math starts. Type it without the problem's number.",
     );
   }
+}
+
+export function removeNumbering(text: string): string {
   const rest = text.replace(LEADING_LABEL, "").replace(LEADING_LABEL, "");
   const [unclear] = AMBIGUOUS_LABEL.exec(rest) ?? [];
   if (unclear) {

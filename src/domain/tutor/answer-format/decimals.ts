@@ -5,7 +5,7 @@ import { roundToPlaces } from "../../algebra/exact/round";
 import type { Surd } from "../../algebra/exact/surds";
 import { sameValue, surdOf } from "../../algebra/exact/value";
 import { createUnsupportedError } from "../../algebra/solvers/step-writer";
-import { decimal, negation } from "../../algebra/syntax/build";
+import { decimal } from "../../algebra/syntax/build";
 import { isExpr, type Expr, type MathNode } from "../../algebra/syntax/nodes";
 import { print } from "../../algebra/syntax/print";
 import { mapExpressions, someNode } from "../../algebra/syntax/traverse";
