@@ -81,7 +81,8 @@ test.describe("homework help", () => {
     await page.route(ASK_TUTOR_URL, dropResponse, { times: 1 });
     await sendMessage(page, EQUATION);
     await expect(getText(page, FAILURE_TITLE)).toBeVisible();
-    await askTutor(page, EQUATION);
+    await getButton(page, "Try again").click();
+    await expect(getReplies(page)).toHaveCount(1);
     await expect(getText(page, "1 of 2 asks left")).toBeVisible();
   });
 

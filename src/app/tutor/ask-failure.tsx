@@ -4,7 +4,12 @@ import { CrisisCard } from "../../components/tutor/CrisisCard";
 import { FailureNotice } from "../../components/tutor/FailureNotice";
 import type { AskFailure } from "../../services/tutor.service";
 
-export function AskFailureView({ failure }: { readonly failure: AskFailure }): ReactElement | null {
+interface Props {
+  readonly failure: AskFailure;
+  readonly onRetry: () => void;
+}
+
+export function AskFailureView({ failure, onRetry }: Props): ReactElement | null {
   const navigation = useNavigation();
   if (failure.reason === "crisis") return <CrisisCard />;
   // The composer shows the upgrade prompt whenever no asks are left.
@@ -13,7 +18,7 @@ export function AskFailureView({ failure }: { readonly failure: AskFailure }): R
     <FailureNotice
       decline={failure.reason === "declined" ? failure : undefined}
       onOpenLesson={(skillId) => navigation.navigate("Lesson", { skillId })}
-      onCheckWork={() => navigation.navigate("CheckWork")}
+      onRetry={onRetry}
     />
   );
 }

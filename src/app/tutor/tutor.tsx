@@ -35,6 +35,8 @@ export default function Tutor({ navigation, route }: ScreenProps<"Tutor">): Reac
   const isOnline = useOnline();
   const { tutorAsks } = useRemaining();
   const scrollRef = useRef<ScrollView>(null);
+  // A retry has to work with no asks left, because the lost reply may have used the last one.
+  const [lastSentText, setLastSentText] = useState("");
   const [stepNumber, setStepNumber] = useState(1);
 
   const { exchanges, newestAskId } = conversation;
@@ -44,6 +46,7 @@ export default function Tutor({ navigation, route }: ScreenProps<"Tutor">): Reac
     conversation.isLoaded && !lastExchange && !attachment && failure?.reason !== "crisis";
 
   const sendText = async (message: string): Promise<void> => {
+    setLastSentText(message);
     const result = await sendQuery(
       { ...attachment, text: message, step: stepNumber },
       conversation.threadId,
@@ -123,7 +126,7 @@ export default function Tutor({ navigation, route }: ScreenProps<"Tutor">): Reac
       )}
       {failure && (
         <AutoScrollBlock scrollRef={scrollRef}>
-          <AskFailureView failure={failure} />
+          <AskFailureView failure={failure} onRetry={() => void sendText(lastSentText)} />
         </AutoScrollBlock>
       )}
     </Screen>

@@ -9,10 +9,10 @@ interface Props {
   /** Missing when the server could not be reached. */
   readonly decline?: TutorDecline;
   readonly onOpenLesson: (skillId: SkillId) => void;
-  readonly onCheckWork: () => void;
+  readonly onRetry: () => void;
 }
 
-export function FailureNotice({ decline, onOpenLesson, onCheckWork }: Props): ReactElement {
+export function FailureNotice({ decline, onOpenLesson, onRetry }: Props): ReactElement {
   const skillId = decline?.skillId;
   const lessonAction = skillId && {
     label: `Lesson: ${skillOutline(skillId).title}`,
@@ -22,11 +22,15 @@ export function FailureNotice({ decline, onOpenLesson, onCheckWork }: Props): Re
     <Banner
       tone="warning"
       title="The tutor can't answer right now"
-      message={decline?.message ?? "Try again in a moment. Check my work needs no connection."}
-      action={decline ? lessonAction : { label: "Check my work", onPress: onCheckWork }}
+      message={
+        decline?.message ??
+        "Check your connection. Lessons and Check my work still work without one."
+      }
+      action={decline ? lessonAction : { label: "Try again", onPress: onRetry }}
     >
       <AppText variant="caption" color="muted">
-        This did not use an ask, and your text is still below.
+        {decline ? "This did not use an ask." : "Trying again costs no extra ask."} Your text is
+        still below.
       </AppText>
     </Banner>
   );
