@@ -1,4 +1,4 @@
 const { expo } = require("../app.json");
 
-// The same app, with its image paths seen from this folder.
-module.exports = JSON.parse(JSON.stringify(expo).replaceAll('"./src/', '"../src/'));
+// The same configuration, with its relative paths resolved from this directory.
+module.exports = JSON.parse(JSON.stringify(expo).replaceAll('"./', '"../'));

@@ -21,3 +21,4 @@ jest.mock("expo-audio", () => ({
   setAudioModeAsync: async () => undefined,
   createAudioPlayer: () => ({ play: jest.fn(), seekTo: async () => undefined }),
 }));
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
