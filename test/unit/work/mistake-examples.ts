@@ -204,7 +204,10 @@ export const MISTAKE_EXAMPLES = {
   "coordinates-swapped": ["x+y=7, x-y=3 | (2, 5)", "Find the x-intercept of 2x+3y=6 | (0, 3)"],
   "point-slope-sign": ["Write the line with slope 2 through (3, 4) | y-4=2(x+3)"],
   "point-as-intercept": ["Write the line with slope 2 through (3, 4) | y=2x+4"],
-  "perpendicular-sign-only": ["Write the line perpendicular to y=2x+1 through (4, 3) | m=-2"],
+  "perpendicular-sign-only": [
+    "Find the slope of a line perpendicular to y=2x+1 | -2",
+    "Write the line perpendicular to y=2x+1 through (4, 3) | m=-2",
+  ],
   "perpendicular-reciprocal-only": [
     "Write the line perpendicular to y=2x+1 through (4, 3) | y=(1/2)x+1",
   ],

@@ -126,3 +126,7 @@ test("printing and parsing keep a tree's value, and settle on one spelling", () 
     { seed: 1, numRuns: 1000 },
   );
 });
+
+test("a power after a coefficient is printed with parentheses around its base", () => {
+  expect(print(parse("2(3^2)"))).toBe("2(3)^2");
+});

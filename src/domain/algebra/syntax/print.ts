@@ -92,8 +92,21 @@ function printSum(node: Sum, marks: Marks): string {
   }, "");
 }
 
+/** After a coefficient, a power of a number has parentheses around its base only: 2(3)^2. */
+function printFactor(parent: Product, factor: Expr, index: number, marks: Marks): string {
+  const followsCoefficient =
+    parent.style === "implicit" && parent.factors[index - 1]?.kind === "number";
+  if (!followsCoefficient || factor.kind !== "power" || factor.base.kind !== "number") {
+    return printChild(parent, factor, index, marks);
+  }
+  const isMarked = marks.includes(factor);
+  const innerMarks = isMarked ? NO_MARKS : marks;
+  const text = `(${print(factor.base, innerMarks)})^${printChild(factor, factor.exponent, 1, innerMarks)}`;
+  return isMarked ? HIGHLIGHT.open + text + HIGHLIGHT.close : text;
+}
+
 function printProduct(node: Product, marks: Marks): string {
-  const factors = node.factors.map((factor, index) => printChild(node, factor, index, marks));
+  const factors = node.factors.map((factor, index) => printFactor(node, factor, index, marks));
   if (node.style === "cross") return factors.join("×");
   return factors.join(node.style === "dot" || wouldReadAsCall(node) ? "*" : "");
 }

@@ -8,7 +8,12 @@ import { variablesOf } from "../syntax/traverse";
 import { getDiscriminantFacts, getInterceptFacts, getVertexFacts } from "./facts/curves";
 import type { Facts } from "./facts/facts";
 import { getFormulaFacts } from "./facts/formula";
-import { getLineEquationFacts, getSlopeBetweenFacts, getSlopeFacts } from "./facts/lines";
+import {
+  getLineEquationFacts,
+  getPerpendicularSlopeFacts,
+  getSlopeBetweenFacts,
+  getSlopeFacts,
+} from "./facts/lines";
 import { getPlottingFacts } from "./facts/plotting";
 import { getSequenceFacts } from "./facts/sequence";
 import { getSystemFacts } from "./facts/system";
@@ -41,12 +46,18 @@ function getFacts(solution: Solution): Facts {
     case "slope":
     case "slope-and-intercept":
       return getSlopeFacts(problem.equation, problem.task === "slope-and-intercept");
+    case "parallel-slope":
+      return getSlopeFacts(problem.equation, false);
+    case "perpendicular-slope":
+      return getPerpendicularSlopeFacts(problem.equation, answer);
     case "intercepts":
     case "x-intercept":
     case "y-intercept":
       return getInterceptFacts(problem.equation, solution);
     case "vertex":
     case "axis":
+    case "maximum":
+    case "minimum":
     case "vertex-form":
       return getVertexFacts(problem.equation, solution);
     case "graph":

@@ -1,7 +1,7 @@
 import { degree } from "../../exact/polynomial";
 import { valueOf } from "../../exact/value";
 import type { Expr } from "../../syntax/nodes";
-import { someNode, variablesOf } from "../../syntax/traverse";
+import { someNode, termsOf, variablesOf } from "../../syntax/traverse";
 import { factoredFault } from "../shapes/factored";
 import { placesOf, scientificFault } from "../shapes/numbers";
 import { simplifiedFault, type FormFault } from "../shapes/simplified";
@@ -23,14 +23,16 @@ export const gradeEquivalent = expressionGrader(() => undefined);
 export const gradeFactored = expressionGrader(factoredFault);
 export const gradeScientific = expressionGrader(scientificFault);
 
-export const gradeSimplified = expressionGrader((given, wanted) => {
-  if (placesOf(given) && someNode(wanted, ({ kind }) => kind === "root")) {
+export const gradeSimplified = expressionGrader((given, expected) => {
+  if (placesOf(given) && someNode(expected, ({ kind }) => kind === "root")) {
     return "Give the exact value, with a root sign.";
   }
   const hasSumBelow = someNode(
     given,
     (part) => part.kind === "quotient" && someNode(part.denominator, ({ kind }) => kind === "sum"),
   );
-  const cancels = hasSumBelow && degree(valueOf(given).bottom) > degree(valueOf(wanted).bottom);
+  const isUndivided = hasSumBelow && termsOf(given).length < termsOf(expected).length;
+  if (isUndivided && variablesOf(given).length > 0) return "Finish the division.";
+  const cancels = hasSumBelow && degree(valueOf(given).bottom) > degree(valueOf(expected).bottom);
   return cancels ? "The top and bottom still share a factor." : simplifiedFault(given);
 });

@@ -32,6 +32,10 @@ function hasFractionalTerm(factor: Expr): boolean {
 /** Factoring is unique, so an equal product with as many factors as the key goes as far as it does. */
 export function factoredFault(expr: Expr, key: Expr): FormFault {
   const factors = repeatedFactors(expr);
+  if (rationalOf(key)) {
+    const properFactors = factors.filter((factor) => rationalOf(factor)?.gte(2));
+    return properFactors.length < repeatedFactors(key).length ? "It factors further." : undefined;
+  }
   if (countWithLetters(factors) < countWithLetters(repeatedFactors(key))) {
     return factors.length === 1 ? "Write it as a product of factors." : "It factors further.";
   }

@@ -4,7 +4,7 @@ import { divideRatios, type Ratio } from "../../exact/ratio";
 import { rationalOf, valueOf } from "../../exact/value";
 import type { Expr, Power, Root } from "../../syntax/nodes";
 import { print } from "../../syntax/print";
-import { termsOf, variablesOf } from "../../syntax/traverse";
+import { someNode, termsOf, variablesOf } from "../../syntax/traverse";
 import { isCombinationOf } from "../../sets/span";
 import { isPlainNumber, withoutSign } from "./numbers";
 
@@ -115,7 +115,8 @@ function termFault(term: Expr): FormFault {
   const factors = [...parts.top, ...parts.bottom];
   const fault = firstFault(factors, factorFault) ?? sumsFault(parts) ?? numbersFault(parts);
   if (fault) return fault;
-  if (parts.bottom.some(({ kind }) => kind === "root")) return "Leave no root in the denominator.";
+  if (parts.bottom.some((factor) => someNode(factor, ({ kind }) => kind === "root")))
+    return "Leave no root in the denominator.";
   if (factors.filter(({ kind }) => kind === "root").length > 1) return "Multiply the roots.";
   const bases = factors
     .filter((factor) => !isPlainNumber(factor))

@@ -99,6 +99,10 @@ export function getVertexFacts(graph: Relation, solution: Solution): Facts {
       splitChain(item).some((part) => grade(part, solution.answer, key).verdict === "correct");
     return { ...facts, goals: [isVertexForm] };
   }
+  if (solution.problem.task === "maximum" || solution.problem.task === "minimum") {
+    const extremeGoals = vertices.map(([, k]) => createValueGoal([output, "k"], k));
+    return { ...facts, values: vertices.flat(), goals: extremeGoals };
+  }
   const goals = vertices.flatMap((vertex) => {
     const axisGoal = createValueGoal([input, "h"], vertex[0]);
     if (solution.problem.task === "axis") return [axisGoal];

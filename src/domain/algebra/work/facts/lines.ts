@@ -17,7 +17,7 @@ import { getAnswerKey } from "../../solvers/answer-key";
 import { getLinearCoefficients, requireAxes } from "../../solvers/lines/coefficients";
 import type { LineFacts, Point, ProblemOf, Solution } from "../../solvers/problem";
 import { equation, rational, variable } from "../../syntax/build";
-import type { Expr, Relation } from "../../syntax/nodes";
+import { isExpr, type Expr, type MathNode, type Relation } from "../../syntax/nodes";
 import { variablesOf } from "../../syntax/traverse";
 import { splitChain } from "../judges/statements";
 import {
@@ -131,6 +131,21 @@ export function getSlopeFacts(line: Relation, includesIntercept: boolean): Facts
       createEitherGoal(createValueGoal(["b", "y"], b), createPointGoal(intercept)),
     ],
     isValidPoint: (point) => isSamePoint(point, intercept),
+  };
+}
+
+/** `answer` is the slope, or a phrase when the perpendicular lines are vertical. */
+export function getPerpendicularSlopeFacts(line: Relation, answer: MathNode): Facts {
+  const facts = getSlopeFacts(line, false);
+  const { m } = getSlopeAndIntercept(line);
+  if (!isExpr(answer)) return { ...facts, phrases: ["undefined"], goals: [isPhrase] };
+  const faultySlopes = m ? listFaultyPerpendicularSlopes(m) : [];
+  return {
+    ...facts,
+    scopes: [...(facts.scopes ?? []), createScope({ m: answer, m_1: m, m_2: answer })],
+    values: [...(facts.values ?? []), answer],
+    goals: [createValueGoal(["m", "m_2"], answer)],
+    listCandidates: () => faultySlopes.flatMap((slope) => listSlopeCandidates(slope, [])),
   };
 }
 
