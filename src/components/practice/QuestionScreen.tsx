@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, type ScrollView } from "react-native";
 import { SPACE } from "../../constants/theme";
 import type { GradedAnswer } from "../../domain/practice/submission";
@@ -34,6 +34,8 @@ export function QuestionScreen({ header, help, feedback, ...options }: Props): R
   const scrollRef = useRef<ScrollView>(null);
   const { isKeypadOpen, setKeypadOpen, revealBlock } = useQuestionViewport(question.id, scrollRef);
   const result = feedback?.result;
+  // The help buttons are deferred until a new question has painted.
+  const showHelp = useDeferredValue(question.id) === question.id;
 
   useEffect(() => {
     if (!result) announce(speakMarkup(question.stem));
@@ -79,7 +81,7 @@ export function QuestionScreen({ header, help, feedback, ...options }: Props): R
             {feedback.actions}
           </Explanation>
         ) : (
-          help
+          showHelp && help
         )}
       </RevealContext>
     </Screen>
