@@ -1,7 +1,7 @@
 import { stepMarkup, type Step } from "../algebra/steps/step";
 import type { TutorReply } from "../models/tutor";
 import type { Random } from "../random";
-import { formula, proseOf } from "../typeset/markup";
+import { formula, proseOf, type Markup } from "../typeset/markup";
 import { buildWholeProblemCheck } from "./check-question";
 import { buildConceptReply } from "./concept-reply";
 import { searchLessons } from "./lesson-search";
@@ -45,21 +45,32 @@ function explainFromLesson(
   );
 }
 
+/** Undefined for a step that has no principle, such as one that a content author wrote. */
+function listExplanationSteps(displayed: string, walkthrough: Walkthrough): Markup[] | undefined {
+  const { formatted } = walkthrough;
+  if (formatted && [formatted.instruction, formatted.result].includes(displayed)) {
+    return [formatted.principle, displayed];
+  }
+  const step = findEngineStep(walkthrough, displayed);
+  const principle = findPrinciple(step);
+  if (!step || !principle) return undefined;
+  return [
+    `Before that step we had:\n${formula(step.before)}`,
+    principle,
+    ...(step.substeps ?? [step]).map(stepMarkup),
+  ];
+}
+
 function explainFromRule(
   displayed: string,
   { walkthrough, library, random }: StepContext,
 ): TutorReply | undefined {
-  const step = findEngineStep(walkthrough, displayed);
-  const principle = findPrinciple(step);
-  if (!step || !principle) return undefined;
+  const steps = listExplanationSteps(displayed, walkthrough);
+  if (!steps) return undefined;
   return {
     kind: "step-explanation",
     understood: "**Why that step works**",
-    steps: [
-      `Before that step we had:\n${formula(step.before)}`,
-      principle,
-      ...(step.substeps ?? [step]).map(stepMarkup),
-    ],
+    steps,
     ...buildWholeProblemCheck(findSimilarProblem(walkthrough, library, random)),
     topic: walkthrough.topic,
   };

@@ -5,6 +5,9 @@ import { buildLastStepCheck, findFirstWithheldIndex } from "./check-question";
 import { findPrinciple } from "./principles";
 import type { Walkthrough, WalkthroughStep } from "./walkthrough";
 
+/** Plain arithmetic, whose principle is shown only when the student asks why. */
+const ROUTINE_RULES = ["work-out", "simplify", "simplify-sides"];
+
 /** For a one-step problem, whose only step is withheld: the idea behind it, without the result. */
 export function describeOnlyStep({ steps: [step] }: Walkthrough): Markup {
   const principle = findPrinciple(step?.engineStep) ?? "This one takes a single move.";
@@ -33,7 +36,9 @@ export function buildWalkthroughReply(walkthrough: Walkthrough, opening?: Markup
 
 /** Puts each rule's principle before the reason of the first step that applies it. */
 export function addPrinciples(steps: readonly WalkthroughStep[]): WalkthroughStep[] {
-  const principles = steps.map(({ engineStep }) => findPrinciple(engineStep));
+  const principles = steps.map(({ engineStep }) =>
+    ROUTINE_RULES.includes(engineStep?.rule ?? "") ? undefined : findPrinciple(engineStep),
+  );
   return steps.map((step, index) => {
     const principle = principles[index];
     const isFirstUse = principle !== undefined && principles.indexOf(principle) === index;

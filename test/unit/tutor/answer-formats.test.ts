@@ -54,6 +54,10 @@ test("a stated answer is graded although the check question has choices", () => 
   expect(getReply("x+1>4 in interval notation, I got x>3").opening).toContain("That is right");
 });
 
+test("a question about the rounding step is answered with the idea of rounding", () => {
+  expect(getReply("7x=30 to the nearest tenth", "why step 3").steps[0]).toContain("halfway");
+});
+
 test("another method still ends with the rounding", () => {
   const { ending } = getReply("x^2+4x-7=0 to the nearest tenth", "another method");
   expect(ending.at(-1)).toContain("≈1.3");

@@ -22,6 +22,10 @@ test.each([
   expect(listResultLines(getReply(text).steps)).toEqual([expected]);
 });
 
+test("a substituted base is in parentheses without its exponent", () => {
+  expect(listResultLines(getReply("vertex of y=2x^2-8x+3").steps)).toContain("y=2(2)^2-8(2)+3");
+});
+
 test("a simplified root is accepted without the bars that its step calls optional", () => {
   expect(checkAnswer(getReply("√(18x^2)").key, "3x√2").verdict).toBe("correct");
 });
@@ -30,6 +34,7 @@ test.each([
   ["-2x>6", "divide-both-sides", "inequality sign flips"],
   ["-2x=6", "divide-both-sides", "undo each other"],
   ["how many solutions does 2(x+3)=2x+6 have", "count-solutions", "infinitely many"],
+  ["(20x^8)/(4x^5)", "divide", "Exponents count factors"],
   ["factor 13", "prime", "whole number"],
   ["factor x^2+4", "prime", "Not every polynomial"],
   ["|x-1|=2x", "reject-extraneous", "absolute value bars"],

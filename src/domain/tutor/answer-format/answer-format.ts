@@ -10,6 +10,8 @@ export type AnswerFormat =
 export interface FormattedAnswer {
   /** Shown before the check question, so it does not contain the result. */
   readonly instruction: Markup;
+  /** Answers "why?" about the instruction or the result. */
+  readonly principle: Markup;
   readonly prompt: Markup;
   readonly result: Markup;
   readonly answer: string;

@@ -74,6 +74,8 @@ export function formatRounded(
   const lastPlace = places === 0 ? "ones" : `${PLACE_NAMES[places]}s`;
   return {
     instruction: `Use a calculator to get a decimal, and look at the digit just after the ${lastPlace} place. If it is $5$ or more, the ${lastPlace} digit goes up by one. If not, it stays.`,
+    principle:
+      "Rounding picks the closest number with fewer digits. A next digit of $5$ is the halfway mark, so from there on the last digit that you keep goes up.",
     prompt: `What do you get, to the nearest ${PLACE_NAMES[places]}?`,
     result: `Round to the nearest ${PLACE_NAMES[places]}.\n$${printRounding(exact, places)}$`,
     answer,
@@ -97,6 +99,8 @@ export function formatDecimal(exact: MathNode, exactKey: AnswerKey): FormattedAn
   if (answer === print(exact)) return undefined;
   return {
     instruction: "To write a fraction as a decimal, divide the top by the bottom.",
+    principle:
+      "A fraction bar is a division sign, so doing the division gives the same amount as a decimal.",
     prompt: "What is that as a decimal?",
     result: `Divide.\n${formula(converted)}`,
     answer,

@@ -68,6 +68,8 @@ export function formatInterval(exact: MathNode, unknown: string): FormattedAnswe
   return {
     instruction:
       "An interval lists its left end, then its right end. An end gets a square bracket if it is a solution itself, and a parenthesis if not. If there is no end, write $-∞$ or $∞$ with a parenthesis.",
+    principle:
+      "An interval is the shaded part of a number line, named by its ends. A square bracket is a closed circle, and a parenthesis is an open one. Infinity is not a number, so it is never included.",
     prompt: "Which one shows the solutions?",
     result: `Write the solutions in interval notation.\n${describeIntervals(region)}`,
     answer: printIntervals(region),
@@ -80,6 +82,8 @@ export function formatNumberLine(exact: MathNode, unknown: string): FormattedAns
   const region = buildRegion(exact, unknown);
   return {
     instruction: `Put a circle on each boundary number: closed if it is a solution itself, and open if not. Then shade the numbers that make this true.\n${formula(exact)}`,
+    principle:
+      "There are too many solutions to list, so we shade them. Signs with “or equal to” include the boundary number, so its circle is filled in.",
     prompt: "How do you draw it?",
     result: describeNumberLine(region),
     answer: print(exact),

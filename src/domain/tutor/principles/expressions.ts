@@ -34,6 +34,11 @@ export const EXPRESSION_PRINCIPLES: readonly Principle[] = [
     text: "Exponents count factors. Multiplying puts more factors in, and dividing cancels some out.",
   },
   {
+    rules: ["multiply", "divide"],
+    appliesTo: ({ reason }) => reason.includes("the exponents"),
+    text: "Numbers go with numbers, and each letter goes with itself. Exponents count factors: multiplying puts more in, and dividing cancels some out.",
+  },
+  {
     rules: ["power-of-power", "stacked-powers", "power-of-product"],
     text: "An exponent outside parentheses applies to every factor inside. A positive one makes that many copies, and the same rule holds for any other.",
   },
