@@ -6,7 +6,7 @@ export interface QuestionsRequest {
 }
 
 /** Takes the skill's templates in turn, each time with a new seed. */
-export function drawQuestions(skillId: SkillId, count: number): Question[] {
+function drawQuestions(skillId: SkillId, count: number): Question[] {
   const templates = templatesOf(skillId);
   return Array.from({ length: count }, (_, seed) => seed).flatMap((seed) => {
     const template = templates[seed % templates.length];
