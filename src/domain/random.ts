@@ -2,6 +2,7 @@ import { uniformInt } from "pure-rand/distribution/uniformInt";
 import { xoroshiro128plus } from "pure-rand/generator/xoroshiro128plus";
 
 const LARGEST_SEED = 2 ** 31 - 1;
+const SEED_MULTIPLIER = 0x9e3779b1;
 const MOST_DRAWS = 10_000;
 
 /** A seeded source of chance: the same seed gives the same draws on every device. */
@@ -9,8 +10,8 @@ export class Random {
   private readonly generator: ReturnType<typeof xoroshiro128plus>;
 
   constructor(seed: number) {
-    this.generator = xoroshiro128plus(seed);
-    // Without a jump every seed opens with the same draw, and neighbors stay alike for a few more.
+    // Without mixing and a jump, consecutive seeds give correlated first draws.
+    this.generator = xoroshiro128plus(Math.imul(seed, SEED_MULTIPLIER));
     this.generator.jump();
   }
 
