@@ -1,3 +1,4 @@
+import { getSubsteps } from "../../src/domain/algebra/steps/step";
 import { parse, parseExpression } from "../../src/domain/algebra/syntax/parse";
 import { print } from "../../src/domain/algebra/syntax/print";
 import { floatValue } from "./float-value";
@@ -22,7 +23,7 @@ function differsInValue(left, right, point) {
 
 function flattenSteps(steps) {
   return steps
-    .flatMap((step) => [step, ...(step.substeps ?? [])])
+    .flatMap((step) => [step, ...(getSubsteps(step) ?? [])])
     .filter(({ after }) => after.kind !== "phrase");
 }
 

@@ -1,5 +1,6 @@
 import { describeProblem } from "../algebra/solvers/describe";
 import { listOtherMethods } from "../algebra/solvers/other-methods";
+import { getSubsteps } from "../algebra/steps/step";
 import type { TutorReply, TutorTopic } from "../models/tutor";
 import type { Random } from "../random";
 import type { FollowUp } from "./intent";
@@ -52,7 +53,7 @@ export function restoreWalkthrough(
 
 function showSmallerSteps(walkthrough: Walkthrough, previous: TutorReply): TutorResult {
   const expanded = walkthrough.steps.flatMap(
-    (step) => step.engineStep?.substeps?.map(toWalkthroughStep) ?? [step],
+    (step) => (step.engineStep && getSubsteps(step.engineStep))?.map(toWalkthroughStep) ?? [step],
   );
   const opening = "Here it is more slowly, with the idea behind each move.";
   const reply = buildWalkthroughReply({ ...walkthrough, steps: addPrinciples(expanded) }, opening);

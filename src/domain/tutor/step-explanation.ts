@@ -1,4 +1,4 @@
-import { stepMarkup, type Step } from "../algebra/steps/step";
+import { getSubsteps, stepMarkup, type Step } from "../algebra/steps/step";
 import type { TutorReply } from "../models/tutor";
 import type { Random } from "../random";
 import { formula, proseOf, type Markup } from "../typeset/markup";
@@ -16,7 +16,9 @@ import { describeOnlyStep } from "./walkthrough-reply";
 function findEngineStep(walkthrough: Walkthrough, displayed: string): Step | undefined {
   if (displayed === describeOnlyStep(walkthrough)) return walkthrough.steps[0]?.engineStep;
   return walkthrough.steps
-    .flatMap(({ engineStep }) => (engineStep ? [engineStep, ...(engineStep.substeps ?? [])] : []))
+    .flatMap(({ engineStep }) =>
+      engineStep ? [engineStep, ...(getSubsteps(engineStep) ?? [])] : [],
+    )
     .find((step) => displayed.endsWith(stepMarkup(step)));
 }
 
@@ -57,7 +59,7 @@ function listExplanationSteps(displayed: string, walkthrough: Walkthrough): Mark
   return [
     `Before that step we had:\n${formula(step.before)}`,
     principle,
-    ...(step.substeps ?? [step]).map(stepMarkup),
+    ...(getSubsteps(step) ?? [step]).map(stepMarkup),
   ];
 }
 

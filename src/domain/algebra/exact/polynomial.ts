@@ -77,6 +77,12 @@ export function subtract(left: Polynomial, right: Polynomial): Polynomial {
   return add(left, negatePolynomial(right));
 }
 
+/** Skips the arithmetic for `UNIT`, which is the coefficient of every bare variable. */
+export function multiplyCoefficients(left: Fraction, right: Fraction): Fraction {
+  if (left === UNIT) return right;
+  return right === UNIT ? left : left.mul(right);
+}
+
 function multiplyPowers(left: Powers, right: Powers): Powers {
   if (left.length === 0) return right;
   if (right.length === 0) return left;
@@ -90,8 +96,7 @@ function multiplyPowers(left: Powers, right: Powers): Powers {
 }
 
 export function multiplyTerms(left: Term, right: Term): Term {
-  const coefficient =
-    right.coefficient === UNIT ? left.coefficient : left.coefficient.mul(right.coefficient);
+  const coefficient = multiplyCoefficients(left.coefficient, right.coefficient);
   const powers = multiplyPowers(left.powers, right.powers);
   if (right.radicand === 1n) return { coefficient, radicand: left.radicand, powers };
   const shared = gcd(left.radicand, right.radicand);

@@ -33,6 +33,13 @@ export function isOpaqueSymbol(name: string): boolean {
   return name.startsWith("<");
 }
 
+export function hasOpaqueSymbol(polynomial: Polynomial): boolean {
+  for (const { powers } of polynomial.values()) {
+    if (powers.some(([name]) => isOpaqueSymbol(name))) return true;
+  }
+  return false;
+}
+
 export function opaque(label: string, ...parts: Ratio[]): Ratio {
   const spelled = parts.map(({ top, bottom }) => `${fingerprint(top)}:${fingerprint(bottom)}`);
   return ratio(symbol(`<${label} ${spelled.join(";")}>`));

@@ -1,8 +1,8 @@
 import Fraction from "fraction.js";
 import { MathError } from "../errors";
 import type { Expr } from "../syntax/nodes";
-import { constant, symbol, symbolsOf, type Polynomial } from "./polynomial";
-import { absoluteRatio, isOpaqueSymbol, opaque, powerRatio } from "./powers";
+import { constant, symbol, type Polynomial } from "./polynomial";
+import { absoluteRatio, hasOpaqueSymbol, opaque, powerRatio } from "./powers";
 import {
   addRatios,
   divideRatios,
@@ -59,6 +59,8 @@ const valueCache = new WeakMap<Expr, Ratio>();
  * or too large.
  */
 export function valueOf(expr: Expr): Ratio {
+  // A leaf is cheaper to compute than to cache.
+  if (expr.kind === "number" || expr.kind === "variable") return computeValue(expr);
   const cached = valueCache.get(expr);
   if (cached) return cached;
   const value = computeValue(expr);
@@ -74,7 +76,7 @@ export function sameValue(left: Expr, right: Expr): boolean {
 /** The expression multiplied out, when it is a polynomial in its letters. */
 export function polynomialOf(expr: Expr): Polynomial | undefined {
   const polynomial = ratioAsPolynomial(valueOf(expr));
-  return polynomial && !symbolsOf(polynomial).some(isOpaqueSymbol) ? polynomial : undefined;
+  return polynomial && !hasOpaqueSymbol(polynomial) ? polynomial : undefined;
 }
 
 export function rationalOf(expr: Expr): Fraction | undefined {

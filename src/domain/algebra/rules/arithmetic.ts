@@ -1,6 +1,6 @@
 import { signOf } from "../exact/surds";
 import { surdOf } from "../exact/value";
-import { rule } from "../steps/rule";
+import { rule, type Stage } from "../steps/rule";
 import { decimal, negation, product, quotient, rational, sum } from "../syntax/build";
 import {
   contains,
@@ -108,9 +108,9 @@ export const divideNumbers = rule("divide", "quotient", (node, term) => {
     term,
     quotient(decimal(top.mul(shift)), decimal(bottom.mul(shift)), node.style),
   );
-  const smaller = [
+  const buildSubstages = (): Stage[] => [
     { after: shifted, reason: say.makeDivisorWhole(shift) },
     { after, reason: say.divide(shifted, after) },
   ];
-  return { after, reason, smaller, takesSign: true };
+  return { after, reason, buildSubstages, takesSign: true };
 });

@@ -1,5 +1,5 @@
 import { LIMITS, tooLarge } from "../limits";
-import { rule, type Rewrite, type Stage } from "../steps/rule";
+import { mapSubstages, rule, type Rewrite, type Stage } from "../steps/rule";
 import { negation, power, product, rational, sum } from "../syntax/build";
 import type { Expr, Product, Sum } from "../syntax/nodes";
 import { print } from "../syntax/print";
@@ -40,13 +40,15 @@ function everyProduct(left: readonly Expr[], right: readonly Expr[]): [Expr, Exp
 
 export const distributeMinus = rule("distribute", "negation", ({ operand }) => {
   if (!isExpandable(operand)) return undefined;
-  const products = everyProduct([rational(-1)], operand.terms);
   const after = sum(operand.terms.map(opposite));
-  const smaller = [
-    { after: sum(products.map(([written]) => written)), reason: say.MINUS_IS_NEGATIVE_ONE },
+  const buildSubstages = (): Stage[] => [
+    {
+      after: sum(everyProduct([rational(-1)], operand.terms).map(([written]) => written)),
+      reason: say.MINUS_IS_NEGATIVE_ONE,
+    },
     { after, reason: say.WORK_OUT_PRODUCTS },
   ];
-  return { after, reason: say.distributeMinus(operand), smaller };
+  return { after, reason: say.distributeMinus(operand), buildSubstages };
 });
 
 export const distribute = rule("distribute", "product", ({ factors }, term) => {
@@ -59,11 +61,11 @@ export const distribute = rule("distribute", "product", ({ factors }, term) => {
   const products = everyProduct([multiplier], inside.terms);
   const after = sum(products.map(([, worked]) => worked));
   const reason = say.distribute(multiplier, inside);
-  const smaller = [
+  const buildSubstages = (): Stage[] => [
     { after: sum(products.map(([written]) => written)), reason },
     { after, reason: say.explainProducts(products) },
   ];
-  return { after, reason, smaller, takesSign: true };
+  return { after, reason, buildSubstages, takesSign: true };
 });
 
 /** Applies `multiply` to the first two sums of a product. Its other factors wait outside. */
@@ -91,7 +93,7 @@ function onFirstTwoSums(
     return {
       ...inPlace(rewrite),
       leadUp: rewrite.leadUp?.map(inPlace),
-      smaller: rewrite.smaller?.map(inPlace),
+      buildSubstages: mapSubstages(rewrite, inPlace),
     };
   };
 }
@@ -124,11 +126,15 @@ export const multiplyPolynomials = rule(
     const products = everyProduct(left.terms, right.terms);
     const after = sum(products.map(([, worked]) => worked));
     const eachByEach = say.multiplyPolynomials(left, right);
-    const smaller = [
+    const buildSubstages = (): Stage[] => [
       { after: sum(products.map(([written]) => written)), reason: eachByEach },
       { after, reason: say.WORK_OUT_PRODUCTS },
     ];
-    return { after, reason: products.length === 4 ? say.foil(products) : eachByEach, smaller };
+    return {
+      after,
+      reason: products.length === 4 ? say.foil(products) : eachByEach,
+      buildSubstages,
+    };
   }),
 );
 

@@ -1,5 +1,5 @@
 import { gcd } from "../exact/integers";
-import { rule } from "../steps/rule";
+import { rule, type Stage } from "../steps/rule";
 import { product, quotient, rational, sum } from "../syntax/build";
 import type { Quotient } from "../syntax/nodes";
 import { termsOf } from "../syntax/traverse";
@@ -52,11 +52,11 @@ export const reduceEveryTerm = rule("reduce-every-term", "quotient", (node) => {
     product([rational(common), sum(newTops)]),
     product([rational(common), newBottom], "dot"),
   );
-  const smaller = [
+  const buildSubstages = (): Stage[] => [
     { after: factored, reason: sayOfFractions.showCommonFactor(common, factored) },
     { after, reason: sayOfFractions.cancelCommonFactor(common) },
   ];
-  return { after, reason: say.reduceEveryTerm(common), smaller };
+  return { after, reason: say.reduceEveryTerm(common), buildSubstages };
 });
 
 export const positiveDenominator = rule(

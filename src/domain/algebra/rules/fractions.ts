@@ -1,7 +1,7 @@
 import Fraction from "fraction.js";
 import { gcd } from "../exact/integers";
 import type { Pairs } from "../steps/reason";
-import { rule } from "../steps/rule";
+import { rule, type Stage } from "../steps/rule";
 import { product, quotient, rational } from "../syntax/build";
 import type { Expr, Quotient } from "../syntax/nodes";
 import { factorsOf, termsOf } from "../syntax/traverse";
@@ -50,14 +50,14 @@ export const reduceFraction = rule("reduce", "quotient", (node, term) => {
     node,
     term,
   );
-  const smaller = [
+  const buildSubstages = (): Stage[] => [
     {
       after: withFractionSign(quotient(split(top), split(bottom)), node, term),
       reason: say.showCommonFactor(common, term),
     },
     { after, reason: say.cancelCommonFactor(common) },
   ];
-  return { after, reason: say.reduce(common, term), smaller, takesSign: true };
+  return { after, reason: say.reduce(common, term), buildSubstages, takesSign: true };
 });
 
 export const fractionSign = rule("fraction-sign", "quotient", (node, term) => {

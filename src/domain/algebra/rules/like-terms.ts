@@ -103,31 +103,36 @@ export const combineLikeTerms = rule("combine-like-terms", "sum", (node) => {
   const found = groupsIn(node);
   if (found.length === node.terms.length) return undefined;
   const write = writerFor(node);
-  const parts = inStandardOrder(found).map(({ factors, terms, coefficients }) => {
-    const written = sum(terms);
-    if (terms.length === 1) return { written, factored: written, total: written };
-    const coefficient = coefficients.reduce((a, b) => a.add(b));
-    const factored = product([sum(coefficients.map(write)), ...factors.map(writeFactor)]);
-    return { written, factored, total: writeMonomial({ coefficient, factors }, write) };
+  const parts = inStandardOrder(found).map((group) => {
+    const written = sum(group.terms);
+    if (group.terms.length === 1) return { group, written, total: written };
+    const coefficient = group.coefficients.reduce((a, b) => a.add(b));
+    return { group, written, total: writeMonomial({ coefficient, factors: group.factors }, write) };
   });
   const combined = parts.filter(({ written, total }) => written !== total);
   const kept = parts.map(({ total }) => total).filter((total) => !isZero(total));
   const totals = combined.map(({ total }) => total).filter((total) => kept.includes(total));
-  const result = {
-    after: sum(kept),
-    changed: kept.length > 1 && totals.length > 0 ? totals : undefined,
+  const after = sum(kept);
+  const changed = kept.length > 1 && totals.length > 0 ? totals : undefined;
+  const buildSubstages = (): Stage[] => {
+    const gathered = parts.map(({ written }) => written);
+    const factored = parts.map(({ group: { terms, coefficients, factors }, written }) =>
+      terms.length === 1
+        ? written
+        : product([sum(coefficients.map(write)), ...factors.map(writeFactor)]),
+    );
+    return [
+      { after: sum(gathered.flatMap(termsOf)), reason: say.GATHER_LIKE_TERMS },
+      {
+        after: sum(factored),
+        changed: factored.filter((term) => !gathered.includes(term)),
+        reason: say.GROUP_COEFFICIENTS,
+      },
+      { after, changed, reason: say.ADD_COEFFICIENTS },
+    ];
   };
-  const smaller: Stage[] = [
-    { after: sum(parts.flatMap(({ written }) => termsOf(written))), reason: say.GATHER_LIKE_TERMS },
-    {
-      after: sum(parts.map(({ factored }) => factored)),
-      changed: combined.map(({ factored }) => factored),
-      reason: say.GROUP_COEFFICIENTS,
-    },
-    { ...result, reason: say.ADD_COEFFICIENTS },
-  ];
   const reason = say.combineLikeTerms(combined.map(({ written, total }) => [written, total]));
-  return { ...result, reason, smaller };
+  return { after, changed, reason, buildSubstages };
 });
 
 export const dropZero = rule("drop-zero", "sum", ({ terms }) => {

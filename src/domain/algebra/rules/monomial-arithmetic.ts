@@ -1,7 +1,7 @@
 import type Fraction from "fraction.js";
 import { UNIT } from "../exact/polynomial";
 import type { Pairs } from "../steps/reason";
-import { earlyRule, rule, type Rewrite } from "../steps/rule";
+import { earlyRule, rule, type Rewrite, type Stage } from "../steps/rule";
 import { negation, power, product, quotient, rational, sum } from "../syntax/build";
 import type { Expr, Product } from "../syntax/nodes";
 import { childrenOf } from "../syntax/traverse";
@@ -102,14 +102,19 @@ export const multiplyMonomials = rule("multiply", "product", (node, term) => {
   const hasAddedExponents = unadded.some(
     (part) => part.kind === "power" && part.exponent.kind === "sum",
   );
-  const smaller = [
+  const buildSubstages = (): Stage[] => [
     {
       after: writeTerm(number, [...unadded, ...waiting]),
       reason: say.addExponents(!isOne(unsigned(number))),
     },
     { after, reason: say.WORK_OUT_EXPONENTS },
   ];
-  return { after, reason, smaller: hasAddedExponents ? smaller : undefined, takesSign: true };
+  return {
+    after,
+    reason,
+    buildSubstages: hasAddedExponents ? buildSubstages : undefined,
+    takesSign: true,
+  };
 });
 
 /** Early, so that 15 · (3/5)(x + 2) becomes 9(x + 2) before the fraction is distributed. */
@@ -206,7 +211,7 @@ export const divideMonomials = rule("divide", "quotient", (node, term) => {
 
   const after = withFractionSign(fractionOf(number, leftovers, "worked"), node, term);
   const subtracted = leftovers.filter(({ unsubtracted, worked }) => unsubtracted[0] !== worked[0]);
-  const smaller = [
+  const buildSubstages = (): Stage[] => [
     {
       after: withFractionSign(fractionOf(number, leftovers, "unsubtracted"), node, term),
       reason: say.subtractExponents(
@@ -219,7 +224,7 @@ export const divideMonomials = rule("divide", "quotient", (node, term) => {
   return {
     after,
     reason: say.explainMonomialQuotient(divisions, after, subtracted.length > 0),
-    smaller: subtracted.length > 0 ? smaller : undefined,
+    buildSubstages: subtracted.length > 0 ? buildSubstages : undefined,
     takesSign: true,
   };
 });

@@ -1,5 +1,5 @@
 import type Fraction from "fraction.js";
-import { UNIT } from "../exact/polynomial";
+import { multiplyCoefficients, UNIT } from "../exact/polynomial";
 import type { NumberWriter } from "../exact/to-expression";
 import { negation, power, product, quotient, rational, root } from "../syntax/build";
 import type { Expr } from "../syntax/nodes";
@@ -67,8 +67,7 @@ export function monomialIn(expr: Expr): Monomial | undefined {
 
 function joinMonomials(left: Monomial, right: Monomial): Monomial {
   return {
-    coefficient:
-      right.coefficient === UNIT ? left.coefficient : left.coefficient.mul(right.coefficient),
+    coefficient: multiplyCoefficients(left.coefficient, right.coefficient),
     factors: [...left.factors, ...right.factors],
   };
 }

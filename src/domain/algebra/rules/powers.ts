@@ -2,7 +2,7 @@ import Fraction from "fraction.js";
 import { tryMath } from "../errors";
 import { valueOf } from "../exact/value";
 import { LIMITS, tooLarge } from "../limits";
-import { earlyRule, rule, type Rewrite, type Stage } from "../steps/rule";
+import { mapSubstages, earlyRule, rule, type Rewrite, type Stage } from "../steps/rule";
 import { absolute, power, product, quotient, rational, root } from "../syntax/build";
 import type { Expr, Power } from "../syntax/nodes";
 import { factorsOf } from "../syntax/traverse";
@@ -61,11 +61,11 @@ function rewriteNumericPower(node: Power): Rewrite | undefined {
     Array.from({ length: Number(exponent) }, () => node.base),
     isNegated(node.base) ? "implicit" : "dot",
   );
-  const smaller = [
+  const buildSubstages = (): Stage[] => [
     { after: expanded, reason: say.repeatFactor(node) },
     { after, reason: say.multiplyRepeated(node, expanded, after) },
   ];
-  return { after, reason: say.evaluatePower(node, after, expanded), smaller };
+  return { after, reason: say.evaluatePower(node, after, expanded), buildSubstages };
 }
 
 export const evaluatePower = rule("evaluate-power", "power", rewriteNumericPower);
@@ -85,7 +85,7 @@ export const evaluateNegatedPower = earlyRule("evaluate-power", "negation", (nod
     rewrite && {
       ...keepSign(rewrite),
       reason: { ...rewrite.reason, why: say.WHY_SIGN_STAYS },
-      smaller: rewrite.smaller?.map(keepSign),
+      buildSubstages: mapSubstages(rewrite, keepSign),
     }
   );
 });
@@ -151,11 +151,11 @@ export const powerOfPower = rule("power-of-power", "power", (node) => {
     };
   }
   const exponents = product([rational(inner.exponent), node.exponent], "dot");
-  const smaller = [
+  const buildSubstages = (): Stage[] => [
     { after: power(inner.base, exponents), reason: say.MULTIPLY_EXPONENTS },
     { after, reason: say.exponentProduct(exponents, exponent) },
   ];
-  return { after, reason: say.powerOfPower(node, after), smaller };
+  return { after, reason: say.powerOfPower(node, after), buildSubstages };
 });
 
 /** The factors of a term, with its minus sign on the number or standing alone as −1. */

@@ -1,7 +1,7 @@
 import type Fraction from "fraction.js";
 import { extractRoot } from "../exact/integers";
 import type { Reason } from "../steps/reason";
-import { rule, type Rewrite } from "../steps/rule";
+import { rule, type Rewrite, type Stage } from "../steps/rule";
 import { absolute, product, rational, root } from "../syntax/build";
 import type { Expr, Root } from "../syntax/nodes";
 import { factorsOf, variablesOf } from "../syntax/traverse";
@@ -78,7 +78,7 @@ function extractPerfectFactor(node: Root, isSignKnown: boolean): Rewrite | undef
 
   const after = writeTerm(extracted, [root(rest, index)]);
   const split = product([perfect, rest], "dot");
-  const smaller = [
+  const buildSubstages = (): Stage[] => [
     { after: root(split, index), reason: say.findPerfectFactor(node, split) },
     {
       after: product([root(perfect, index), root(rest, index)], "dot"),
@@ -86,7 +86,7 @@ function extractPerfectFactor(node: Root, isSignKnown: boolean): Rewrite | undef
     },
     { after, reason: rootReason },
   ];
-  return { after, reason: say.simplifyRoot(node, split, after), smaller };
+  return { after, reason: say.simplifyRoot(node, split, after), buildSubstages };
 }
 
 export const simplifyRoot = rule("simplify-root", "root", (node) =>

@@ -16,7 +16,8 @@ export function unsigned(expr: Expr): Expr {
 }
 
 export function isZero(expr: Expr): boolean {
-  return decimalIn(expr)?.n === 0n;
+  const magnitude = unsigned(expr);
+  return magnitude.kind === "number" && magnitude.value.n === 0n;
 }
 
 export function isOne(expr: Expr): boolean {
@@ -61,6 +62,29 @@ export function numberIn(expr: Expr): Fraction | undefined {
   const bottom = wholeIn(size.denominator);
   if (top === undefined || !bottom) return undefined;
   return new Fraction(isNegated(expr) ? -top : top, bottom);
+}
+
+function isVariablePower(expr: Expr): boolean {
+  if (expr.kind !== "power") return expr.kind === "variable";
+  return expr.base.kind === "variable" && (wholeIn(expr.exponent) ?? 0n) > 1n;
+}
+
+/** Whether `term` is a number or a one-variable monomial in simplest form: 7, −x or 3x². */
+export function isBasicTerm(term: Expr): boolean {
+  if (term.kind === "number") return true;
+  const magnitude = unsigned(term);
+  if (magnitude.kind === "number") return !isZero(magnitude);
+  if (magnitude.kind !== "product") return isVariablePower(magnitude);
+  const { factors, style } = magnitude;
+  return (
+    style === "implicit" &&
+    factors.length === 2 &&
+    factors.every((factor, index) =>
+      index === 0
+        ? factor.kind === "number" && !isZero(factor) && !isOne(factor)
+        : isVariablePower(factor),
+    )
+  );
 }
 
 /** What `read` makes of every item, unless there is one that it cannot read. */

@@ -1,6 +1,6 @@
 import { formatSteps } from "../../../../test/support/expression-steps";
 import { tryMath } from "../errors";
-import { stepMarkup } from "../steps/step";
+import { getSubsteps, stepMarkup } from "../steps/step";
 import { parseExpression } from "../syntax/parse";
 import { print } from "../syntax/print";
 import { simplifyExpression } from "./simplify";
@@ -78,8 +78,8 @@ test.each([
 });
 
 test("a step of a longer solution keeps its substeps", () => {
-  const [{ substeps }] = simplifyExpression(parseExpression("3(x+2)+x")).steps;
-  expect(substeps.map(({ after }) => print(after))).toEqual(["3*x+3*2+x", "3x+6+x"]);
+  const [step] = simplifyExpression(parseExpression("3(x+2)+x")).steps;
+  expect(getSubsteps(step).map(({ after }) => print(after))).toEqual(["3*x+3*2+x", "3x+6+x"]);
 });
 
 test.each(["3x+4", "x/2+1", "2sqrt(3)", "-5/7"])("%s needs no steps", (text) => {

@@ -1,11 +1,11 @@
 import type { Markup } from "../../typeset/markup";
 import { MathError } from "../errors";
 import type { NumberWriter } from "../exact/to-expression";
-import { LIMITS, tooLarge } from "../limits";
+import { tooLarge } from "../limits";
+import { isLineTooLong, printLine } from "../steps/line-text";
 import type { Step, Worked } from "../steps/step";
 import { decimal, rational } from "../syntax/build";
 import type { MathNode } from "../syntax/nodes";
-import { print } from "../syntax/print";
 import { someNode } from "../syntax/traverse";
 
 /** A rule name and the reason shown to the student. */
@@ -22,22 +22,21 @@ export function createUnsupportedError(
   return new MathError("unsupported", message);
 }
 
-const lineTexts = new WeakMap<MathNode, string>();
-
-/** Memoized, because each line is compared with the one before it and the one after it. */
-function printLine(line: MathNode): string {
-  const text = lineTexts.get(line) ?? print(line);
-  lineTexts.set(line, text);
-  return text;
-}
-
 function getNumberWriter(line: MathNode): NumberWriter {
   return someNode(line, (part) => part.kind === "number" && part.places > 0) ? decimal : rational;
 }
 
 function mapStepLines(step: Step, mapLine: LineMapper): Step {
-  const substeps = step.substeps?.map((substep) => mapStepLines(substep, mapLine));
-  return { ...step, before: mapLine(step.before), after: mapLine(step.after), substeps };
+  const { rule, reason, before, after, changed, buildSubsteps } = step;
+  return {
+    rule,
+    reason,
+    before: mapLine(before),
+    after: mapLine(after),
+    changed,
+    buildSubsteps:
+      buildSubsteps && (() => buildSubsteps().map((substep) => mapStepLines(substep, mapLine))),
+  };
 }
 
 /** Accumulates the steps of a solution. `line` is the result of the latest step. */
@@ -61,17 +60,22 @@ export class StepWriter {
     { rule, reason }: Explanation,
     after: Line,
     changed: readonly MathNode[] = [],
-    substeps: readonly Step[] = [],
+    buildSubsteps?: Step["buildSubsteps"],
   ): Line {
     if (this.steps.length >= MAX_STEP_COUNT) {
       throw createUnsupportedError("That takes too many steps to show.");
     }
     const text = printLine(after);
     if (text === printLine(this.line)) return after;
-    // A stored line has two marks around each highlight and must stay within the parser's limit.
-    if (text.length + 2 * changed.length > LIMITS.characters) throw tooLarge();
-    const step = { rule, reason: this.reasonPrefix + reason, before: this.line, after, changed };
-    this.steps.push(substeps.length > 1 ? { ...step, substeps } : step);
+    if (isLineTooLong(text, changed.length)) throw tooLarge();
+    this.steps.push({
+      rule,
+      reason: this.reasonPrefix + reason,
+      before: this.line,
+      after,
+      changed,
+      buildSubsteps,
+    });
     this.reasonPrefix = "";
 
     this.line = after;
@@ -82,7 +86,7 @@ export class StepWriter {
     for (const source of steps) {
       const step = mapLine ? mapStepLines(source, mapLine) : source;
       this.line = step.before;
-      this.writeStep(step, step.after, step.changed, step.substeps);
+      this.writeStep(step, step.after, step.changed, step.buildSubsteps);
     }
   }
 

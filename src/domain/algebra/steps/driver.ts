@@ -1,39 +1,42 @@
 import { MathError } from "../errors";
-import { LIMITS, tooLarge } from "../limits";
+import { tooLarge } from "../limits";
 import { START_WITHIN } from "../rules/wording/order";
 import { phrase } from "../syntax/build";
 import { isExpr, type Expr, type MathNode } from "../syntax/nodes";
-import { print } from "../syntax/print";
 import { variablesOf } from "../syntax/traverse";
+import { isLineTooLong, printLine } from "./line-text";
 import { Matcher, type Match } from "./matcher";
 import { wordReasons, type Reason } from "./reason";
 import { replaceNodes } from "./replace";
-import type { DeadEnd, Rule, Stage } from "./rule";
-import type { Step, Worked } from "./step";
+import type { DeadEnd, Rewrite, Rule, Stage } from "./rule";
+import { getSubsteps, type Step, type Worked } from "./step";
 
 const MAX_REWRITES = 60;
 
 /** The stages that one node of a line goes through. */
-type Track = readonly [target: Expr, stages: readonly Stage[]];
+interface Track {
+  readonly target: Expr;
+  readonly stages: readonly Stage[];
+}
 
 export function cannotFinish(): MathError {
   return new MathError("unsupported", "That one goes beyond the steps that I can show.");
 }
 
-/** A line is stored as `text` with two markers around each highlight, and must parse again. */
-function isLineTooLong(text: string, highlightCount: number): boolean {
-  return text.length + 2 * highlightCount > LIMITS.characters;
-}
-
 /** Advances `tracks` in parallel, one step for each stage. A shorter track stays at its last stage. */
-function buildParallelSteps(line: MathNode, rule: string, tracks: readonly Track[]): Step[] {
+function buildParallelSteps(
+  line: MathNode,
+  rule: string,
+  tracks: readonly Track[],
+  buildSubsteps?: Step["buildSubsteps"],
+): Step[] {
   const steps: Step[] = [];
   const currentStages = new Map<Expr, Stage>();
-  const stageCount = Math.max(...tracks.map(([, stages]) => stages.length));
+  const stageCount = Math.max(...tracks.map(({ stages }) => stages.length));
   let before = line;
   for (let index = 0; index < stageCount; index += 1) {
     const reasons: Reason[] = [];
-    for (const [target, stages] of tracks) {
+    for (const { target, stages } of tracks) {
       const stage = stages[index];
       const previous = currentStages.get(target);
       if (stage) {
@@ -42,7 +45,7 @@ function buildParallelSteps(line: MathNode, rule: string, tracks: readonly Track
       } else if (previous) currentStages.set(target, { ...previous, changed: [] });
     }
     const { after, changed } = replaceNodes(line, currentStages);
-    steps.push({ rule, reason: wordReasons(reasons), before, after, changed });
+    steps.push({ rule, reason: wordReasons(reasons), before, after, changed, buildSubsteps });
     before = after;
   }
   return steps;
@@ -62,7 +65,7 @@ function selectSubsteps(substeps: readonly Step[], startText: string): Step[] {
   const selected: Step[] = [];
   let previousText = startText;
   for (const substep of substeps) {
-    const text = print(substep.after);
+    const text = printLine(substep.after);
     if (isLineTooLong(text, substep.changed.length)) return [];
     if (text !== previousText) selected.push(substep);
     previousText = text;
@@ -70,23 +73,21 @@ function selectSubsteps(substeps: readonly Step[], startText: string): Step[] {
   return selected;
 }
 
-function buildSteps(
-  line: MathNode,
-  lineText: string,
-  rule: string,
-  matches: readonly Match[],
-): Step[] {
-  const shown: Track[] = [];
-  const smaller: Track[] = [];
+function buildSteps(line: MathNode, rule: string, matches: readonly Match[]): Step[] {
+  const rewrites: { target: Expr; rewrite: Rewrite }[] = [];
   for (const { target, result } of matches) {
     if ("verdict" in result) return [deadEndStep(line, rule, result)];
-    shown.push([target, [...(result.leadUp ?? []), result]]);
-    smaller.push([target, result.smaller ?? [result]]);
+    rewrites.push({ target, rewrite: result });
   }
-  const steps = buildParallelSteps(line, rule, shown);
-  if (steps.length > 1 || smaller.every(([, stages]) => stages.length === 1)) return steps;
-  const substeps = selectSubsteps(buildParallelSteps(line, rule, smaller), lineText);
-  return substeps.length > 1 ? steps.map((step) => ({ ...step, substeps })) : steps;
+  const buildTracks = (getStages: (rewrite: Rewrite) => readonly Stage[]): Track[] =>
+    rewrites.map(({ target, rewrite }) => ({ target, stages: getStages(rewrite) }));
+  const buildSubsteps = (): Step[] => {
+    const subtracks = buildTracks((rewrite) => rewrite.buildSubstages?.() ?? [rewrite]);
+    return selectSubsteps(buildParallelSteps(line, rule, subtracks), printLine(line));
+  };
+  const tracks = buildTracks((rewrite) => rewrite.leadUp?.concat(rewrite) ?? [rewrite]);
+  const isSingleStep = tracks.every(({ stages }) => stages.length === 1);
+  return buildParallelSteps(line, rule, tracks, isSingleStep ? buildSubsteps : undefined);
 }
 
 /** Arithmetic that starts inside a grouping says so, since that is the order of operations. */
@@ -111,10 +112,10 @@ export function applyRules(
     const [first] = matches;
     if (!first) break;
     if (rewriteCount === MAX_REWRITES) throw cannotFinish();
-    answerText ??= print(answer);
-    for (const step of buildSteps(answer, answerText, first.rule.name, matches)) {
+    answerText ??= printLine(answer);
+    for (const step of buildSteps(answer, first.rule.name, matches)) {
       answer = step.after;
-      const text = print(answer);
+      const text = printLine(answer);
       // A rewrite that changes only the tree, and not the text, is no step for a reader.
       if (text === answerText) continue;
       if (earlierTexts.includes(text)) throw cannotFinish();
@@ -140,8 +141,8 @@ export function appendStep<Answer extends MathNode>(
   after: Answer,
   reason: Reason,
 ): Worked<Answer> {
-  const text = print(after);
-  if (text === print(answer)) return { steps, answer: after };
+  const text = printLine(after);
+  if (text === printLine(answer)) return { steps, answer: after };
   const changed = isExpr(after) ? [after] : [];
   if (isLineTooLong(text, changed.length)) throw tooLarge();
   return {
@@ -152,6 +153,7 @@ export function appendStep<Answer extends MathNode>(
 
 /** A solution of one step would jump to the answer, so its smaller steps stand in for it. */
 export function unfoldLoneStep(worked: Worked): Worked {
-  const substeps = worked.steps.length === 1 ? worked.steps[0]?.substeps : undefined;
+  const [step, nextStep] = worked.steps;
+  const substeps = step && !nextStep && getSubsteps(step);
   return substeps ? { ...worked, steps: substeps } : worked;
 }

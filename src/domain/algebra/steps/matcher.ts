@@ -1,5 +1,6 @@
 import { groupBy, partition } from "es-toolkit/array";
 import { memoize } from "es-toolkit/function";
+import { isBasicTerm } from "../rules/read";
 import { needsBrackets } from "../syntax/brackets";
 import { isExpr, type Expr, type MathNode } from "../syntax/nodes";
 import { childrenOf } from "../syntax/traverse";
@@ -94,7 +95,7 @@ export class Matcher {
   }
 
   private collectFromTerm(term: Expr, within: readonly Grouping[], matches: Match[]): void {
-    if (term.kind === "number" || term.kind === "variable" || this.finished.has(term)) return;
+    if (isBasicTerm(term) || this.finished.has(term)) return;
     const earlyMatch = findFirstMatch(this.index.early, term, within);
     if (earlyMatch) {
       matches.push(earlyMatch);

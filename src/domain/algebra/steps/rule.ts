@@ -12,10 +12,17 @@ export interface Stage {
 export interface Rewrite extends Stage {
   /** Lines that go on the board first, each as a step of its own. */
   readonly leadUp?: readonly Stage[];
-  /** The same move in smaller steps, shown on request. The last one ends at `after`. */
-  readonly smaller?: readonly Stage[];
+  /** The same move in smaller steps, built on request. The last one ends at `after`. */
+  readonly buildSubstages?: () => readonly Stage[];
   /** The stages replace the whole signed term, not only what follows its minus sign. */
   readonly takesSign?: true;
+}
+
+export function mapSubstages(
+  { buildSubstages }: Rewrite,
+  mapStage: (stage: Stage) => Stage,
+): Rewrite["buildSubstages"] {
+  return buildSubstages && (() => buildSubstages().map(mapStage));
 }
 
 /** A part with no real value, which ends the work. */
@@ -29,6 +36,7 @@ type NodeOf<Kind extends Expr["kind"]> = Extract<Expr, { kind: Kind }>;
 /** `term` is the node itself or, for a product or quotient, the node with its minus sign. */
 type Apply<Node> = (node: Node, term: Expr) => Rewrite | DeadEnd | undefined;
 
+/** A named rewrite of one kind of node. It is never tried on a node that `isBasicTerm` accepts. */
 export interface Rule {
   readonly name: string;
   readonly kind: Expr["kind"];

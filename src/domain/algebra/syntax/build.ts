@@ -19,22 +19,19 @@ import type {
   Variable,
 } from "./nodes";
 
-function signed(value: Fraction, magnitude: Expr): Expr {
-  return value.s < 0n ? negation(magnitude) : magnitude;
-}
-
 /** A whole number or a reduced fraction, with its sign in front. */
 export function rational(amount: Fraction | bigint | number): Expr {
-  const value = amount instanceof Fraction ? amount : new Fraction(amount);
-  if (value.d === 1n) return signed(value, { kind: "number", value: value.abs(), places: 0 });
-  return signed(value, quotient(rational(value.n), rational(value.d)));
+  const value = typeof amount === "object" ? amount : new Fraction(amount);
+  if (value.s < 0n) return negation(rational(value.abs()));
+  if (value.d === 1n) return { kind: "number", value, places: 0 };
+  return quotient(rational(value.n), rational(value.d));
 }
 
 /** A decimal where the value has one that ends, and otherwise a fraction. */
 export function decimal(value: Fraction): Expr {
+  if (value.s < 0n) return negation(decimal(value.abs()));
   const places = decimalPlaces(value.d);
-  if (places === undefined) return rational(value);
-  return signed(value, { kind: "number", value: value.abs(), places });
+  return places === undefined ? rational(value) : { kind: "number", value, places };
 }
 
 export function variable(name: string): Variable {

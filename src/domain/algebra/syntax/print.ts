@@ -9,7 +9,7 @@ const NO_MARKS: Marks = [];
 
 /** Plain text that `parse` reads back. The `highlighted` nodes are put between ⟦ and ⟧. */
 export function print(node: MathNode, highlighted: Marks = NO_MARKS): string {
-  return highlighted.includes(node)
+  return highlighted.length > 0 && highlighted.includes(node)
     ? HIGHLIGHT.open + printBare(node, NO_MARKS) + HIGHLIGHT.close
     : printBare(node, highlighted);
 }
@@ -54,9 +54,10 @@ function printBare(node: MathNode, marks: Marks): string {
     case "call":
       return `${node.name}(${print(node.argument, marks)})`;
     case "relation":
-      return node.sides
-        .map((side, at) => print(side, marks) + (node.comparators[at] ?? ""))
-        .join("");
+      return node.sides.reduce(
+        (text, side, index) => text + print(side, marks) + (node.comparators[index] ?? ""),
+        "",
+      );
     case "tuple":
       return `(${node.items.map((item) => print(item, marks)).join(", ")})`;
     case "list":
@@ -69,11 +70,10 @@ function printBare(node: MathNode, marks: Marks): string {
 }
 
 function needsBracketsOnOneLine(parent: Expr, child: Expr, index: number): boolean {
-  if (parent.kind === "power" && index === 1) {
-    return child.kind !== "number" && child.kind !== "variable";
-  }
+  if (child.kind === "variable") return false;
+  if (parent.kind === "power" && index === 1) return child.kind !== "number";
   if (parent.kind === "quotient" && parent.style === "bar") {
-    return !["number", "variable", "power", "root", "absolute", "call"].includes(child.kind);
+    return !["number", "power", "root", "absolute", "call"].includes(child.kind);
   }
   const isUnwrittenProduct = parent.kind === "product" && parent.style === "implicit";
   if (isUnwrittenProduct && (child.kind === "quotient" || child.kind === "mixed")) return true;
@@ -95,7 +95,7 @@ function printSum(node: Sum, marks: Marks): string {
 /** After a coefficient, a power of a number has parentheses around its base only: 2(3)^2. */
 function printFactor(parent: Product, factor: Expr, index: number, marks: Marks): string {
   const followsCoefficient =
-    parent.style === "implicit" && parent.factors[index - 1]?.kind === "number";
+    parent.style === "implicit" && index > 0 && parent.factors[index - 1]?.kind === "number";
   if (!followsCoefficient || factor.kind !== "power" || factor.base.kind !== "number") {
     return printChild(parent, factor, index, marks);
   }
@@ -105,14 +105,23 @@ function printFactor(parent: Product, factor: Expr, index: number, marks: Marks)
   return isMarked ? HIGHLIGHT.open + text + HIGHLIGHT.close : text;
 }
 
+function getTimesSign(node: Product): string {
+  if (node.style === "cross") return "×";
+  return node.style === "dot" || wouldReadAsCall(node) ? "*" : "";
+}
+
 function printProduct(node: Product, marks: Marks): string {
-  const factors = node.factors.map((factor, index) => printFactor(node, factor, index, marks));
-  if (node.style === "cross") return factors.join("×");
-  return factors.join(node.style === "dot" || wouldReadAsCall(node) ? "*" : "");
+  const sign = getTimesSign(node);
+  return node.factors.reduce(
+    (text, factor, index) =>
+      text + (index === 0 ? "" : sign) + printFactor(node, factor, index, marks),
+    "",
+  );
 }
 
 function wouldReadAsCall(node: Product): boolean {
   return node.factors.some((factor, index) => {
+    if (index === 0) return false;
     const previous = node.factors[index - 1];
     const last = previous?.kind === "power" ? previous.exponent : previous;
     return (

@@ -1,9 +1,16 @@
 import { isExpr, type Expr, type MathNode } from "./nodes";
 
+const NO_CHILDREN: readonly Expr[] = [];
+
 export function childrenOf(node: Expr): readonly Expr[];
 export function childrenOf(node: MathNode): readonly MathNode[];
 export function childrenOf(node: MathNode): readonly MathNode[] {
   switch (node.kind) {
+    case "number":
+    case "variable":
+    case "mixed":
+    case "phrase":
+      return NO_CHILDREN;
     case "sum":
       return node.terms;
     case "product":
@@ -26,8 +33,6 @@ export function childrenOf(node: MathNode): readonly MathNode[] {
     case "tuple":
     case "list":
       return node.items;
-    default:
-      return [];
   }
 }
 
@@ -69,8 +74,8 @@ export function mapExpressions(node: MathNode, change: (expr: Expr) => Expr): Ma
   if (isExpr(node)) return change(node);
   switch (node.kind) {
     case "relation": {
-      const [left, right, ...rest] = node.sides;
-      return { ...node, sides: [change(left), change(right), ...rest.map((side) => change(side))] };
+      const sides = node.sides.map((side) => change(side)) as [Expr, Expr, ...Expr[]];
+      return { kind: "relation", sides, comparators: node.comparators };
     }
     case "tuple":
       return { ...node, items: node.items.map((item) => change(item)) };

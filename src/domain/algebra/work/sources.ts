@@ -7,7 +7,7 @@ import { mapSides, replaceSide } from "../mistakes/rules/sides";
 import { isConstant } from "../mistakes/rules/terms";
 import type { Problem } from "../solvers/problem";
 import { solve } from "../solvers/solve";
-import type { Step } from "../steps/step";
+import { getSubsteps, type Step } from "../steps/step";
 import { negation, sum } from "../syntax/build";
 import { isExpr, type Expr, type MathNode } from "../syntax/nodes";
 import { print } from "../syntax/print";
@@ -29,7 +29,8 @@ function isBalancingStep({ before, after }: Step): boolean {
 /** The lines of `steps` as a student holds them in mind: 2x = 7 − 3, not 2x + 3 − 3 = 7 − 3. */
 export function listStepLines(steps: readonly Step[]): MathNode[] {
   return steps.flatMap((step) => {
-    if (step.substeps) return listStepLines(step.substeps);
+    const substeps = getSubsteps(step);
+    if (substeps) return listStepLines(substeps);
     if (step.after.kind !== "relation" || !isBalancingStep(step)) return [step.after];
     return [mapSides(step.after, (side) => (isConstant(side) ? side : collectTerms(side)))];
   });

@@ -1,8 +1,9 @@
 import Fraction from "fraction.js";
 import { divideEach, leadingCommonFactor } from "../../exact/division";
 import type { Term } from "../../exact/polynomial";
-import type { Rewrite } from "../../steps/rule";
+import type { Rewrite, Stage } from "../../steps/rule";
 import { product, sum } from "../../syntax/build";
+import type { Expr } from "../../syntax/nodes";
 import { isOne, signedLike, unsigned } from "../read";
 import { writeTerm } from "../monomial";
 import * as say from "../wording/factoring";
@@ -13,14 +14,15 @@ function factorOut(common: Term, { terms, write }: WrittenSum): Rewrite | undefi
   if (isOne(outside)) return undefined;
   const rest = divideEach(terms, common);
   const after = writeTerm(outside, [write(...rest)]);
-  const products = rest
-    .map((term) => write(term))
-    .map((left) => signedLike(left, product([outside, unsigned(left)], "dot")));
-  const smaller = [
-    { after: sum(products), reason: say.explainCommonFactorProducts(outside) },
+  const writeProduct = (term: Term): Expr => {
+    const cofactor = write(term);
+    return signedLike(cofactor, product([outside, unsigned(cofactor)], "dot"));
+  };
+  const buildSubstages = (): Stage[] => [
+    { after: sum(rest.map(writeProduct)), reason: say.explainCommonFactorProducts(outside) },
     { after, reason: say.explainFactoringOut(outside) },
   ];
-  return { after, reason: say.explainCommonFactor(outside), smaller };
+  return { after, reason: say.explainCommonFactor(outside), buildSubstages };
 }
 
 /** A fraction is left in for now, so that x² − 1/4 is still seen as a difference of squares. */

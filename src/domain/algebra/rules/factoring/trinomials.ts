@@ -1,6 +1,7 @@
 import Fraction from "fraction.js";
 import { pairWith } from "../../exact/integers";
 import { likeKey, multiplyTerms, termDegree, type Term } from "../../exact/polynomial";
+import { type Stage } from "../../steps/rule";
 import { product, rational, sum } from "../../syntax/build";
 import type { Expr } from "../../syntax/nodes";
 import { factorsOf, termsOf } from "../../syntax/traverse";
@@ -35,29 +36,26 @@ export const monicTrinomial = createFactoringRule("factor-trinomial", ({ terms, 
   const [lead, , tail] = terms.map((term) => getTermRoot(replaceCoefficient(term, 1n), 2));
   if (!lead || !tail) return undefined;
   const after = product(pair.map((number) => write(lead, replaceCoefficient(tail, number))));
-  const numerals = pair.map((number) => rational(number));
-  const pairSum = sum(numerals);
-  const pairProduct = product(numerals, "dot");
   const writeWithVariables = (coefficient: Expr, variables: Term): Expr =>
     variables.powers.length > 0
       ? product([coefficient, ...factorsOf(write(variables))])
       : coefficient;
-  const decomposed = sum([
-    write(multiplyTerms(lead, lead)),
-    writeWithVariables(pairSum, multiplyTerms(lead, tail)),
-    writeWithVariables(pairProduct, multiplyTerms(tail, tail)),
-  ]);
-  const smaller = [
-    { after: decomposed, changed: [pairSum, pairProduct], reason: say.explainPair(pair) },
-    {
-      after,
-      reason: say.explainBinomials(
-        write(lead),
-        pair.map((number) => write(replaceCoefficient(tail, number))),
-      ),
-    },
-  ];
-  return { after, reason: say.explainMonicTrinomial(pair), smaller };
+  const buildSubstages = (): Stage[] => {
+    const numerals = pair.map((number) => rational(number));
+    const pairSum = sum(numerals);
+    const pairProduct = product(numerals, "dot");
+    const decomposed = sum([
+      write(multiplyTerms(lead, lead)),
+      writeWithVariables(pairSum, multiplyTerms(lead, tail)),
+      writeWithVariables(pairProduct, multiplyTerms(tail, tail)),
+    ]);
+    const lastTerms = pair.map((number) => write(replaceCoefficient(tail, number)));
+    return [
+      { after: decomposed, changed: [pairSum, pairProduct], reason: say.explainPair(pair) },
+      { after, reason: say.explainBinomials(write(lead), lastTerms) },
+    ];
+  };
+  return { after, reason: say.explainMonicTrinomial(pair), buildSubstages };
 });
 
 /** The ac method. Grouping then takes over. */

@@ -9,6 +9,7 @@ import type { Statement } from "../problem";
 import { simplifyLine } from "../simplify";
 import { createUnsupportedError, type StepWriter, type Explanation } from "../step-writer";
 import {
+  getAllTerms,
   isInequality,
   isSolved,
   mapSides,
@@ -38,10 +39,8 @@ interface Operation {
 }
 
 function getNewTerms(before: Statement, after: Statement): Expr[] {
-  const kept = getSides(before).flatMap(termsOf);
-  return getSides(after)
-    .flatMap(termsOf)
-    .filter((term) => !kept.includes(term));
+  const kept = getAllTerms(before);
+  return getAllTerms(after).filter((term) => !kept.includes(term));
 }
 
 /** The smaller steps from `pending` to `after`. One operation on two numbers has none. */
@@ -79,18 +78,22 @@ export function applyOperation<Line extends Statement>(
   const unsimplified = mapSides(frame, operation.unsimplified);
   const after = mapSides(frame, operation.result);
   const writeOperation = (reached: Line): Line => {
-    const scratch = writer.createScratch();
-    scratch.writeStep(operation.explanation, unsimplified, getNewTerms(line, unsimplified));
-    scratch.writeStep(
-      wording.explainSimplifySides(line),
-      reached,
-      getNewTerms(unsimplified, reached),
-    );
+    const before = writer.line;
+    const buildSubsteps = (): Step[] => {
+      const scratch = writer.createScratch(before);
+      scratch.writeStep(operation.explanation, unsimplified, getNewTerms(line, unsimplified));
+      scratch.writeStep(
+        wording.explainSimplifySides(line),
+        reached,
+        getNewTerms(unsimplified, reached),
+      );
+      return scratch.steps;
+    };
     return writer.writeStep(
       operation.explanation,
       reached,
       getNewTerms(line, reached),
-      scratch.steps,
+      buildSubsteps,
     );
   };
   if (writer.isScratch || !unknown || !isSolved(after, unknown)) return writeOperation(after);
@@ -112,10 +115,7 @@ export function applyOperation<Line extends Statement>(
   const results = getSides(after).filter(isValue);
   const explanation = wording.explainWorkOut(getSides(pending).filter(isValue), results);
 
-  return writer.writeStep(
-    explanation,
-    after,
-    results,
+  return writer.writeStep(explanation, after, results, () =>
     listArithmeticSteps(pending, after, unknown),
   );
 }

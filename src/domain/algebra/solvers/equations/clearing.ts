@@ -8,7 +8,7 @@ import { someNode, termsOf } from "../../syntax/traverse";
 import type { Statement } from "../problem";
 import type { StepWriter, Explanation } from "../step-writer";
 import { applyOperation } from "./balance";
-import { hasVariable, getSides } from "./sides";
+import { getAllTerms, hasVariable, getSides } from "./sides";
 import { buildProduct, getNonzeroTerms, getTermParts, writeTerm } from "./terms";
 import * as wording from "./wording";
 
@@ -18,8 +18,7 @@ export function hasFraction(node: MathNode): boolean {
 
 /** Whether a factor contains a fraction that scaling its term would not clear: 2(x + 1/3). */
 export function hasNestedFraction(line: Statement): boolean {
-  return getSides(line)
-    .flatMap(termsOf)
+  return getAllTerms(line)
     .map(getTermParts)
     .some(({ factors, divisors }) => [...factors, ...divisors].some(hasFraction));
 }
@@ -72,7 +71,7 @@ export function scaleTerms<Line extends Statement>(
 
 /** Multiplies through by whatever makes every coefficient whole and leaves nothing below a bar. */
 export function clearDenominators<Line extends Statement>(writer: StepWriter, line: Line): Line {
-  const terms = getSides(line).flatMap(termsOf).map(getTermParts);
+  const terms = getAllTerms(line).map(getTermParts);
   const whole = terms.map(({ coefficient }) => coefficient.d).reduce(lcm);
   const divisors = terms.flatMap((term) => term.divisors);
   const multipliers = [...new Map(divisors.map((factor) => [print(factor), factor])).values()];

@@ -54,10 +54,14 @@ export function solveParts(writer: StepWriter, start: List, unknown: string, sol
   const parts: MathNode[] = getRelations(start);
   const remarks: string[] = [];
   const results = getRelations(start).map((part, index) => {
+    // Copied, because substeps call `replacePart` after later parts have been solved.
+    const currentParts = [...parts];
     const replacePart = (item: MathNode): MathNode => {
       if (item.kind === "list" && item.joiner !== joiner) throw createUnsupportedError();
       return list(
-        parts.flatMap((other, otherIndex) => getRelations(otherIndex === index ? item : other)),
+        currentParts.flatMap((other, otherIndex) =>
+          getRelations(otherIndex === index ? item : other),
+        ),
         joiner,
       );
     };

@@ -1,12 +1,12 @@
 import { hasDecimal } from "../../rules/read";
 import { phrase } from "../../syntax/build";
-import { termsOf, variablesOf } from "../../syntax/traverse";
+import { variablesOf } from "../../syntax/traverse";
 import type { Statement } from "../problem";
 import { createUnsupportedError, type StepWriter } from "../step-writer";
 import { clearDenominators, crossMultiply, hasFraction, hasNestedFraction } from "./clearing";
 import { isolate } from "./isolate";
 import { prepareSides } from "./prepare";
-import { isInequality, isSolved, hasVariable, getSides } from "./sides";
+import { getAllTerms, isInequality, isSolved, hasVariable, getSides } from "./sides";
 import { getCore, getTermParts } from "./terms";
 import { decideTruth } from "./truth";
 import * as wording from "./wording";
@@ -14,7 +14,7 @@ import * as wording from "./wording";
 /** A lone fraction, as in (2/3)x + 4 = 10, is quicker to undo than to clear. */
 function isWorthClearing(line: Statement, unknown: string): boolean {
   if (!hasFraction(line) || hasNestedFraction(line)) return false;
-  const terms = getSides(line).flatMap(termsOf);
+  const terms = getAllTerms(line);
   const parts = terms.map(getTermParts);
   const divisors = parts.flatMap((part) => part.divisors);
   if (divisors.some((factor) => isInequality(line) || variablesOf(factor).length === 0))

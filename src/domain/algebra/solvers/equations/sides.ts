@@ -2,7 +2,7 @@ import { REVERSED } from "../../sets/links";
 import { negation, relation, sum } from "../../syntax/build";
 import type { Expr, MathNode, Relation } from "../../syntax/nodes";
 import { print } from "../../syntax/print";
-import { mapExpressions, someNode, substitute } from "../../syntax/traverse";
+import { termsOf, mapExpressions, someNode, substitute } from "../../syntax/traverse";
 import type { Statement, Values } from "../problem";
 import type { StepWriter } from "../step-writer";
 
@@ -30,6 +30,13 @@ export function getRelations(node: MathNode): Relation[] {
 export function getSides(node: MathNode): readonly Expr[] {
   if (node.kind === "relation") return node.sides;
   return node.kind === "list" ? node.items.flatMap(getSides) : [];
+}
+
+/** The terms of every side of `line`, from left to right. */
+export function getAllTerms(line: Statement): Expr[] {
+  const terms: Expr[] = [];
+  for (const side of getSides(line)) terms.push(...termsOf(side));
+  return terms;
 }
 
 export function mapSides<Line extends Statement>(line: Line, change: (side: Expr) => Expr): Line {

@@ -10,6 +10,7 @@ import { isTrueAt, trySolveText } from "../../../../../test/support/solution-ste
 import { tryMath } from "../../errors";
 import { approximate } from "../../exact/surds";
 import { solutionSet } from "../../sets/solution-set";
+import { getSubsteps } from "../../steps/step";
 import { print } from "../../syntax/print";
 
 const SAMPLING = { seed: 3, numRuns: 80 };
@@ -19,7 +20,7 @@ function sampleSolutions(arbitrary) {
 }
 
 function listLines({ steps }) {
-  return steps.flatMap((step) => [...(step.substeps ?? []), step]).map(({ after }) => after);
+  return steps.flatMap((step) => [...(getSubsteps(step) ?? []), step]).map(({ after }) => after);
 }
 
 /** Integers, and points at and around the boundaries of the problem and of its last two lines. */

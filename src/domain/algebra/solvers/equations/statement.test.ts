@@ -4,7 +4,7 @@ import {
   solveText,
   trySolveText,
 } from "../../../../../test/support/solution-steps";
-import { stepMarkup } from "../../steps/step";
+import { getSubsteps, stepMarkup } from "../../steps/step";
 import { print } from "../../syntax/print";
 
 test.each([
@@ -73,7 +73,7 @@ test("a step gives its reason and highlights what changed", () => {
 });
 
 test("substeps show the operation on both sides", () => {
-  const { substeps } = solveText("2x+3=7").steps[0];
+  const substeps = getSubsteps(solveText("2x+3=7").steps[0]);
   expect(substeps.map(({ after }) => print(after))).toEqual(["2x+3-3=7-3", "2x=4"]);
 });
 

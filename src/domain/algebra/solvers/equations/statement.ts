@@ -1,5 +1,5 @@
-import { degree, symbolsOf } from "../../exact/polynomial";
-import { isOpaqueSymbol } from "../../exact/powers";
+import { degree } from "../../exact/polynomial";
+import { hasOpaqueSymbol } from "../../exact/powers";
 import { signOf } from "../../exact/surds";
 import { surdOf, valueOf } from "../../exact/value";
 import { differenceOf, linksOf } from "../../sets/links";
@@ -32,7 +32,7 @@ function isLinear(line: Relation, unknown: string): boolean {
   if (!isPolynomialIn(line, unknown)) return false;
   return linksOf(line).every((link) => {
     const { top } = differenceOf(link);
-    return degree(top, unknown) <= 1 && !symbolsOf(top).some(isOpaqueSymbol);
+    return degree(top, unknown) <= 1 && !hasOpaqueSymbol(top);
   });
 }
 

@@ -1,5 +1,6 @@
-import Fraction from "fraction.js";
+import type Fraction from "fraction.js";
 import { MathError } from "../../errors";
+import { multiplyCoefficients, UNIT } from "../../exact/polynomial";
 import type { NumberWriter } from "../../exact/to-expression";
 import { rationalOf } from "../../exact/value";
 import { isZero } from "../../rules/read";
@@ -16,11 +17,9 @@ export interface TermParts {
   readonly divisors: readonly Expr[];
 }
 
-const ONE = new Fraction(1);
-
 function multiplyParts(left: TermParts, right: TermParts): TermParts {
   return {
-    coefficient: left.coefficient.mul(right.coefficient),
+    coefficient: multiplyCoefficients(left.coefficient, right.coefficient),
     factors: [...left.factors, ...right.factors],
     divisors: [...left.divisors, ...right.divisors],
   };
@@ -41,7 +40,7 @@ export function getTermParts(term: Expr): TermParts {
     return { ...parts, coefficient: parts.coefficient.neg() };
   }
   const value = (term.kind === "number" || term.kind === "mixed") && rationalOf(term);
-  return { coefficient: value || ONE, factors: value ? [] : [term], divisors: [] };
+  return { coefficient: value || UNIT, factors: value ? [] : [term], divisors: [] };
 }
 
 function buildTermProduct(number: Expr, factors: readonly Expr[]): Expr {
@@ -101,7 +100,8 @@ function getLikeTermKey({ factors, divisors }: TermParts): string {
 export function addTerm(side: Expr, term: Expr, writeNumber: NumberWriter): Expr {
   const added = getTermParts(term);
   const terms = getNonzeroTerms(side);
-  const like = terms.find((item) => getLikeTermKey(getTermParts(item)) === getLikeTermKey(added));
+  const key = getLikeTermKey(added);
+  const like = terms.find((item) => getLikeTermKey(getTermParts(item)) === key);
   if (!like) return sum([...terms, term]);
   const coefficient = getTermParts(like).coefficient.add(added.coefficient);
   const total = coefficient.n === 0n ? [] : [writeTerm({ ...added, coefficient }, writeNumber)];

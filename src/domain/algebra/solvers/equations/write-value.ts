@@ -11,7 +11,7 @@ import {
   type Term,
 } from "../../exact/polynomial";
 import { isOpaqueSymbol } from "../../exact/powers";
-import { ratioAsPolynomial, type Ratio } from "../../exact/ratio";
+import { ratioAsPolynomial, ratioAsRational, type Ratio } from "../../exact/ratio";
 import { isSurd } from "../../exact/surds";
 import { polynomialToExpr, termToExpr, type NumberWriter } from "../../exact/to-expression";
 import { negation, quotient, sum } from "../../syntax/build";
@@ -60,7 +60,7 @@ function getConstantRatio({ top, bottom }: Ratio): Fraction | undefined {
 
 /** An exact value as the side of a solved equation: 7/3, (1 + √5)/2, −2x + 5 or (P − 2W)/2. */
 export function writeValue(value: Ratio, writeNumber: NumberWriter): Expr {
-  const number = getConstantRatio(value);
+  const number = ratioAsRational(value) ?? getConstantRatio(value);
   if (number) return writeNumber(number);
   const symbols = [...symbolsOf(value.top), ...symbolsOf(value.bottom)];
   if (symbols.some(isOpaqueSymbol)) throw createUnsupportedError();

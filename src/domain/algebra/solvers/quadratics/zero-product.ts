@@ -50,5 +50,5 @@ export function solveByFactoring(
   const scratch = writer.createScratch();
   solve(scratch, cases, unknown);
   const roots = getSides(scratch.line).filter((side) => !hasVariable(side, unknown));
-  writer.writeStep(wording.explainSolveEach(unknown), scratch.line, roots, scratch.steps);
+  writer.writeStep(wording.explainSolveEach(unknown), scratch.line, roots, () => scratch.steps);
 }
