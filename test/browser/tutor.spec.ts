@@ -38,6 +38,19 @@ test.describe("homework help", () => {
     await expect(reply.getByRole("listitem")).toHaveCount(2);
   });
 
+  test("a new reply is announced with its first step", async ({ page }) => {
+    await askTutor(page, EQUATION);
+    const announcements = page.locator("[aria-live=polite]");
+    await expect(announcements.getByLabel(/Distribute/)).toBeAttached();
+  });
+
+  test("switching between the keypad and the keyboard focuses the field", async ({ page }) => {
+    for (const buttonName of ["Show math keypad", "Show keyboard"]) {
+      await getButton(page, buttonName).click();
+      await expect(getMessageField(page)).toBeFocused();
+    }
+  });
+
   test("the check question is graded without spending an ask", async ({ page }) => {
     await askTutor(page, EQUATION);
     await getButton(page, "Show all").click();

@@ -43,7 +43,7 @@ export default function Course({ navigation }: TabProps<"Course">): ReactElement
         label="Search the course"
         hideLabel
         icon="search"
-        placeholder="Search: FOIL, y-intercept…"
+        placeholder="Search: FOIL, slope…"
         value={typed}
         onChangeText={setTyped}
         maxLength={LONGEST_QUERY}

@@ -12,6 +12,7 @@ import { StudentMessage } from "../../components/tutor/StudentMessage";
 import { TutorIntro } from "../../components/tutor/TutorIntro";
 import { UnavailableNotice } from "../../components/tutor/UnavailableNotice";
 import { Screen } from "../../components/ui/Screen";
+import { CappedFontScale } from "../../components/ui/theme";
 import { SPACE } from "../../constants/theme";
 import { questionById } from "../../content/catalog";
 import { buildAttachment } from "../../domain/tutor/attachment";
@@ -45,6 +46,8 @@ export default function Tutor({ navigation, route }: ScreenProps<"Tutor">): Reac
   const isEmpty =
     conversation.isLoaded && !lastExchange && !attachment && failure?.reason !== "crisis";
 
+  const prompt = lastExchange ? "Ask a follow-up" : "Type a problem or question";
+
   const sendText = async (message: string): Promise<void> => {
     setLastSentText(message);
     const result = await sendQuery(
@@ -67,7 +70,7 @@ export default function Tutor({ navigation, route }: ScreenProps<"Tutor">): Reac
       contentStyle={styles.content}
       footerStyle={styles.footer}
       footer={
-        <>
+        <CappedFontScale>
           {!isAvailable && (
             <UnavailableNotice
               isOnline={isOnline}
@@ -76,13 +79,13 @@ export default function Tutor({ navigation, route }: ScreenProps<"Tutor">): Reac
           )}
           <Composer
             text={text}
-            placeholder={lastExchange ? "Ask a follow-up" : "Type a problem or question"}
+            placeholder={attachment ? "Add a note (optional)" : prompt}
             disabled={!isAvailable || isPending}
             allowsEmpty={attachment !== undefined}
             onChangeText={setText}
             onSend={() => void sendText(text)}
           />
-        </>
+        </CappedFontScale>
       }
     >
       {isEmpty && <TutorIntro onSelectExample={isAvailable && !text ? setText : undefined} />}

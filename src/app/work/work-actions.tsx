@@ -30,7 +30,7 @@ export function WorkActions({ report, texts, onNextProblem }: Props): ReactEleme
         />
         {skillId && (
           <Button
-            label="Practise this"
+            label="Practice this"
             icon="target"
             variant="tinted"
             tone="neutral"

@@ -1,10 +1,15 @@
 import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { Badge } from "../ui/Badge";
 import { Banner } from "../ui/Banner";
 import { ButtonPair } from "../ui/ButtonPair";
 
 export function AiBadge(): ReactElement {
-  return <Badge icon="cpu" tone="warning" label="Written with AI" />;
+  return (
+    <View style={styles.badge}>
+      <Badge icon="cpu" tone="warning" label="Written with AI" />
+    </View>
+  );
 }
 
 /** The engine verifies a model's math but not its reading of the text, so the student confirms that. */
@@ -33,3 +38,5 @@ export function AiSetupPrompt({ onConfirm }: { readonly onConfirm: () => void })
     </>
   );
 }
+
+const styles = StyleSheet.create({ badge: { alignItems: "flex-start" } });

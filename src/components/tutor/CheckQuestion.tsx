@@ -1,9 +1,11 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import type { TutorReply } from "../../domain/models/tutor";
+import { speakMarkup } from "../../domain/typeset/speech";
 import { FigureView } from "../figures/FigureView";
 import { MathText } from "../math/MathText";
 import { StepList } from "../math/StepList";
 import { Choices } from "../practice/Choices";
+import { announce } from "../ui/announce";
 import { AppText } from "../ui/AppText";
 import { Banner } from "../ui/Banner";
 import { ButtonPair } from "../ui/ButtonPair";
@@ -25,6 +27,11 @@ export function CheckQuestion({ reply }: { readonly reply: TutorReply }): ReactE
   const [outcome, setOutcome] = useState<CheckOutcome>();
   const [choice, setChoice] = useState("");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const endingMarkup = ending.join("\n");
+  useEffect(() => {
+    if (outcome) announce(speakMarkup(endingMarkup));
+  }, [outcome, endingMarkup]);
 
   const finishCheck = (result: CheckOutcome): void => {
     setIsSheetOpen(false);

@@ -1,8 +1,9 @@
-import { useDeferredValue, useState, type ReactElement } from "react";
-import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
+import { useDeferredValue, useRef, type ReactElement } from "react";
+import { Keyboard, ScrollView, StyleSheet, View, type TextInput } from "react-native";
 import { SPACE } from "../../constants/theme";
 import { previewMessage } from "../../domain/tutor/preview";
 import { Keypad } from "../keypad/Keypad";
+import { useKeypadSwitch } from "../keypad/useKeypadSwitch";
 import { useTextEntry } from "../keypad/useTextEntry";
 import { MathText } from "../math/MathText";
 import { AppText } from "../ui/AppText";
@@ -28,20 +29,16 @@ export function Composer({
   onSend,
 }: Props): ReactElement {
   const { entry, inputProps } = useTextEntry(text, onChangeText);
-  const [isKeypadShown, setIsKeypadShown] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  const { isKeypadShown, hideKeypad, buttonProps } = useKeypadSwitch(inputRef, "keyboard");
   // Parsing and typesetting run after the keystroke has been painted.
   const preview = previewMessage(useDeferredValue(text));
   const error = preview?.kind === "too-long" ? preview.message : undefined;
   const canSend = !disabled && !error && (allowsEmpty || text.trim() !== "");
 
-  const toggleKeypad = (): void => {
-    Keyboard.dismiss();
-    setIsKeypadShown(!isKeypadShown);
-  };
-
   const sendMessage = (): void => {
     Keyboard.dismiss();
-    setIsKeypadShown(false);
+    hideKeypad();
     onSend();
   };
 
@@ -61,15 +58,11 @@ export function Composer({
         </ScrollView>
       )}
       <View style={styles.row}>
-        <IconButton
-          icon={isKeypadShown ? "type" : "grid"}
-          label={isKeypadShown ? "Hide math keypad" : "Show math keypad"}
-          disabled={disabled}
-          onPress={toggleKeypad}
-        />
+        <IconButton {...buttonProps} disabled={disabled} />
         <View style={styles.field}>
           <TextField
             {...inputProps}
+            ref={inputRef}
             label="Your question"
             hideLabel
             placeholder={placeholder}

@@ -29,8 +29,7 @@ export function FailureNotice({ decline, onOpenLesson, onRetry }: Props): ReactE
       action={decline ? lessonAction : { label: "Try again", onPress: onRetry }}
     >
       <AppText variant="caption" color="muted">
-        {decline ? "This did not use an ask." : "Trying again costs no extra ask."} Your text is
-        still below.
+        {decline ? "This did not use an ask." : "Trying again costs no extra ask."}
       </AppText>
     </Banner>
   );

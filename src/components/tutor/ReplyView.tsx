@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import type { TutorReply } from "../../domain/models/tutor";
 import { speakMarkup } from "../../domain/typeset/speech";
 import { FigureView } from "../figures/FigureView";
@@ -21,13 +21,21 @@ interface Props {
 
 export function ReplyView({ reply, isNew, onReveal }: Props): ReactElement {
   const { steps, stepFigures, setupStepCount = 0, writtenWithAi = false } = reply;
-  const [needsConfirmation, setNeedsConfirmation] = useState(
-    isNew && writtenWithAi && reply.kind !== "concept",
+  const hasAiSetup = writtenWithAi && reply.kind !== "concept";
+  const initialCount = hasAiSetup ? setupStepCount : 1;
+  const [needsConfirmation, setNeedsConfirmation] = useState(isNew && hasAiSetup);
+  const [revealedCount, setRevealedCount] = useState(isNew ? initialCount : steps.length);
+  const initialMarkup = [reply.understood, reply.opening, ...steps.slice(0, initialCount)].join(
+    "\n",
   );
-  const [revealedCount, setRevealedCount] = useState(isNew ? 1 : steps.length);
+
+  useEffect(() => {
+    if (isNew) announce(speakMarkup(initialMarkup));
+  }, [isNew, initialMarkup]);
 
   const revealSteps = (count: number): void => {
     announce(speakMarkup(steps.slice(revealedCount, count).join("\n")));
+    if (count >= steps.length) announce(`Your turn. ${speakMarkup(reply.check)}`);
     setNeedsConfirmation(false);
     setRevealedCount(count);
     onReveal?.(count);
@@ -38,6 +46,7 @@ export function ReplyView({ reply, isNew, onReveal }: Props): ReactElement {
     return figure && <FigureView figure={figure} />;
   };
 
+  const nextCount = Math.min(revealedCount + 1, steps.length);
   const hasHiddenSteps = revealedCount < steps.length;
   return (
     <>
@@ -50,15 +59,11 @@ export function ReplyView({ reply, isNew, onReveal }: Props): ReactElement {
             <MathText markup={reply.opening} align="left" tone="fault" />
           </Banner>
         ) : null}
-        <StepList
-          steps={steps}
-          shown={needsConfirmation ? setupStepCount : revealedCount}
-          renderAfterStep={renderFigure}
-        />
-        {needsConfirmation && <AiSetupPrompt onConfirm={() => revealSteps(setupStepCount + 1)} />}
+        <StepList steps={steps} shown={revealedCount} renderAfterStep={renderFigure} />
+        {needsConfirmation && <AiSetupPrompt onConfirm={() => revealSteps(nextCount)} />}
         {!needsConfirmation && hasHiddenSteps && (
           <ButtonPair
-            primary={{ label: "Next step", onPress: () => revealSteps(revealedCount + 1) }}
+            primary={{ label: "Next step", onPress: () => revealSteps(nextCount) }}
             secondary={{ label: "Show all", onPress: () => revealSteps(steps.length) }}
           />
         )}

@@ -7,6 +7,7 @@ import { MathField } from "../keypad/MathField";
 import { MathText } from "../math/MathText";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
+import { Collapsible } from "../ui/Collapsible";
 import { IconButton } from "../ui/IconButton";
 import { LiveMessage } from "../ui/LiveMessage";
 import { CappedFontScale, themedStyles } from "../ui/theme";
@@ -55,7 +56,7 @@ export function LineDock({ editor, isEditing }: Props): ReactElement {
           <MathField
             entry={entry}
             label="Your line"
-            placeholder={activeIndex === 0 ? "Your first line" : "Your next line"}
+            placeholder={activeIndex === 0 ? "First line" : "Next line"}
             onPress={() => setKeypadOpen(true)}
             onChange={editor.handleEntryChange}
             onSubmit={submitEntry}
@@ -64,9 +65,9 @@ export function LineDock({ editor, isEditing }: Props): ReactElement {
         </View>
         <IconButton icon="check" label="Check line" variant="primary" onPress={submitEntry} />
       </View>
-      <View style={!isKeypadOpen && styles.hidden}>
+      <Collapsible isCollapsed={!isKeypadOpen}>
         <Keypad entry={entry} keys="full" />
-      </View>
+      </Collapsible>
     </View>
   );
 }
@@ -88,5 +89,4 @@ const useStyles = themedStyles(({ colors, tones }) => ({
   rowUnderBar: { paddingTop: 0 },
   fill: { flex: 1 },
   field: { flex: 1, marginRight: SPACE.sm },
-  hidden: { display: "none" },
 }));

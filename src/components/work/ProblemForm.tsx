@@ -1,10 +1,11 @@
-import { useDeferredValue, useState, type ReactElement, type ReactNode } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { useDeferredValue, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { Keyboard, StyleSheet, View, type TextInput } from "react-native";
 import { SPACE } from "../../constants/theme";
 import { checkWork } from "../../domain/algebra/work/check-work";
 import { splitWork } from "../../domain/algebra/work/split-work";
 import { proseOf } from "../../domain/typeset/markup";
 import { Keypad } from "../keypad/Keypad";
+import { useKeypadSwitch } from "../keypad/useKeypadSwitch";
 import { useTextEntry } from "../keypad/useTextEntry";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
@@ -25,7 +26,8 @@ interface Props {
 export function ProblemForm({ header, text, onChangeText, onSubmit }: Props): ReactElement {
   const { largeText } = useTheme();
   const { entry, inputProps } = useTextEntry(text, onChangeText);
-  const [isKeypadShown, setIsKeypadShown] = useState(true);
+  const inputRef = useRef<TextInput>(null);
+  const { isKeypadShown, hideKeypad, buttonProps } = useKeypadSwitch(inputRef, "keypad");
   const [refusal, setRefusal] = useState<{ text: string; message: string }>();
   // Parsing and typesetting run after the keystroke has been painted.
   const [preview] = checkWork(splitWork(useDeferredValue(text)).slice(0, 1)).lines;
@@ -37,12 +39,7 @@ export function ProblemForm({ header, text, onChangeText, onSubmit }: Props): Re
     if (!message) return onSubmit(problem, lines);
     setRefusal({ text, message: proseOf(message) });
     // At large text sizes the message needs the keypad's space.
-    if (largeText) setIsKeypadShown(false);
-  };
-
-  const toggleKeypad = (): void => {
-    Keyboard.dismiss();
-    setIsKeypadShown(!isKeypadShown);
+    if (largeText) hideKeypad();
   };
 
   return (
@@ -53,11 +50,7 @@ export function ProblemForm({ header, text, onChangeText, onSubmit }: Props): Re
       footer={
         <>
           <View style={styles.row}>
-            <IconButton
-              icon={isKeypadShown ? "type" : "grid"}
-              label={isKeypadShown ? "Hide math keypad" : "Show math keypad"}
-              onPress={toggleKeypad}
-            />
+            <IconButton {...buttonProps} />
             <Button label="Start checking" onPress={submitProblem} style={styles.submit} />
           </View>
           {isKeypadShown && <Keypad entry={entry} keys="full" />}
@@ -66,6 +59,7 @@ export function ProblemForm({ header, text, onChangeText, onSubmit }: Props): Re
     >
       <TextField
         {...inputProps}
+        ref={inputRef}
         label="The problem"
         placeholder="3(x-2)=12"
         error={refusal?.text === text ? refusal.message : undefined}

@@ -17,11 +17,15 @@ export async function sendMessage(page, text) {
   await getButton(page, "Ask").click();
 }
 
-/** Sends `text` and returns the reply. The timeout allows for a cold start of the function. */
+/** The timeout allows for a cold start of the function. */
+export const waitForReplies = (page, count) =>
+  expect(getReplies(page)).toHaveCount(count, { timeout: 45_000 });
+
+/** Sends `text` and returns the reply. */
 export async function askTutor(page, text) {
   await expect(getMessageField(page)).toBeEditable();
   const replyCount = await getReplies(page).count();
   await sendMessage(page, text);
-  await expect(getReplies(page)).toHaveCount(replyCount + 1, { timeout: 45_000 });
+  await waitForReplies(page, replyCount + 1);
   return getReplies(page).last();
 }
