@@ -1,4 +1,3 @@
-import { dayOf, shiftDay } from "../../src/domain/learning/days";
 import {
   answerQuestion,
   answerQuestions,
@@ -7,29 +6,26 @@ import {
   openTab,
   startCourse,
 } from "./support/app";
+import { getDateInDays } from "./support/dates";
 import { moveDate } from "./support/dev-tools";
 import { expect, test } from "./support/fixtures";
+import { readLesson } from "./support/lessons";
 
 const getPlan = (page) => page.getByRole("group", { name: "Today's plan" });
 const getOpenItems = (page) => getPlan(page).getByRole("button");
 
 async function submitExamForm(page, daysAhead) {
   await getButton(page, /^Plan for an exam/).click();
-  await page.getByLabel("Exam date").fill(shiftDay(dayOf(Date.now()), daysAhead));
+  await page.getByLabel("Exam date").fill(getDateInDays(daysAhead));
   await page.getByRole("checkbox", { name: "The whole course" }).click();
   await page.getByRole("checkbox", { name: "1. Foundations" }).click();
   await getButton(page, "Save plan").click();
 }
 
-/** Opens the plan's next item, which must be a lesson, and ends at the start of its drill. */
-async function completeLesson(page) {
+/** Opens the plan's next item, which must be the lesson of `skillId`, and ends in its drill. */
+async function completeLesson(page, skillId) {
   await getOpenItems(page).first().click();
-  const advanceButton = getButton(page, /^(Next|Show (first|next) step)$/);
-  await expect(advanceButton).toBeVisible();
-  while (await getButton(page, "Submit").isHidden()) {
-    await advanceButton.click();
-    await expect(advanceButton.or(getButton(page, "Submit"))).toBeVisible();
-  }
+  await readLesson(page, skillId);
   await answerQuestion(page);
   await getButton(page, "Start drill").click();
 }
@@ -54,10 +50,10 @@ test("a student sets an exam 21 days away and follows the plan for three days", 
 
   await test.step("day 1: two lessons with their drills", async () => {
     await expect(getButton(page, /^Exam in 21 days.*3 skills to master/)).toBeVisible();
-    await completeLesson(page);
+    await completeLesson(page, "number-operations");
     await completeSet(page, 8);
     await expect(getText(page, "2 of 4 done")).toBeVisible();
-    await completeLesson(page);
+    await completeLesson(page, "expressions");
     await completeSet(page, 7, 1);
     await expect(getText(page, "All done for today")).toBeVisible();
   });
@@ -74,7 +70,7 @@ test("a student sets an exam 21 days away and follows the plan for three days", 
     ]);
     await completeNextItem(page, 1);
     await completeNextItem(page, 4);
-    await completeLesson(page);
+    await completeLesson(page, "real-numbers");
     await completeSet(page, 8);
     await completeNextItem(page, 4);
     await expect(getText(page, "All done for today")).toBeVisible();

@@ -1,18 +1,9 @@
 import type { Page } from "@playwright/test";
-import { getSkill } from "../../src/content/catalog";
 import { getButton } from "./support/app";
 import { expect, test } from "./support/fixtures";
+import { openPlayground } from "./support/lessons";
 
 const getFormula = (page: Page, name: string) => page.getByRole("img", { name, exact: true });
-
-async function openPlayground(page: Page, skillId) {
-  const cardIndex = getSkill(skillId).lessonCards.findIndex(({ playground }) => playground);
-  const { title } = getSkill(skillId).lessonCards[cardIndex];
-  await page.goto(`/lesson/${skillId}`);
-  const nextButton = getButton(page, /^(Next|Show)/);
-  await expect(nextButton).toBeVisible();
-  while (!(await page.getByRole("heading", { name: title }).isVisible())) await nextButton.click();
-}
 
 test("doing the same to both sides of the balance solves its equation", async ({ page }) => {
   await openPlayground(page, "two-step-equations");

@@ -18,6 +18,7 @@ import {
   startCourse,
 } from "./support/app";
 import { expect, test } from "./support/fixtures";
+import { readLesson } from "./support/lessons";
 
 const getSkillRow = (page) => getButton(page, /^Signed numbers/);
 
@@ -72,8 +73,7 @@ test.describe("with the backend unreachable", () => {
 
   test("fault 10: a lesson can be read and its check answered", async ({ page }) => {
     await getButton(page, /Continue/).click();
-    const nextButton = getButton(page, /^(Next|Show)/).last();
-    while (!(await getButton(page, "Submit").isVisible())) await nextButton.click();
+    await readLesson(page, "number-operations");
 
     await answerQuestion(page);
 

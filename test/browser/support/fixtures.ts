@@ -1,4 +1,5 @@
 import { test as base, expect } from "@playwright/test";
+import { NOON_TIMEZONE } from "./dates";
 
 // The browser logs each refused request, which offline tests cause on purpose. A development
 // build of Reanimated logs that reduced motion is on, which the test configuration sets.
@@ -15,6 +16,8 @@ async function watch(context, faults) {
 }
 
 export const test = base.extend({
+  timezoneId: NOON_TIMEZONE,
+
   /** Every test fails if the console does not stay clean. One that expects a fault empties this. */
   consoleFaults: [
     async ({ context }, provide) => {
