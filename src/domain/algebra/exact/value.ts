@@ -1,5 +1,6 @@
 import Fraction from "fraction.js";
 import { MathError } from "../errors";
+import { memoizeByIdentity } from "../memoize";
 import type { Expr } from "../syntax/nodes";
 import { constant, symbol, type Polynomial } from "./polynomial";
 import { absoluteRatio, hasOpaqueSymbol, opaque, powerRatio } from "./powers";
@@ -52,7 +53,7 @@ function computeValue(expr: Expr): Ratio {
 }
 
 /** Trees are immutable, and successive lines of a solution share most of their subtrees. */
-const valueCache = new WeakMap<Expr, Ratio>();
+const getCachedValue = memoizeByIdentity(computeValue);
 
 /**
  * The exact, canonical value of an expression. Throws a `MathError` when it is undefined, not real
@@ -60,12 +61,8 @@ const valueCache = new WeakMap<Expr, Ratio>();
  */
 export function valueOf(expr: Expr): Ratio {
   // A leaf is cheaper to compute than to cache.
-  if (expr.kind === "number" || expr.kind === "variable") return computeValue(expr);
-  const cached = valueCache.get(expr);
-  if (cached) return cached;
-  const value = computeValue(expr);
-  valueCache.set(expr, value);
-  return value;
+  const isLeaf = expr.kind === "number" || expr.kind === "variable";
+  return isLeaf ? computeValue(expr) : getCachedValue(expr);
 }
 
 /** Whether two expressions are equal wherever both are defined. */

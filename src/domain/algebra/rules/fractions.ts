@@ -151,10 +151,10 @@ function productWithoutOnes(factors: readonly Expr[]): Expr {
 
 /** A number in front of letters is their coefficient, which is left to the rule for monomials. */
 export const multiplyFractions = rule("multiply-fractions", "product", ({ factors }, term) => {
+  if (!factors.some(hasFractionFactor)) return undefined;
   const sizes = factors.flatMap((factor) =>
     hasFractionFactor(factor) ? factorsOf(unsigned(factor)) : unsigned(factor),
   );
-  if (!sizes.some(isFraction)) return undefined;
   const tops = sizes.map((size) => (isFraction(size) ? size.numerator : size));
   const bottoms = sizes.map((size) => (isFraction(size) ? size.denominator : rational(1)));
   const signed = (size: Expr): Expr =>

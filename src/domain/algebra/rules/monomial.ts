@@ -27,6 +27,7 @@ export interface Monomial {
 export function factorIn(expr: Expr): Factor | undefined {
   switch (expr.kind) {
     case "variable":
+      return { base: expr, key: expr.name, exponent: UNIT };
     case "root":
     case "absolute":
     case "call":
@@ -49,7 +50,7 @@ export function monomialIn(expr: Expr): Monomial | undefined {
       return { coefficient: expr.value, factors: [] };
     case "negation": {
       const size = monomialIn(expr.operand);
-      return size && { ...size, coefficient: size.coefficient.neg() };
+      return size && { coefficient: size.coefficient.neg(), factors: size.factors };
     }
     case "product":
       return readAll(expr.factors, monomialIn)?.reduce(joinMonomials);
@@ -93,6 +94,7 @@ function sortFactors(factors: readonly Factor[]): readonly Factor[] {
 
 /** Multiplies the roots of whole numbers: √3 · √6 is √18, and √3 · √3 is 3. */
 function mergeRoots({ coefficient, factors }: Monomial): Monomial {
+  if (factors.every(({ base }) => base.kind !== "root")) return { coefficient, factors };
   const others: Factor[] = [];
   const radicands = new Map<2 | 3 | 4, bigint>();
   let outside = coefficient;
@@ -128,9 +130,10 @@ export function mergeFactors(monomial: Monomial): Monomial {
 
 /** Like terms share this text. A plain number's is empty. */
 export function likeness({ factors }: Monomial): string {
-  return sortFactors(factors)
-    .map(({ key, exponent }) => `${key}^${exponent.toFraction()}`)
-    .join(" ");
+  return sortFactors(factors).reduce(
+    (text, { key, exponent }) => `${text}${key}^${exponent.toFraction()} `,
+    "",
+  );
 }
 
 export function writeFactor({ base, exponent }: Factor): Expr {
@@ -152,13 +155,14 @@ export function writeFraction(top: Expr, bottom: Expr): Expr {
 /** A term with positive exponents only: what has a negative one goes below the bar. */
 export function writeMonomial({ coefficient, factors }: Monomial, write: NumberWriter): Expr {
   if (coefficient.n === 0n) return rational(0);
-  const above = factors.filter(({ exponent }) => exponent.gt(0)).map(writeFactor);
+  const above = factors.filter(({ exponent }) => exponent.s * exponent.n > 0n).map(writeFactor);
   const below = factors
-    .filter(({ exponent }) => exponent.lt(0))
+    .filter(({ exponent }) => exponent.s < 0n)
     .map(invertFactor)
     .map(writeFactor);
   const isStacked = below.length > 0 || above.some(({ kind }) => kind === "root");
-  const divisor = isStacked && write(coefficient.abs()).kind === "quotient" ? coefficient.d : 1n;
+  if (!isStacked) return writeTerm(write(coefficient), above);
+  const divisor = write(coefficient.abs()).kind === "quotient" ? coefficient.d : 1n;
   return writeFraction(
     writeTerm(write(coefficient.mul(divisor)), above),
     writeTerm(rational(divisor), below),

@@ -64,29 +64,6 @@ export function numberIn(expr: Expr): Fraction | undefined {
   return new Fraction(isNegated(expr) ? -top : top, bottom);
 }
 
-function isVariablePower(expr: Expr): boolean {
-  if (expr.kind !== "power") return expr.kind === "variable";
-  return expr.base.kind === "variable" && (wholeIn(expr.exponent) ?? 0n) > 1n;
-}
-
-/** Whether `term` is a number or a one-variable monomial in simplest form: 7, −x or 3x². */
-export function isBasicTerm(term: Expr): boolean {
-  if (term.kind === "number") return true;
-  const magnitude = unsigned(term);
-  if (magnitude.kind === "number") return !isZero(magnitude);
-  if (magnitude.kind !== "product") return isVariablePower(magnitude);
-  const { factors, style } = magnitude;
-  return (
-    style === "implicit" &&
-    factors.length === 2 &&
-    factors.every((factor, index) =>
-      index === 0
-        ? factor.kind === "number" && !isZero(factor) && !isOne(factor)
-        : isVariablePower(factor),
-    )
-  );
-}
-
 /** What `read` makes of every item, unless there is one that it cannot read. */
 export function readAll<Item, Value>(
   items: readonly Item[],

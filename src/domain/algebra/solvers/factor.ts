@@ -11,6 +11,7 @@ import { readSum, getTermRoot } from "../rules/factoring/written-sum";
 import { isFinished } from "../rules/finished";
 import { contains, hasDecimal, wholeIn } from "../rules/read";
 import * as say from "../rules/wording/factoring";
+import { isBasicForm } from "../steps/basic-forms";
 import { andThen, applyRules, cannotFinish, unfoldLoneStep, appendStep } from "../steps/driver";
 import type { Reason } from "../steps/reason";
 import type { Worked } from "../steps/step";
@@ -49,7 +50,7 @@ function explainPrime(polynomial: Sum): Reason {
 function isFullyFactored(expr: Expr): boolean {
   return flattenFactors(expr).every(({ base }) => {
     if (base.kind === "quotient") return isFullyFactored(base.numerator);
-    if (base.kind !== "sum") return true;
+    if (base.kind !== "sum" || isBasicForm(base)) return true;
     const polynomial = polynomialOf(base);
     if (!polynomial) return false;
     if (degree(polynomial) === 1) return true;

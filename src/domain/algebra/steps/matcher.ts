@@ -1,9 +1,9 @@
 import { groupBy, partition } from "es-toolkit/array";
 import { memoize } from "es-toolkit/function";
-import { isBasicTerm } from "../rules/read";
 import { needsBrackets } from "../syntax/brackets";
 import { isExpr, type Expr, type MathNode } from "../syntax/nodes";
 import { childrenOf } from "../syntax/traverse";
+import { isBasicForm } from "./basic-forms";
 import type { DeadEnd, Rewrite, Rule } from "./rule";
 
 /** What sets a part of a line apart, so that it is worked out first. */
@@ -95,7 +95,7 @@ export class Matcher {
   }
 
   private collectFromTerm(term: Expr, within: readonly Grouping[], matches: Match[]): void {
-    if (isBasicTerm(term) || this.finished.has(term)) return;
+    if (isBasicForm(term) || this.finished.has(term)) return;
     const earlyMatch = findFirstMatch(this.index.early, term, within);
     if (earlyMatch) {
       matches.push(earlyMatch);

@@ -25,17 +25,24 @@ export function equalities(pairs: Pairs): Markup[] {
 }
 
 export function listInWords(items: readonly Markup[]): Markup {
+  if (items.length < 3) return items.join(" and ");
   const allButLast = items.slice(0, -1).join(", ");
-  return `${allButLast}${allButLast && " and "}${items[items.length - 1] ?? ""}`;
+  return `${allButLast} and ${items[items.length - 1] ?? ""}`;
 }
 
-function formatSentence(action: Markup, details: readonly Markup[]): Markup {
+function formatSentence(action: Markup, details: readonly Markup[] = []): Markup {
   const sentence = details.length > 0 ? `${action} ${listInWords(uniq(details))}` : action;
   return sentence.endsWith(".") ? sentence : `${sentence}.`;
 }
 
+function formatReason({ action, details, why }: Reason): Markup {
+  const sentence = formatSentence(action, details);
+  return why ? `${sentence} ${why}` : sentence;
+}
+
 /** Reasons with the same `action` share one sentence, and each distinct `why` follows once. */
 export function wordReasons(reasons: readonly Reason[]): Markup {
+  if (reasons.length === 1 && reasons[0]) return formatReason(reasons[0]);
   const detailsByAction = new Map<Markup, readonly Markup[]>();
   const justifications = new Set<Markup>();
   for (const { action, details = [], why } of reasons) {

@@ -58,6 +58,7 @@ export function replaceNodes(
       return replacements;
     }
     const before = childrenOf(node);
+    if (before.length === 0) return [node];
     const after: Expr[] = [];
     for (const child of before) after.push(...rewriteNode(child, node));
     if (after.every((child, index) => child === before[index])) return [node];

@@ -36,7 +36,7 @@ type NodeOf<Kind extends Expr["kind"]> = Extract<Expr, { kind: Kind }>;
 /** `term` is the node itself or, for a product or quotient, the node with its minus sign. */
 type Apply<Node> = (node: Node, term: Expr) => Rewrite | DeadEnd | undefined;
 
-/** A named rewrite of one kind of node. It is never tried on a node that `isBasicTerm` accepts. */
+/** A named rewrite of one kind of node. It is never tried on a node that `isBasicForm` accepts. */
 export interface Rule {
   readonly name: string;
   readonly kind: Expr["kind"];

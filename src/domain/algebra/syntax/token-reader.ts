@@ -19,7 +19,9 @@ export class TokenReader {
   }
 
   peek(offset = 0): Token {
-    return this.tokens[this.position + offset] ?? END;
+    const index = this.position + offset;
+    // A negative index is a named-property lookup, which would slow down every later call.
+    return index < 0 ? END : (this.tokens[index] ?? END);
   }
 
   next(): Token {

@@ -34,13 +34,16 @@ function matchAt(pattern: RegExp, text: string, at: number): RegExpExecArray | n
   return pattern.exec(text);
 }
 
-function letterName([, letter = "", short, bracketed]: RegExpExecArray): string {
+function getLetterName([, letter = "", short, bracketed]: RegExpExecArray): string {
   const subscript = short ?? bracketed;
   if (!subscript) return letter;
   return /^(\d+|[a-z])$/.test(subscript) ? `${letter}_${subscript}` : `${letter}_(${subscript})`;
 }
 
-type Lexeme = readonly [type: Token["type"], text: string, length: number];
+interface Lexeme extends Pick<Token, "type" | "text"> {
+  /** The number of source characters, which can differ from the length of `text`. */
+  readonly length: number;
+}
 
 function readNumber(text: string, at: number, commasSeparate: boolean): Lexeme {
   const grouped = commasSeparate ? null : matchAt(GROUPED_NUMBER, text, at);
@@ -50,7 +53,11 @@ function readNumber(text: string, at: number, commasSeparate: boolean): Lexeme {
     throw new MathError("syntax", "A number can have only one decimal point.");
   }
   if (digits.length > LIMITS.digits) throw tooLarge();
-  return ["number", grouped ? digits.replace(/,/g, "") : digits, digits.length];
+  return {
+    type: "number",
+    text: grouped ? digits.replace(/,/g, "") : digits,
+    length: digits.length,
+  };
 }
 
 function readLexeme(text: string, at: number, commasSeparate: boolean): Lexeme {
@@ -61,14 +68,20 @@ function readLexeme(text: string, at: number, commasSeparate: boolean): Lexeme {
   const symbol = matchAt(SPELLED_SYMBOL, text, at)?.[0];
   if (symbol || SYMBOLS.includes(character)) {
     const spelling = symbol?.toLowerCase().replace(/ /g, "") ?? character;
-    return ["symbol", SYMBOL_SPELLINGS[spelling] ?? spelling, symbol?.length ?? 1];
+    return {
+      type: "symbol",
+      text: SYMBOL_SPELLINGS[spelling] ?? spelling,
+      length: symbol?.length ?? 1,
+    };
   }
   const word = matchAt(WORD, text, at)?.[0].toLowerCase();
   if (word && !/[a-z]/i.test(text.charAt(at - 1))) {
-    return word === "pi" ? ["letter", "π", word.length] : ["symbol", word, word.length];
+    return word === "pi"
+      ? { type: "letter", text: "π", length: word.length }
+      : { type: "symbol", text: word, length: word.length };
   }
   const letter = matchAt(LETTER, text, at);
-  if (letter) return ["letter", letterName(letter), letter[0].length];
+  if (letter) return { type: "letter", text: getLetterName(letter), length: letter[0].length };
   const [unknown] = [...text.slice(at, at + 2)];
   throw new MathError("syntax", `“${unknown}” isn't a math symbol that can be used here.`);
 }
@@ -87,7 +100,7 @@ export function tokenize(text: string, commasSeparate: boolean): Token[] {
       highlighted = character === HIGHLIGHT.open;
       at += 1;
     } else {
-      const [type, spelling, length] = readLexeme(text, at, commasSeparate);
+      const { type, text: spelling, length } = readLexeme(text, at, commasSeparate);
       tokens.push({ type, text: spelling, afterSpace, highlighted });
       afterSpace = false;
       at += length;

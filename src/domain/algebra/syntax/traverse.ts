@@ -87,7 +87,8 @@ export function mapExpressions(node: MathNode, change: (expr: Expr) => Expr): Ma
 }
 
 export function someNode(node: MathNode, test: (part: MathNode) => boolean): boolean {
-  return test(node) || childrenOf(node).some((child) => someNode(child, test));
+  const visit = (part: MathNode): boolean => test(part) || childrenOf(part).some(visit);
+  return visit(node);
 }
 
 /** The letters of a line in order of appearance. π is a constant, so it is left out. */

@@ -1,5 +1,6 @@
 import { polynomialToExpr } from "../../exact/to-expression";
 import { polynomialOf, sameValue } from "../../exact/value";
+import { isBasicForm } from "../../steps/basic-forms";
 import { rule, type Rewrite } from "../../steps/rule";
 import { power, product, rational } from "../../syntax/build";
 import type { Expr } from "../../syntax/nodes";
@@ -29,8 +30,18 @@ function writeRepeated({ base, multiplicity }: RepeatedFactor): Expr {
   return multiplicity === 1n ? base : power(base, rational(multiplicity));
 }
 
+/** True for (x + 2)(3x − 1). Basic forms are canonical, so their texts can be compared. */
+function isProductOfDistinctBinomials(term: Expr): boolean {
+  if (term.kind !== "product" || term.style !== "implicit") return false;
+  const { factors } = term;
+  return (
+    factors.every((factor) => factor.kind === "sum" && isBasicForm(factor)) &&
+    new Set(factors.map((factor) => print(factor))).size === factors.length
+  );
+}
+
 function collectFactors(_: Expr, term: Expr): Rewrite | undefined {
-  if (!contains(term, "sum")) return undefined;
+  if (isProductOfDistinctBinomials(term) || !contains(term, "sum")) return undefined;
   const sums: RepeatedFactor[] = [];
   const singles: RepeatedFactor[] = [];
   let hasRepeat = false;

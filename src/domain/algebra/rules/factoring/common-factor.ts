@@ -4,14 +4,14 @@ import type { Term } from "../../exact/polynomial";
 import type { Rewrite, Stage } from "../../steps/rule";
 import { product, sum } from "../../syntax/build";
 import type { Expr } from "../../syntax/nodes";
-import { isOne, signedLike, unsigned } from "../read";
+import { signedLike, unsigned } from "../read";
 import { writeTerm } from "../monomial";
 import * as say from "../wording/factoring";
 import { createFactoringRule, type WrittenSum } from "./written-sum";
 
 function factorOut(common: Term, { terms, write }: WrittenSum): Rewrite | undefined {
+  if (common.powers.length === 0 && common.coefficient.equals(1)) return undefined;
   const outside = write(common);
-  if (isOne(outside)) return undefined;
   const rest = divideEach(terms, common);
   const after = writeTerm(outside, [write(...rest)]);
   const writeProduct = (term: Term): Expr => {

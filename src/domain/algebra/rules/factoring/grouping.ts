@@ -1,6 +1,7 @@
 import { divideEach, leadingCommonFactor } from "../../exact/division";
 import { equals, fromTerms, likeKey, type Term } from "../../exact/polynomial";
 import { sortedTerms } from "../../exact/to-expression";
+import { memoizeByIdentity } from "../../memoize";
 import { negation, power, product, rational, sum } from "../../syntax/build";
 import type { Expr } from "../../syntax/nodes";
 import { factorsOf } from "../../syntax/traverse";
@@ -17,7 +18,7 @@ interface Pairing {
   readonly inside: readonly Term[];
 }
 
-export function findPairing(terms: readonly Term[]): Pairing | undefined {
+function computePairing(terms: readonly Term[]): Pairing | undefined {
   if (terms.length !== 4) return undefined;
   for (const partner of [1, 2, 3]) {
     const front = terms.filter((_, index) => index === 0 || index === partner);
@@ -25,15 +26,19 @@ export function findPairing(terms: readonly Term[]): Pairing | undefined {
     const first = leadingCommonFactor(front);
     const inside = divideEach(front, first);
     const binomial = fromTerms(inside);
-    const second = [1n, -1n]
-      .map((sign) => scaleTerm(leadingCommonFactor(back), sign))
-      .find((common) => equals(fromTerms(divideEach(back, common)), binomial));
+    const backFactor = leadingCommonFactor(back);
+    const second = [backFactor, scaleTerm(backFactor, -1n)].find((common) =>
+      equals(fromTerms(divideEach(back, common)), binomial),
+    );
     if (second && binomial.size === 2 && likeKey(first) !== likeKey(second)) {
       return { pairs: [front, back], outside: [first, second], inside };
     }
   }
   return undefined;
 }
+
+/** Memoized, because several rules ask about the same `terms`. */
+export const findPairing = memoizeByIdentity(computePairing);
 
 export const groupInPairs = createFactoringRule("grouping", ({ terms, write }) => {
   const pairing = findPairing(terms);

@@ -13,9 +13,10 @@ export const differenceOfSquares = createFactoringRule(
   "difference-of-squares",
   ({ node, terms, write }) => {
     const [first, second, third] = terms;
-    const a = first && getTermRoot(first, 2);
-    const b = second && getTermRoot(scaleTerm(second, -1n), 2);
-    if (!a || !b || third) return undefined;
+    if (!first || !second || third) return undefined;
+    const a = getTermRoot(first, 2);
+    const b = getTermRoot(scaleTerm(second, -1n), 2);
+    if (!a || !b) return undefined;
     const squares = sum([writePower(write(a), 2), negation(writePower(write(b), 2))]);
     return {
       leadUp: [{ after: squares, reason: say.explainSquares(node) }],
@@ -29,9 +30,10 @@ export const twoCubes = createFactoringRule(
   "sum-or-difference-of-cubes",
   ({ node, terms, write }) => {
     const [first, second, third] = terms;
-    const a = first && getTermRoot(first, 3);
-    const magnitude = second && getTermRoot(getAbsoluteTerm(second), 3);
-    if (!a || !magnitude || third) return undefined;
+    if (!first || !second || third) return undefined;
+    const a = getTermRoot(first, 3);
+    const magnitude = getTermRoot(getAbsoluteTerm(second), 3);
+    if (!a || !magnitude) return undefined;
     const b = scaleTerm(magnitude, second.coefficient.s);
     const cubes = sum([
       writePower(write(a), 3),
@@ -53,9 +55,10 @@ export const twoCubes = createFactoringRule(
 /** The terms a and b of which these three, in this order, are (a + b)². */
 export function findSquaredBinomial(terms: readonly Term[]): [Term, Term] | undefined {
   const [first, middle, last, extra] = terms;
-  const a = first && getTermRoot(first, 2);
-  const magnitude = last && getTermRoot(last, 2);
-  if (!a || !magnitude || !middle || extra) return undefined;
+  if (!first || !middle || !last || extra) return undefined;
+  const magnitude = getTermRoot(last, 2);
+  const a = magnitude && getTermRoot(first, 2);
+  if (!a) return undefined;
   const b = scaleTerm(magnitude, middle.coefficient.s);
   const twice = scaleTerm(multiplyTerms(a, b), 2n);
   return likeKey(twice) === likeKey(middle) && twice.coefficient.equals(middle.coefficient)

@@ -12,7 +12,12 @@ import { createFactoringRule, getTermRoot } from "./written-sum";
 export function isQuadraticInForm(terms: readonly Term[]): terms is readonly [Term, Term, Term] {
   const [first, middle, last, extra] = terms;
   if (!first || !middle || !last || extra || termDegree(first) < termDegree(last)) return false;
-  return likeKey(multiplyTerms(first, last)) === likeKey(multiplyTerms(middle, middle));
+  const isMeanDegree = (name: string): boolean =>
+    termDegree(first, name) + termDegree(last, name) === 2 * termDegree(middle, name);
+  return (
+    first.radicand === last.radicand &&
+    terms.every(({ powers }) => powers.every(([name]) => isMeanDegree(name)))
+  );
 }
 
 /** The a, b and c of a trinomial that is quadratic in form, when they are integers. */

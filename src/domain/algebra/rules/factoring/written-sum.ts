@@ -2,6 +2,7 @@ import { leadingCommonFactor } from "../../exact/division";
 import { fingerprint, termDegree, UNIT, type Term } from "../../exact/polynomial";
 import { termToExpr } from "../../exact/to-expression";
 import { polynomialOf, valueOf } from "../../exact/value";
+import { memoizeByIdentity } from "../../memoize";
 import { earlyRule, type Rewrite, type Rule } from "../../steps/rule";
 import { sum, variable } from "../../syntax/build";
 import type { Expr, Sum } from "../../syntax/nodes";
@@ -53,12 +54,7 @@ function parseSum(node: Sum): WrittenSum | undefined {
 }
 
 /** Every method is tried on the same sum, which is read once for all of them. */
-const cache = new WeakMap<Sum, WrittenSum | undefined>();
-
-export function readSum(node: Sum): WrittenSum | undefined {
-  if (!cache.has(node)) cache.set(node, parseSum(node));
-  return cache.get(node);
-}
+export const readSum = memoizeByIdentity(parseSum);
 
 /** Early, so that a repeated group is seen before it is itself factored. */
 export function createFactoringRule(

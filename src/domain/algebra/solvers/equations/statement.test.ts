@@ -77,6 +77,14 @@ test("substeps show the operation on both sides", () => {
   expect(substeps.map(({ after }) => print(after))).toEqual(["2x+3-3=7-3", "2x=4"]);
 });
 
+test("substeps of the first part leave the second part unsolved", () => {
+  const substeps = getSubsteps(solveText("2x+3<7 or 3x-1>20").steps[0]);
+  expect(substeps.map(({ after }) => print(after))).toEqual([
+    "2x+3-3<7-3 or 3x-1>20",
+    "2x<4 or 3x-1>20",
+  ]);
+});
+
 test("dividing an inequality by a negative number explains the reversal", () => {
   expect(solveText("-2x<6").steps[0].reason).toContain("flip the inequality sign");
 });

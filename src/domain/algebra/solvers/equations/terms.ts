@@ -90,10 +90,17 @@ export function getNonzeroTerms(side: Expr): Expr[] {
   return termsOf(side).filter((term) => !isZero(term));
 }
 
+function getFactorsKey(factors: readonly Expr[]): string {
+  return factors.length === 0
+    ? ""
+    : factors
+        .map((factor) => print(factor))
+        .sort()
+        .join();
+}
+
 function getLikeTermKey({ factors, divisors }: TermParts): string {
-  return [factors, divisors]
-    .map((factors) => factors.map((factor) => print(factor)).sort())
-    .join("/");
+  return `${getFactorsKey(factors)}/${getFactorsKey(divisors)}`;
 }
 
 /** Adds a term to its like term in a side, or else at the end. */
