@@ -14,8 +14,8 @@ function findAutoCapitals(pieces: readonly Piece[]): string[] {
 
 /** Lowers the capitals that caps lock or a phone put in, and keeps those of a formula. */
 export function foldLetterCase(pieces: readonly Piece[], isAllCaps: boolean): readonly Piece[] {
+  if (!pieces.some(({ text }) => /[A-Z]/.test(text))) return pieces;
   const math = pieces.flatMap(({ kind, text }) => (kind === "math" ? [text] : [])).join(" ");
-  if (!/[A-Z]/.test(math)) return pieces;
   const letters = getLetters(math);
   const distinct = getLetters(math.toLowerCase());
   const relations = math.match(/[<>]? ?=|[<>]/g)?.length ?? 0;

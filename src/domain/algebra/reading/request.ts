@@ -116,11 +116,13 @@ export function toRequest(typed: readonly Piece[]): Request {
     if (opensSentence && /^(is|are|does)$/.test(text)) cues.add("whether");
   }
 
-  const items = found.flatMap(({ text, ...lead }) => {
-    const nodes = splitAdjacentItems(text).map((part) => parsePiece(part, cues));
-    return nodes
-      .flatMap((node) => (node.kind === "list" ? node.items : [node]))
-      .map((node) => ({ ...lead, node }));
-  });
+  const items: Item[] = [];
+  for (const math of found) {
+    for (const part of splitAdjacentItems(math.text)) {
+      const parsed = parsePiece(part, cues);
+      const nodes = parsed.kind === "list" ? parsed.items : [parsed];
+      for (const node of nodes) items.push({ node, words: math.words, label: math.label });
+    }
+  }
   return { cues, items, position };
 }
