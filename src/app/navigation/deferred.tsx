@@ -1,4 +1,4 @@
-import { useEffect, useState, type ComponentType, type ReactElement } from "react";
+import { startTransition, useEffect, useState, type ComponentType, type ReactElement } from "react";
 import { useErrorBoundary } from "react-error-boundary";
 import { Loading } from "../../components/ui/Loading";
 
@@ -12,9 +12,26 @@ interface Props {
 
 let loaded: Screens | undefined;
 
-export async function loadDeferredScreens(): Promise<Screens> {
+async function loadDeferredScreens(): Promise<Screens> {
   loaded ??= await import("./deferred-screens");
   return loaded;
+}
+
+/**
+ * Loads the deferred screens, so that each opens without a network, and returns whether they are
+ * loaded. If loading fails, opening a screen retries it and reports the error.
+ */
+export function useScreenPreload(): boolean {
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  useEffect(() => {
+    const handleLoad = (): void => startTransition(() => setIsLoaded(true));
+    // On phones, import() evaluates the modules in the current task, which would delay the paint.
+    const timeout = setTimeout(() => loadDeferredScreens().then(handleLoad, () => undefined));
+    return () => clearTimeout(timeout);
+  }, []);
+
+  return isLoaded;
 }
 
 /**

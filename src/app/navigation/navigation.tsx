@@ -1,11 +1,11 @@
 import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import Toast from "react-native-toast-message";
 import { OfflineFrame } from "../../components/shell/OfflineFrame";
 import { useTheme } from "../../components/ui/theme";
 import { useRecordNotices } from "../../hooks/use-notices";
 import { useOnline } from "../../hooks/use-online";
-import { loadDeferredScreens } from "./deferred";
+import { useScreenPreload } from "./deferred";
 import { LINKING } from "./linking";
 import { RootStack } from "./root-stack";
 
@@ -35,12 +35,7 @@ export function Navigation(): ReactElement {
   const theme = useNavigationTheme();
   const online = useOnline();
   useRecordNotices(showNotice);
-
-  // Fetched now so that every screen opens once the network is gone. If this fails, opening a
-  // screen tries again and reports it.
-  useEffect(() => {
-    loadDeferredScreens().catch(() => undefined);
-  }, []);
+  useScreenPreload();
 
   return (
     <OfflineFrame offline={!online}>

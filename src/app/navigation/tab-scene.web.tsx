@@ -1,10 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import type { CSSProperties, ReactElement, ReactNode } from "react";
 
-/** Removes an unfocused tab from the keyboard's tab order. */
+/** Removes an unfocused tab from the keyboard's tab order. It keeps its layout, as on phones. */
 export function TabScene({ children }: { readonly children: ReactNode }): ReactElement {
-  return <View style={useIsFocused() ? styles.visible : styles.hidden}>{children}</View>;
+  return <div style={useIsFocused() ? VISIBLE : HIDDEN}>{children}</div>;
 }
 
-const styles = StyleSheet.create({ visible: { flex: 1 }, hidden: { display: "none" } });
+const VISIBLE: CSSProperties = { display: "flex", flexDirection: "column", flex: 1, minHeight: 0 };
+const HIDDEN: CSSProperties = { ...VISIBLE, visibility: "hidden" };

@@ -12,7 +12,7 @@ import type { IconName } from "../../components/ui/Icon";
 import { useCappedTheme } from "../../components/ui/theme";
 import { useSettings } from "../../hooks/use-record";
 import Home from "../home/home";
-import { Deferred } from "./deferred";
+import { Deferred, useScreenPreload } from "./deferred";
 import type { ScreenProps, TabParams } from "./routes";
 import { TabScene } from "./tab-scene";
 
@@ -29,6 +29,7 @@ export function Tabs({ navigation }: ScreenProps<"Tabs">): ReactElement | null {
   const { bottom } = useSafeAreaInsets();
   const { hasStarted } = useSettings();
   const focused = useIsFocused();
+  const areScreensLoaded = useScreenPreload();
   const { fontSize, lineHeight } = type.label;
 
   useEffect(() => {
@@ -40,6 +41,8 @@ export function Tabs({ navigation }: ScreenProps<"Tabs">): ReactElement | null {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
+        // The other tabs mount in the background, so that a first visit only has to show them.
+        lazy: !areScreensLoaded,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.muted,
         tabBarAllowFontScaling: false,
