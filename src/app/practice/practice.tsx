@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { LIMITS, getSetHeading } from "../../components/practice/wording";
 import { DetailHeader } from "../../components/ui/DetailHeader";
 import { Screen } from "../../components/ui/Screen";
@@ -15,6 +15,9 @@ import { LimitReached } from "./limit-reached";
 import { SetQuestion } from "./set-question";
 import { SetResult } from "./set-result";
 import { TimedRound } from "./timed-round";
+
+/** Storing an attempt updates the set several times. Only the last update needs to render. */
+const MemoizedSetQuestion = memo(SetQuestion, (_previous, { set }) => set.isSaving);
 
 function useSetRequest(params: PracticeParams): SetRequest {
   const { fullChapterTests } = useAllowances();
@@ -55,7 +58,7 @@ function RunningSet({ request, stored, savedAnswer }: RunningSetProps): ReactEle
   const set = usePracticeSet(request, stored);
   const { session, current, answers, limit } = set;
   if (current) {
-    const QuestionView = request.set === "timed" ? TimedRound : SetQuestion;
+    const QuestionView = request.set === "timed" ? TimedRound : MemoizedSetQuestion;
     return <QuestionView key={session.id} set={set} current={current} savedAnswer={savedAnswer} />;
   }
   if (answers.length > 0 || session.timer) return <SetResult set={set} />;

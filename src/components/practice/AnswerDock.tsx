@@ -6,6 +6,7 @@ import { Keypad } from "../keypad/Keypad";
 import { MathField } from "../keypad/MathField";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
+import { Collapsible } from "../ui/Collapsible";
 import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { LiveMessage } from "../ui/LiveMessage";
@@ -15,7 +16,7 @@ import type { AnswerForm } from "./useAnswerForm";
 interface Props {
   readonly question: Question;
   readonly form: AnswerForm;
-  /** The keypad stays mounted while hidden, so that the next question opens at once. */
+  /** The field and keypad stay mounted while hidden, so that the next question opens at once. */
   readonly isHidden: boolean;
   readonly isKeypadOpen: boolean;
   readonly onKeypadOpenChange: (isOpen: boolean) => void;
@@ -32,7 +33,7 @@ export function AnswerDock({
   const { entry, errorMessage, saveDraft, submitAnswer } = form;
   const isTyped = !question.choices;
   return (
-    <View style={isHidden && styles.hidden}>
+    <Collapsible isCollapsed={isHidden}>
       {errorMessage ? (
         <LiveMessage
           message={errorMessage}
@@ -49,7 +50,7 @@ export function AnswerDock({
       {!isHidden && !isTyped && (
         <Button label="Submit" onPress={submitAnswer} style={styles.choiceSubmit} />
       )}
-      {!isHidden && isTyped && (
+      <Collapsible isCollapsed={!isTyped}>
         <View style={styles.row}>
           <IconButton
             icon={isKeypadOpen ? "chevrons-down" : "grid"}
@@ -61,6 +62,7 @@ export function AnswerDock({
               entry={entry}
               label="Your answer"
               placeholder={isKeypadOpen ? "Your answer" : "Tap to type"}
+              disabled={isHidden || !isTyped}
               onPress={() => onKeypadOpenChange(true)}
               onChange={saveDraft}
               onSubmit={submitAnswer}
@@ -72,16 +74,15 @@ export function AnswerDock({
             <Button label="Submit" onPress={submitAnswer} />
           )}
         </View>
-      )}
-      <View style={!(isTyped && isKeypadOpen) && styles.hidden}>
-        <Keypad entry={entry} keys={question.extraKeys} />
-      </View>
-    </View>
+        <Collapsible isCollapsed={!isKeypadOpen}>
+          <Keypad entry={entry} keys={question.extraKeys} />
+        </Collapsible>
+      </Collapsible>
+    </Collapsible>
   );
 }
 
 const styles = StyleSheet.create({
-  hidden: { display: "none" },
   fill: { flex: 1 },
   error: {
     flexDirection: "row",

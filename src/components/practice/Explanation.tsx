@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import type { Question } from "../../domain/models/course";
 import type { GradedAnswer } from "../../domain/practice/submission";
 import { MathText } from "../math/MathText";
@@ -19,8 +19,6 @@ interface Props {
 
 export function Explanation({ question, result, showAnswers, children }: Props): ReactElement {
   const { mistake } = result;
-  // The steps are most of the rendering, so they are deferred until the verdict has painted.
-  const showSteps = useDeferredValue(true, false);
   return (
     <>
       {(showAnswers || mistake) && (
@@ -37,8 +35,8 @@ export function Explanation({ question, result, showAnswers, children }: Props):
           )}
         </Reveal>
       )}
-      {showSteps && <WorkedSteps steps={question.steps} />}
-      {showSteps && children}
+      <WorkedSteps steps={question.steps} />
+      {children}
     </>
   );
 }

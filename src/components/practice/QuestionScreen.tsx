@@ -36,6 +36,8 @@ export function QuestionScreen({ header, help, feedback, ...options }: Props): R
   const result = feedback?.result;
   // The help buttons are deferred until a new question has painted.
   const showHelp = useDeferredValue(question.id) === question.id;
+  // The explanation is most of the rendering, so it is deferred until the verdict has painted.
+  const showExplanation = useDeferredValue(result !== undefined);
 
   useEffect(() => {
     if (!result) announce(speakMarkup(question.stem));
@@ -76,7 +78,7 @@ export function QuestionScreen({ header, help, feedback, ...options }: Props): R
             onSelect={form.selectChoice}
           />
         )}
-        {result ? (
+        {result && showExplanation ? (
           <Explanation question={question} result={result} showAnswers={!question.choices}>
             {feedback.actions}
           </Explanation>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { useDeferredValue, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme";
 import type { SkillId } from "../../domain/models/course";
@@ -27,13 +27,15 @@ interface Props {
 
 export function SetSummary({ score, answers, skills, onOpenSkill, children }: Props): ReactElement {
   const misses = answers.filter(({ correct }) => !correct);
+  // These sections fade in after the score, so they mount in a deferred render.
+  const showDetails = useDeferredValue(true, false);
   return (
     <>
       <Entrance>
         <ScoreCard {...score} />
         {children}
       </Entrance>
-      {answers.length > 0 && (
+      {showDetails && answers.length > 0 && (
         <Entrance order={1}>
           <SectionTitle>Results by skill</SectionTitle>
           <Card flush>
@@ -53,7 +55,7 @@ export function SetSummary({ score, answers, skills, onOpenSkill, children }: Pr
           </Card>
         </Entrance>
       )}
-      {misses.length > 0 && (
+      {showDetails && misses.length > 0 && (
         <Entrance order={2}>
           <SectionTitle>Worth another look</SectionTitle>
           {misses.map((miss) => (

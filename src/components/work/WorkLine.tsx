@@ -21,11 +21,12 @@ export function WorkLine({ lineNumber, isEditing, onEdit, ...line }: Props): Rea
   const { tones } = useTheme();
   const { status, display, message, mistakeId } = line;
   const { icon, tone, label } = STATUS_STYLES[status];
+  const isFlagged = status === "wrong" || Boolean(message);
   return (
     <View
       style={[
         styles.line,
-        message ? { backgroundColor: tones[tone].tint } : null,
+        isFlagged && { backgroundColor: tones[tone].tint },
         isEditing && { borderColor: tones[tone].ink },
       ]}
     >
@@ -46,7 +47,7 @@ export function WorkLine({ lineNumber, isEditing, onEdit, ...line }: Props): Rea
             color={tone === "neutral" ? "muted" : "ink"}
           />
         </View>
-        <IconTile icon={icon} tone={tone} size={28} round solid={!!message} />
+        <IconTile icon={icon} tone={tone} size={28} round solid={isFlagged} />
       </Touchable>
       {message ? (
         <View style={styles.explanation}>

@@ -1,11 +1,12 @@
 import { useRef, useState } from "react";
-import { checkWork, MAX_LINE_COUNT } from "../../domain/algebra/work/check-work";
+import { MAX_LINE_COUNT } from "../../domain/algebra/work/check-work";
 import type { WorkReport } from "../../domain/algebra/work/report";
 import type { Markup } from "../../domain/typeset/markup";
 import { speakMarkup } from "../../domain/typeset/speech";
 import { useMathEntry, type MathEntry } from "../keypad/useMathEntry";
 import { announce } from "../ui/announce";
 import { describeLine } from "./line-status";
+import { gradeLines, useWorkReport } from "./useWorkReport";
 
 export interface WorkEditorOptions {
   readonly problem: string;
@@ -50,7 +51,7 @@ function announceResult(report: WorkReport, lineNumber: number): void {
 export function useWorkEditor(options: WorkEditorOptions): WorkEditor {
   const { problem, lines, onLinesChange, onWrongLine, initialEntryText, onEntryTextChange } =
     options;
-  const report = checkWork([problem, ...lines]);
+  const report = useWorkReport(problem, lines);
   const defaultIndex = getDefaultIndex(report);
   const entry = useMathEntry(lines[defaultIndex] ?? initialEntryText);
   /** The half-typed new line, kept while an earlier line is edited. */
@@ -84,7 +85,7 @@ export function useWorkEditor(options: WorkEditorOptions): WorkEditor {
     if (nextLines.length > MAX_LINE_COUNT) {
       return setErrorMessage(`That is too long. Use at most ${MAX_LINE_COUNT} lines.`);
     }
-    const nextReport = checkWork([problem, ...nextLines]);
+    const nextReport = gradeLines(problem, nextLines);
     const submitted = nextReport.lines[activeIndex + 1];
     if (texts.length === 1 && submitted?.status === "unreadable") {
       return setErrorMessage(submitted.message);
@@ -105,7 +106,7 @@ export function useWorkEditor(options: WorkEditorOptions): WorkEditor {
   const deleteActiveLine = (): void => {
     const nextLines = lines.filter((_, index) => index !== activeIndex);
     setKeypadOpen(true);
-    commitLines(nextLines, checkWork([problem, ...nextLines]));
+    commitLines(nextLines, gradeLines(problem, nextLines));
     announce(`Line ${activeIndex + 1} deleted.`);
   };
 

@@ -1,7 +1,4 @@
-import { memoize } from "es-toolkit/function";
 import { useEffect, useState } from "react";
-import * as catalog from "../../content/catalog";
-import type { QuestionSource } from "../../domain/learning/question-source";
 import { timedBest } from "../../domain/learning/scores";
 import { planSet, type SetRequest } from "../../domain/learning/set-plan";
 import type { Question } from "../../domain/models/course";
@@ -22,6 +19,7 @@ import { listAnswers, type AnsweredQuestion } from "../../domain/practice/summar
 import { useServices } from "../services-context";
 import { useProgress, useRemaining, useSettings } from "../use-record";
 import { createSeed } from "./create-seed";
+import { createCachedSource, useQuestionPrefetch } from "./question-cache";
 import { useAnswerCue } from "./use-answer-cue";
 
 export interface CurrentQuestion {
@@ -38,17 +36,14 @@ export interface PracticeSet {
   /** Undefined once the set is finished or `limit` has stopped it. */
   readonly current?: CurrentQuestion;
   readonly limit?: "daily" | "sample";
+  /** True from a submission until its attempt is stored. */
+  readonly isSaving: boolean;
   readonly updateItem: (changes: Partial<SessionItem>) => void;
   readonly submitAnswer: (submission: Submission) => Promise<void>;
   readonly showNextQuestion: () => void;
   readonly restartSet: () => void;
   readonly startTimer: () => void;
   readonly updateTimer: (secondsLeft: number) => void;
-}
-
-/** Building a question runs the step engine, so one set builds each of its questions once. */
-function createCachedSource(): QuestionSource {
-  return { ...catalog, questionById: memoize(catalog.questionById) };
 }
 
 /** Runs one set. `request` and `stored` are read on mount, so key the caller by the session key. */
@@ -58,7 +53,7 @@ export function usePracticeSet(request: SetRequest, stored?: PracticeSession): P
   const { timedSeconds } = useSettings();
   const remaining = useRemaining();
   const playCue = useAnswerCue();
-  const [source] = useState(createCachedSource);
+  const [source, setSource] = useState(createCachedSource);
 
   const createSession = (resumable?: PracticeSession): PracticeSession => {
     const { day, progress } = today.get();
@@ -68,6 +63,7 @@ export function usePracticeSet(request: SetRequest, stored?: PracticeSession): P
 
   const [session, setSession] = useState(() => createSession(stored));
   const [isSaving, setIsSaving] = useState(false);
+  useQuestionPrefetch(session, skills, source);
 
   const sessionKey = getSessionKey(request);
   const item = getCurrentItem(session);
@@ -141,17 +137,23 @@ export function usePracticeSet(request: SetRequest, stored?: PracticeSession): P
     });
   };
 
+  const restartSet = (): void => {
+    setSession(createSession());
+    setSource(createCachedSource());
+  };
+
   return {
     request,
     session,
     answers,
     current,
     limit,
+    isSaving,
     updateItem,
     submitAnswer,
     showNextQuestion,
     startTimer,
     updateTimer: (secondsLeft) => setSession((previous) => setSecondsLeft(previous, secondsLeft)),
-    restartSet: () => setSession(createSession()),
+    restartSet,
   };
 }

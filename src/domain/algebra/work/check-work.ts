@@ -34,12 +34,16 @@ function readWorkProblem(text: string, lastLine = ""): Problem {
   return completed.value;
 }
 
-function buildReport(problemText: string, workTexts: readonly string[]): WorkReport {
+function buildReport(
+  problemText: string,
+  workTexts: readonly string[],
+  explainsFaults: boolean,
+): WorkReport {
   if (workTexts.length > MAX_LINE_COUNT) {
     throw new MathError("too-long", `That is too long. Use at most ${MAX_LINE_COUNT} lines.`);
   }
   const problem = readWorkProblem(problemText, workTexts[workTexts.length - 1]);
-  const checker = new WorkChecker(problem);
+  const checker = new WorkChecker(problem, explainsFaults);
   for (const text of workTexts) checker.addLine(text);
 
   const lines: CheckedLine[] = [
@@ -56,10 +60,13 @@ function buildReport(problemText: string, workTexts: readonly string[]): WorkRep
   };
 }
 
-/** Checks a student's work. `texts[0]` is the problem and the rest are lines of work, in order. */
-export function checkWork(texts: readonly string[]): WorkReport {
+/**
+ * Checks a student's work. `texts[0]` is the problem and the rest are lines of work, in order.
+ * Without `explainsFaults`, a wrong line is not diagnosed, which is most of the running time.
+ */
+export function checkWork(texts: readonly string[], { explainsFaults = true } = {}): WorkReport {
   const [problemText = "", ...workTexts] = texts;
-  const outcome = tryMath(() => buildReport(problemText, workTexts));
+  const outcome = tryMath(() => buildReport(problemText, workTexts, explainsFaults));
   if (outcome.ok) return outcome.value;
   const lines: CheckedLine[] = [
     {

@@ -4,9 +4,10 @@ import { explainMistake } from "../mistakes/catalog";
 import type { Problem } from "../solvers/problem";
 import { solve } from "../solvers/solve";
 import type { MathNode } from "../syntax/nodes";
-import { someNode } from "../syntax/traverse";
+import { someNode, variablesOf } from "../syntax/traverse";
 import { createJudge } from "./create-judge";
 import type { Acceptance, Fault, Judge } from "./judges/judge";
+import { isResultVariable } from "./judges/result-label";
 import { readLine } from "./read-line";
 import type { CheckedLine } from "./report";
 import { restoreExactValues } from "./rounding";
@@ -20,7 +21,9 @@ export function echoText(text: string): Markup {
 }
 
 function formatLine(text: string, nodes: readonly MathNode[], parts?: readonly MathNode[]): Markup {
-  return nodes.length > 0 ? nodes.map((node) => formula(node, parts)).join("\n") : echoText(text);
+  const hasResultLabel = nodes.some((node) => variablesOf(node).some(isResultVariable));
+  if (nodes.length === 0 || hasResultLabel) return echoText(text);
+  return nodes.map((node) => formula(node, parts)).join("\n");
 }
 
 function describeFault({ mistakeId, message }: Omit<Fault, "parts">): Partial<CheckedLine> {
@@ -35,7 +38,10 @@ export class WorkChecker {
   private readonly lineIndexes = new Map<MathNode, number>();
   private previous: MathNode | undefined;
 
-  constructor(problem: Problem) {
+  constructor(
+    problem: Problem,
+    private readonly explainsFaults = true,
+  ) {
     const solution = solve(problem);
     this.judge = createJudge(problem, solution);
     this.answer = solution.ok ? solution.value.answer : undefined;
@@ -92,6 +98,7 @@ export class WorkChecker {
   }
 
   private rejectNode(node: MathNode, nodes: readonly MathNode[], text: string): CheckedLine {
+    if (!this.explainsFaults) return { status: "wrong", display: formatLine(text, nodes) };
     const outcome = tryMath(() => this.judge.explainLine(node));
     const fault = outcome.ok
       ? outcome.value
