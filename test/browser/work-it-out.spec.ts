@@ -9,13 +9,26 @@ const QUESTION = findQuestion("two-step-equations", ({ problem = "", answer, fig
 });
 const [, ADDEND, SUM] = EQUATION.exec(QUESTION.problem).map(Number);
 
-async function checkLine(page, line) {
+const getLineField = (page) =>
+  page.getByRole("dialog", { name: "Work it out" }).getByRole("textbox");
+
+async function typeLine(page, line) {
   await openQuestion(page, QUESTION);
   await getButton(page, /^Work it out/).click();
-  const field = page.getByRole("dialog", { name: "Work it out" }).getByRole("textbox");
-  await field.fill(line);
-  await field.press("Enter");
+  await getLineField(page).fill(line);
 }
+
+async function checkLine(page, line) {
+  await typeLine(page, line);
+  await getLineField(page).press("Enter");
+}
+
+test("a half-typed line survives closing the sheet", async ({ page }) => {
+  await typeLine(page, "x=");
+  await getButton(page, "Close").click();
+  await getButton(page, /^Work it out/).click();
+  await expect(getLineField(page)).toHaveValue("x=");
+});
 
 test("correct lines cost no credit", async ({ page }) => {
   await checkLine(page, `x=${SUM - ADDEND}`);

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { SPACE } from "../../constants/theme";
 import type { SessionItem } from "../../domain/practice/session";
@@ -19,6 +19,8 @@ interface Props {
 /** The line checker, opened over a practice question. */
 export function WorkSheet({ visible, problem, lines, onChange, onClose }: Props): ReactElement {
   const styles = useStyles();
+  // Closing the sheet unmounts the panel, so the half-typed line is kept here.
+  const [entryText, setEntryText] = useState("");
   return (
     <Sheet visible={visible} title="Work it out" fill onClose={onClose}>
       <CappedFontScale>
@@ -31,6 +33,8 @@ export function WorkSheet({ visible, problem, lines, onChange, onClose }: Props)
           problem={problem}
           lines={lines}
           onLinesChange={(workLines) => onChange({ workLines })}
+          initialEntryText={entryText}
+          onEntryTextChange={setEntryText}
           onWrongLine={() => onChange({ workCountsAsHint: true })}
           renderActions={({ isFinished }) =>
             isFinished && <Button label="Enter my answer" onPress={onClose} />

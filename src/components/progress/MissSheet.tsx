@@ -37,7 +37,7 @@ export function MissSheet({ miss, onPractice, onClose }: Props): ReactElement {
         </Banner>
       )}
       <AppText variant="label" color="muted" heading={3}>
-        How to solve it
+        Worked steps
       </AppText>
       <StepList steps={question.steps} />
       <Button label="Practice this skill" onPress={onPractice} />

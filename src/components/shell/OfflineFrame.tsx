@@ -5,7 +5,7 @@ import { SPACE } from "../../constants/theme";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 import { LiveMessage } from "../ui/LiveMessage";
-import { themedStyles, useTheme } from "../ui/theme";
+import { CappedFontScale, themedStyles, useCappedTheme } from "../ui/theme";
 
 interface Props {
   readonly offline: boolean;
@@ -15,7 +15,7 @@ interface Props {
 /** Shows the offline strip under the status bar. Screens see it as part of their top inset. */
 export function OfflineFrame({ offline, children }: Props): ReactElement {
   const styles = useStyles();
-  const { type, largeText } = useTheme();
+  const { type, largeText } = useCappedTheme();
   const insets = useSafeAreaInsets();
   const height = insets.top + type.captionStrong.lineHeight + SPACE.sm;
   const message = largeText ? "No connection" : "No connection. Practice still works.";
@@ -27,9 +27,11 @@ export function OfflineFrame({ offline, children }: Props): ReactElement {
       {offline && (
         <LiveMessage message={message} style={[styles.strip, { height, paddingTop: insets.top }]}>
           <Icon name="wifi-off" size={14} color="onSolid" />
-          <AppText variant="captionStrong" color="onSolid" numberOfLines={1}>
-            {message}
-          </AppText>
+          <CappedFontScale>
+            <AppText variant="captionStrong" color="onSolid" numberOfLines={1}>
+              {message}
+            </AppText>
+          </CappedFontScale>
         </LiveMessage>
       )}
     </View>

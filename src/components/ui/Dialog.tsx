@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import { RADIUS, SPACE } from "../../constants/theme";
 import { AppText } from "./AppText";
 import { Button, type Action } from "./Button";
 import { Entrance } from "./Entrance";
 import { Overlay } from "./Overlay";
-import { themedStyles } from "./theme";
+import { CappedFontScale, themedStyles } from "./theme";
 
 interface Props {
   readonly visible: boolean;
@@ -53,16 +53,20 @@ export function Dialog({
             {message}
           </AppText>
           {children}
-          <Button {...confirm} tone={destructive ? "danger" : "accent"} busy={busy} />
-          {alternative && <Button {...alternative} variant="secondary" disabled={busy} />}
-          <Button
-            label={cancelLabel}
-            variant="text"
-            tone="neutral"
-            disabled={busy}
-            onPress={onCancel}
-          />
         </ScrollView>
+        <CappedFontScale>
+          <View style={styles.actions}>
+            <Button {...confirm} tone={destructive ? "danger" : "accent"} busy={busy} />
+            {alternative && <Button {...alternative} variant="secondary" disabled={busy} />}
+            <Button
+              label={cancelLabel}
+              variant="text"
+              tone="neutral"
+              disabled={busy}
+              onPress={onCancel}
+            />
+          </View>
+        </CappedFontScale>
       </Entrance>
     </Overlay>
   );
@@ -70,8 +74,16 @@ export function Dialog({
 
 const useStyles = themedStyles(({ colors }) => ({
   overlay: { justifyContent: "center" },
-  dialog: { width: "88%", maxWidth: 340, maxHeight: "85%" },
-  scroll: { borderRadius: RADIUS.panel, backgroundColor: colors.card },
-  content: { gap: SPACE.sm, padding: SPACE.gutter, paddingBottom: SPACE.md },
+  dialog: {
+    width: "88%",
+    maxWidth: 340,
+    maxHeight: "85%",
+    gap: SPACE.sm,
+    borderRadius: RADIUS.panel,
+    backgroundColor: colors.card,
+  },
+  scroll: { borderTopLeftRadius: RADIUS.panel, borderTopRightRadius: RADIUS.panel },
+  content: { gap: SPACE.sm, paddingTop: SPACE.gutter, paddingHorizontal: SPACE.gutter },
+  actions: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.md },
   message: { marginBottom: SPACE.sm },
 }));

@@ -44,7 +44,12 @@ export function Screen({
   const homeBar = aboveTabBar ? 0 : insets.bottom;
   const underContent = footer ? 0 : homeBar;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    // The keyboard covers the home bar, so the offset cancels the padding for it.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-homeBar}
+      style={styles.screen}
+    >
       {header}
       {scroll ? (
         <ScrollView
