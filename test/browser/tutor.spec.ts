@@ -1,10 +1,11 @@
 import {
   answerQuestion,
+  answerQuestions,
   getAnswerField,
   getButton,
   getText,
   goBack,
-  navigateToDrill,
+  openDrill,
   startCourse,
 } from "./support/app";
 import { expect, test } from "./support/fixtures";
@@ -13,29 +14,45 @@ import {
   askTutor,
   getMessageField,
   getReplies,
-  openTutor,
   sendMessage,
+  waitForReplies,
 } from "./support/tutor";
 
 const EQUATION = "Solve 3(x - 2) = 2x + 5";
 const FAILURE_TITLE = "The tutor can't answer right now";
 
 test("a question from practice opens with the student's own answer", async ({ page }) => {
-  await startCourse(page);
-  await navigateToDrill(page);
+  await openDrill(page);
   await answerQuestion(page, { correct: false });
   await getButton(page, "Ask tutor").click();
   await expect(await askTutor(page, "")).toContainText("You answered");
 });
 
+test("an unsent note is not carried to the next question", async ({ page }) => {
+  await openDrill(page);
+  await getButton(page, /^Ask tutor/).click();
+  await getMessageField(page).fill("why is it negative?");
+  await goBack(page);
+  await answerQuestions(page, 1);
+  await getButton(page, /^Ask tutor/).click();
+  await expect(getText(page, "You are asking about")).toBeVisible();
+  await expect(getMessageField(page)).toHaveValue("");
+});
+
 test.describe("homework help", () => {
-  test.beforeEach(({ page }) => openTutor(page));
+  test.beforeEach(({ page }) => page.goto("/tutor"));
 
   test("steps are revealed one at a time", async ({ page }) => {
     const reply = await askTutor(page, EQUATION);
     await expect(reply.getByRole("listitem")).toHaveCount(1);
     await getButton(page, "Next step").click();
     await expect(reply.getByRole("listitem")).toHaveCount(2);
+  });
+
+  test("the explanation of a step is shown in full", async ({ page }) => {
+    await askTutor(page, EQUATION);
+    await askTutor(page, "why step 1?");
+    await expect(page.getByTestId("tutor-check")).toBeVisible();
   });
 
   test("a new reply is announced with its first step", async ({ page }) => {
@@ -73,7 +90,7 @@ test.describe("homework help", () => {
   }) => {
     await askTutor(page, EQUATION);
     await askTutor(page, "why step 1?");
-    await goBack(page);
+    await startCourse(page);
     await getButton(page, /^Homework help/).click();
     await expect(getMessageField(page)).toBeDisabled();
     await expect(getButton(page, "Get Premium")).toBeVisible();
@@ -118,6 +135,18 @@ test.describe("homework help", () => {
     await context.setOffline(true);
     await expect(getMessageField(page)).toBeDisabled();
     await expect(getText(page, /tutor needs a connection/)).toBeVisible();
+  });
+
+  test("a follow-up sent from Past help shows on the screens under it", async ({ page }) => {
+    await askTutor(page, EQUATION);
+    await getButton(page, "Past help").click();
+    await getButton(page, /1 ask/).click();
+    await getButton(page, "A similar problem").click();
+    await waitForReplies(page, 2);
+    await goBack(page);
+    await expect(getButton(page, /2 asks/)).toBeVisible();
+    await goBack(page);
+    await expect(getReplies(page)).toHaveCount(2);
   });
 
   test("a thread can be reread offline", async ({ page, context }) => {

@@ -31,7 +31,7 @@ export default function Tutor({ navigation, route }: ScreenProps<"Tutor">): Reac
   const attachment = threadId ? undefined : buildAttachment(question, answer, work);
   const conversation = useConversation(threadId, questionId);
   const { text, setText, isPending, failure, sendQuery } = useAsk(
-    questionId || work ? "tutor-attachment" : "tutor-homework",
+    questionId ?? work?.split("\n")[0],
   );
   const isOnline = useOnline();
   const { tutorAsks } = useRemaining();
@@ -46,7 +46,7 @@ export default function Tutor({ navigation, route }: ScreenProps<"Tutor">): Reac
   const isEmpty =
     conversation.isLoaded && !lastExchange && !attachment && failure?.reason !== "crisis";
 
-  const prompt = lastExchange ? "Ask a follow-up" : "Type a problem or question";
+  const prompt = lastExchange ? "Follow-up or new problem" : "Type a problem or question";
 
   const sendText = async (message: string): Promise<void> => {
     setLastSentText(message);

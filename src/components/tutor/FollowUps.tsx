@@ -27,7 +27,13 @@ export function FollowUps({ reply, stepNumber, costsAnAsk, onSelect }: Props): R
       </AppText>
       <View style={styles.buttons}>
         {listFollowUps(reply, stepNumber).map((text) => (
-          <Button key={text} label={text} variant="tinted" compact onPress={() => onSelect(text)} />
+          <Button
+            key={text}
+            label={text}
+            variant="secondary"
+            compact
+            onPress={() => onSelect(text)}
+          />
         ))}
       </View>
     </View>

@@ -19,23 +19,40 @@ interface Props {
   readonly onReveal?: (stepCount: number) => void;
 }
 
+const hasAiSetup = ({ writtenWithAi = false, kind }: TutorReply): boolean =>
+  writtenWithAi && kind !== "concept";
+
+function countInitialSteps(reply: TutorReply): number {
+  if (hasAiSetup(reply)) return reply.setupStepCount ?? 0;
+  // The first step of an explanation only repeats the line that the student asked about.
+  return reply.kind === "step-explanation" ? reply.steps.length : 1;
+}
+
+/** The steps from `startIndex` up to `endIndex`, and the check question after the last step. */
+function speakSteps({ steps, check }: TutorReply, startIndex: number, endIndex: number): string {
+  const checkLines = endIndex >= steps.length ? ["Your turn.", check] : [];
+  return speakMarkup([...steps.slice(startIndex, endIndex), ...checkLines].join("\n"));
+}
+
+function speakNewReply(reply: TutorReply): string {
+  const introduction = speakMarkup([reply.understood, reply.opening].join("\n"));
+  return `${introduction} ${speakSteps(reply, 0, countInitialSteps(reply))}`;
+}
+
 export function ReplyView({ reply, isNew, onReveal }: Props): ReactElement {
-  const { steps, stepFigures, setupStepCount = 0, writtenWithAi = false } = reply;
-  const hasAiSetup = writtenWithAi && reply.kind !== "concept";
-  const initialCount = hasAiSetup ? setupStepCount : 1;
-  const [needsConfirmation, setNeedsConfirmation] = useState(isNew && hasAiSetup);
-  const [revealedCount, setRevealedCount] = useState(isNew ? initialCount : steps.length);
-  const initialMarkup = [reply.understood, reply.opening, ...steps.slice(0, initialCount)].join(
-    "\n",
+  const { steps, stepFigures, writtenWithAi } = reply;
+  const [needsConfirmation, setNeedsConfirmation] = useState(isNew && hasAiSetup(reply));
+  const [revealedCount, setRevealedCount] = useState(
+    isNew ? countInitialSteps(reply) : steps.length,
   );
+  const initialSpeech = isNew ? speakNewReply(reply) : undefined;
 
   useEffect(() => {
-    if (isNew) announce(speakMarkup(initialMarkup));
-  }, [isNew, initialMarkup]);
+    if (initialSpeech) announce(initialSpeech);
+  }, [initialSpeech]);
 
   const revealSteps = (count: number): void => {
-    announce(speakMarkup(steps.slice(revealedCount, count).join("\n")));
-    if (count >= steps.length) announce(`Your turn. ${speakMarkup(reply.check)}`);
+    announce(speakSteps(reply, revealedCount, count));
     setNeedsConfirmation(false);
     setRevealedCount(count);
     onReveal?.(count);

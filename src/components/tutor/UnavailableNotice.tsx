@@ -18,7 +18,7 @@ export function UnavailableNotice({ isOnline, onUpgrade }: Props): ReactElement 
           ? "No asks left today. More arrive at midnight."
           : "The tutor needs a connection. You can still reread past help."}
       </AppText>
-      {isOnline && <Button label="Get Premium" tone="premium" compact onPress={onUpgrade} />}
+      {isOnline && <Button label="Get Premium" compact onPress={onUpgrade} />}
     </View>
   );
 }

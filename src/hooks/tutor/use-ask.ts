@@ -7,6 +7,7 @@ import { useDraft } from "../use-draft";
 
 const draftSchema = v.object({
   text: v.string(),
+  attachmentKey: v.optional(v.string()),
   /** An ask that got no response. Retrying with its ids fetches a lost reply without a second charge. */
   unansweredAsk: v.optional(
     v.object({ queryKey: v.string(), askId: v.string(), threadId: v.string() }),
@@ -22,13 +23,17 @@ interface AskForm {
   readonly sendQuery: (query: TutorQuery, threadId: string | undefined) => Promise<AskResult>;
 }
 
-/** The unsent message and the state of the ask. The text is stored under `draftName` until answered. */
-export function useAsk(draftName: string): AskForm {
+/**
+ * The unsent message and the state of the ask. The text is stored until it is answered, and is only
+ * restored for the same `attachmentKey`, which identifies the attached question or problem.
+ */
+export function useAsk(attachmentKey: string | undefined): AskForm {
   const services = useServices();
-  const draft = useDraft(draftName, draftSchema);
+  const draft = useDraft(attachmentKey ? "tutor-attachment" : "tutor-homework", draftSchema);
   const [isPending, setIsPending] = useState(false);
   const [failure, setFailure] = useState<AskFailure>();
-  const { text = "", unansweredAsk } = draft.value ?? {};
+  const stored = draft.value?.attachmentKey === attachmentKey ? draft.value : undefined;
+  const { text = "", unansweredAsk } = stored ?? {};
 
   const sendQuery: AskForm["sendQuery"] = async (query, currentThreadId) => {
     const queryKey = JSON.stringify({ ...query, step: undefined });
@@ -37,7 +42,7 @@ export function useAsk(draftName: string): AskForm {
       unansweredAsk.threadId === (currentThreadId ?? unansweredAsk.threadId)
         ? unansweredAsk
         : { queryKey, askId: services.newId(), threadId: currentThreadId ?? services.newId() };
-    draft.save({ text, unansweredAsk: ask });
+    draft.save({ attachmentKey, text, unansweredAsk: ask });
     setFailure(undefined);
     setIsPending(true);
     const result = await askTutor(services, {
@@ -48,11 +53,12 @@ export function useAsk(draftName: string): AskForm {
     });
     setIsPending(false);
     // A suggested follow-up is sent without the typed text, which therefore stays.
-    if (result.ok) draft.save({ text: query.text === text ? "" : text });
+    if (result.ok) draft.save({ attachmentKey, text: query.text === text ? "" : text });
     else setFailure(result.failure);
     return result;
   };
 
-  const setText = (newText: string): void => draft.save({ text: newText, unansweredAsk });
+  const setText = (newText: string): void =>
+    draft.save({ attachmentKey, text: newText, unansweredAsk });
   return { text, setText, isPending, failure, sendQuery };
 }

@@ -12,6 +12,10 @@ interface Conversation {
   readonly receiveThread: (thread: TutorThread) => void;
 }
 
+function mergeExchanges(exchanges: readonly Exchange[], thread?: TutorThread): Exchange[] {
+  return uniqBy([...exchanges, ...listExchanges(thread)], ({ askId }) => askId);
+}
+
 /** The stored thread with `threadId`, or else the latest about `questionId`, plus new replies. */
 export function useConversation(threadId?: string, questionId?: string): Conversation {
   const storedThreads = useThreads();
@@ -20,14 +24,16 @@ export function useConversation(threadId?: string, questionId?: string): Convers
   const stored = storedThreads?.find((thread) =>
     threadId ? thread.id === threadId : questionId && thread.questionId === questionId,
   );
-  const current = received ?? { threadId: stored?.id, exchanges: listExchanges(stored) };
+  const current = {
+    ...received,
+    threadId: received?.threadId ?? stored?.id,
+    // A Tutor screen that was opened from Past help may have added to the stored thread.
+    exchanges: mergeExchanges(received?.exchanges ?? [], stored),
+  };
 
   // Appending keeps the earlier exchanges on screen when the server rolls over to a new thread.
   const receiveThread = (thread: TutorThread): void => {
-    const exchanges = uniqBy(
-      [...current.exchanges, ...listExchanges(thread)],
-      ({ askId }) => askId,
-    );
+    const exchanges = mergeExchanges(current.exchanges, thread);
     setReceived({
       threadId: thread.id,
       exchanges,

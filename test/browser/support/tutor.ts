@@ -1,4 +1,4 @@
-import { getButton, startCourse } from "./app";
+import { getButton } from "./app";
 import { expect } from "./fixtures";
 
 export const ASK_TUTOR_URL = "**/askTutor";
@@ -6,11 +6,6 @@ export const ASK_TUTOR_URL = "**/askTutor";
 export const getMessageField = (page) => page.getByRole("textbox", { name: "Your question" });
 
 export const getReplies = (page) => page.getByTestId("tutor-reply").filter({ visible: true });
-
-export async function openTutor(page) {
-  await startCourse(page);
-  await getButton(page, /^Homework help/).click();
-}
 
 export async function sendMessage(page, text) {
   await getMessageField(page).fill(text);
