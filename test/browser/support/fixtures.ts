@@ -1,5 +1,6 @@
 import { test as base, expect } from "@playwright/test";
 import { NOON_TIMEZONE } from "./dates";
+import { TEST_LAUNCH_OPTIONS } from "./launch-options";
 
 // The browser logs each refused request, which offline tests cause on purpose. A development
 // build of Reanimated logs that reduced motion is on, which the test configuration sets.
@@ -16,6 +17,7 @@ async function watch(context, faults) {
 }
 
 export const test = base.extend({
+  launchOptions: [TEST_LAUNCH_OPTIONS, { scope: "worker" }],
   timezoneId: NOON_TIMEZONE,
 
   /** Every test fails if the console does not stay clean. One that expects a fault empties this. */
