@@ -2,7 +2,7 @@ import { degree } from "../../exact/polynomial";
 import { valueOf } from "../../exact/value";
 import type { Expr } from "../../syntax/nodes";
 import { someNode, termsOf, variablesOf } from "../../syntax/traverse";
-import { factoredFault } from "../shapes/factored";
+import { findFactoredFault } from "../shapes/factored";
 import { placesOf, scientificFault } from "../shapes/numbers";
 import { simplifiedFault, type FormFault } from "../shapes/simplified";
 import { byForm, INCORRECT, namedValue, valueIn, wrongKind, type Grader } from "./grader";
@@ -20,8 +20,15 @@ export function expressionGrader(faultOf: (given: Expr, wanted: Expr) => FormFau
 }
 
 export const gradeEquivalent = expressionGrader(() => undefined);
-export const gradeFactored = expressionGrader(factoredFault);
+export const gradeFactored = expressionGrader(findFactoredFault);
 export const gradeScientific = expressionGrader(scientificFault);
+
+/** Whether long division applies to a term: its numerator's degree is at least its denominator's. */
+function hasImproperFraction(expr: Expr): boolean {
+  return termsOf(expr)
+    .map(valueOf)
+    .some(({ top, bottom }) => degree(bottom) > 0 && degree(top) >= degree(bottom));
+}
 
 export const gradeSimplified = expressionGrader((given, expected) => {
   if (placesOf(given) && someNode(expected, ({ kind }) => kind === "root")) {
@@ -31,8 +38,8 @@ export const gradeSimplified = expressionGrader((given, expected) => {
     given,
     (part) => part.kind === "quotient" && someNode(part.denominator, ({ kind }) => kind === "sum"),
   );
-  const isUndivided = hasSumBelow && termsOf(given).length < termsOf(expected).length;
-  if (isUndivided && variablesOf(given).length > 0) return "Finish the division.";
+  const isUndivided = hasSumBelow && termsOf(expected).length > 1 && hasImproperFraction(given);
+  if (isUndivided && !hasImproperFraction(expected)) return "Finish the division.";
   const cancels = hasSumBelow && degree(valueOf(given).bottom) > degree(valueOf(expected).bottom);
   return cancels ? "The top and bottom still share a factor." : simplifiedFault(given);
 });

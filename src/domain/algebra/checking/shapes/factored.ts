@@ -1,7 +1,7 @@
 import { degree } from "../../exact/polynomial";
 import { rationalOf, valueOf } from "../../exact/value";
 import type { Expr } from "../../syntax/nodes";
-import { isPlainNumber } from "./numbers";
+import { isPlainNumber, placesOf } from "./numbers";
 import { firstFault, partsOf, shareAFactor, simplifiedFault, type FormFault } from "./simplified";
 
 /** Each factor as often as it is used: 3x²(x + 1) has 3, x, x and x + 1. */
@@ -30,9 +30,12 @@ function hasFractionalTerm(factor: Expr): boolean {
 }
 
 /** Factoring is unique, so an equal product with as many factors as the key goes as far as it does. */
-export function factoredFault(expr: Expr, key: Expr): FormFault {
+export function findFactoredFault(expr: Expr, key: Expr): FormFault {
   const factors = repeatedFactors(expr);
   if (rationalOf(key)) {
+    if (partsOf(expr).bottom.length > 0 || factors.some((factor) => placesOf(factor) !== 0)) {
+      return "Write it as a product of primes.";
+    }
     const properFactors = factors.filter((factor) => rationalOf(factor)?.gte(2));
     return properFactors.length < repeatedFactors(key).length ? "It factors further." : undefined;
   }
