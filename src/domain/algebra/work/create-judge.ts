@@ -3,7 +3,7 @@ import { requireAxes } from "../solvers/lines/coefficients";
 import type { Problem, ProblemOf, Solution } from "../solvers/problem";
 import { createUnsupportedError } from "../solvers/step-writer";
 import { rational } from "../syntax/build";
-import type { Relation } from "../syntax/nodes";
+import { isExpr, type Expr, type Relation } from "../syntax/nodes";
 import { variablesOf } from "../syntax/traverse";
 import { getDiscriminantFacts, getInterceptFacts, getVertexFacts } from "./facts/curves";
 import type { Facts } from "./facts/facts";
@@ -15,12 +15,14 @@ import {
   getSlopeFacts,
 } from "./facts/lines";
 import { getPlottingFacts } from "./facts/plotting";
+import { getCommonFactorTask, getDegreeTask } from "./facts/results";
 import { getSequenceFacts } from "./facts/sequence";
 import { getSystemFacts } from "./facts/system";
 import { EquationJudge } from "./judges/equation-judge";
 import { ExpressionJudge } from "./judges/expression-judge";
 import { FactJudge } from "./judges/fact-judge";
 import type { Judge } from "./judges/judge";
+import { createResultJudge } from "./judges/result-judge";
 import { createVerificationJudge } from "./judges/verification-judge";
 
 function hasOneUnknown({ statement, values }: ProblemOf<"solve">): boolean {
@@ -34,47 +36,24 @@ function createZerosJudge(graph: Relation): Judge {
   return new EquationJudge(graph, input, new Map([[output, rational(0)]]));
 }
 
-function getFacts(solution: Solution): Facts {
-  const { problem, answer } = solution;
-  switch (problem.task) {
-    case "solve":
-      return getFormulaFacts(problem, answer);
-    case "system":
-      return getSystemFacts(problem, answer);
-    case "slope-between":
-      return getSlopeBetweenFacts(problem);
-    case "slope":
-    case "slope-and-intercept":
-      return getSlopeFacts(problem.equation, problem.task === "slope-and-intercept");
-    case "parallel-slope":
-      return getSlopeFacts(problem.equation, false);
-    case "perpendicular-slope":
-      return getPerpendicularSlopeFacts(problem.equation, answer);
-    case "intercepts":
-    case "x-intercept":
-    case "y-intercept":
-      return getInterceptFacts(problem.equation, solution);
-    case "vertex":
-    case "axis":
-    case "maximum":
-    case "minimum":
-    case "vertex-form":
-      return getVertexFacts(problem.equation, solution);
-    case "graph":
-      return getPlottingFacts(problem.equation);
-    case "discriminant":
-    case "solution-count":
-      return getDiscriminantFacts(problem.equation, solution);
-    case "sequence":
-      return getSequenceFacts(problem, answer);
-    default:
-      if (problem.task !== "line" || answer.kind !== "relation") throw createUnsupportedError();
-      return getLineEquationFacts(problem.facts, answer, solution);
-  }
+function requireSolution(outcome: Outcome<Solution>): Solution {
+  if (!outcome.ok) throw new MathError(outcome.fault, outcome.message);
+  return outcome.value;
+}
+
+function requireValue(outcome: Outcome<Solution>): Expr {
+  const { answer } = requireSolution(outcome);
+  if (!isExpr(answer)) throw createUnsupportedError();
+  return answer;
 }
 
 /** Chooses the judge for `problem`. Throws a `MathError` when work on it cannot be checked. */
-export function createJudge(problem: Problem, solution: Outcome<Solution>): Judge {
+export function createJudge(problem: Problem, outcome: Outcome<Solution>): Judge {
+  const createFactJudge = (getFacts: (solution: Solution) => Facts): Judge => {
+    const solution = requireSolution(outcome);
+    return new FactJudge(getFacts(solution), solution.steps);
+  };
+
   switch (problem.task) {
     case "simplify":
     case "factor":
@@ -82,16 +61,52 @@ export function createJudge(problem: Problem, solution: Outcome<Solution>): Judg
     case "standard-notation":
     case "evaluate":
     case "function-value":
-      return new ExpressionJudge(problem, solution.ok ? solution.value.answer : undefined);
+      return new ExpressionJudge(problem, outcome.ok ? outcome.value.answer : undefined);
+    case "gcf":
+    case "lcm":
+      return createResultJudge(getCommonFactorTask(problem, requireValue(outcome)));
+    case "degree":
+      return createResultJudge(getDegreeTask(problem.expr, requireValue(outcome)));
     case "verify":
       return createVerificationJudge(problem);
     case "zeros":
       return createZerosJudge(problem.equation);
-    default:
-      if (problem.task === "solve" && hasOneUnknown(problem)) {
-        return new EquationJudge(problem.statement, problem.unknown, problem.values);
-      }
-      if (!solution.ok) throw new MathError(solution.fault, solution.message);
-      return new FactJudge(getFacts(solution.value), solution.value.steps);
+    case "solve":
+      return hasOneUnknown(problem)
+        ? new EquationJudge(problem.statement, problem.unknown, problem.values)
+        : createFactJudge(({ answer }) => getFormulaFacts(problem, answer));
+    case "system":
+      return createFactJudge(({ answer }) => getSystemFacts(problem, answer));
+    case "slope-between":
+      return createFactJudge(() => getSlopeBetweenFacts(problem));
+    case "slope":
+    case "parallel-slope":
+      return createFactJudge(() => getSlopeFacts(problem.equation, false));
+    case "slope-and-intercept":
+      return createFactJudge(() => getSlopeFacts(problem.equation, true));
+    case "perpendicular-slope":
+      return createFactJudge(({ answer }) => getPerpendicularSlopeFacts(problem.equation, answer));
+    case "intercepts":
+    case "x-intercept":
+    case "y-intercept":
+      return createFactJudge((solution) => getInterceptFacts(problem.equation, solution));
+    case "vertex":
+    case "axis":
+    case "maximum":
+    case "minimum":
+    case "vertex-form":
+      return createFactJudge((solution) => getVertexFacts(problem.equation, solution));
+    case "graph":
+      return createFactJudge(() => getPlottingFacts(problem.equation));
+    case "discriminant":
+    case "solution-count":
+      return createFactJudge((solution) => getDiscriminantFacts(problem.equation, solution));
+    case "sequence":
+      return createFactJudge(({ answer }) => getSequenceFacts(problem, answer));
+    case "line":
+      return createFactJudge((solution) => {
+        if (solution.answer.kind !== "relation") throw createUnsupportedError();
+        return getLineEquationFacts(problem.facts, solution.answer, solution);
+      });
   }
 }

@@ -20,6 +20,8 @@ export interface LineContext {
   readonly isExpression?: boolean;
   /** When set, "(2, 5)" is an interval of this variable instead of a point. */
   readonly intervalVariable?: string;
+  /** Rewrites notation that only this kind of problem has, such as "GCF = 6". */
+  readonly respellNotation?: (text: string) => string;
 }
 
 /** An operation written under each side ("-3 -3") or once ("÷2"), or a ruled line. */
@@ -127,7 +129,7 @@ export function readLine(text: string, context: LineContext, previous?: MathNode
   if (isNote(undecorated)) return [];
   const unnumbered = removeNumbering(undecorated);
   if (isNote(unnumbered)) return [];
-  return respell(unnumbered, QUANTITIES)
+  return respell(context.respellNotation?.(unnumbered) ?? unnumbered, QUANTITIES)
     .split(SEPARATOR)
     .flatMap((segment) => readSegment(segment, context, previous));
 }
