@@ -1,6 +1,6 @@
 import Fraction from "fraction.js";
 import { pairWith } from "../../exact/integers";
-import { likeKey, multiplyTerms, termDegree, type Term } from "../../exact/polynomial";
+import { multiplyTerms, termDegree, type Term } from "../../exact/polynomial";
 import { type Stage } from "../../steps/rule";
 import { product, rational, sum } from "../../syntax/build";
 import type { Expr } from "../../syntax/nodes";

@@ -8,7 +8,7 @@ import { someNode, termsOf } from "../../syntax/traverse";
 import type { Statement } from "../problem";
 import type { StepWriter, Explanation } from "../step-writer";
 import { applyOperation } from "./balance";
-import { getAllTerms, hasVariable, getSides } from "./sides";
+import { getAllTerms, hasVariable } from "./sides";
 import { buildProduct, getNonzeroTerms, getTermParts, writeTerm } from "./terms";
 import * as wording from "./wording";
 
