@@ -1,4 +1,5 @@
 import { tryMath, type Outcome } from "../algebra/errors";
+import { readProblem } from "../algebra/reading/read-problem";
 import { parse } from "../algebra/syntax/parse";
 import { checkWork } from "../algebra/work/check-work";
 import { splitWork } from "../algebra/work/split-work";
@@ -13,7 +14,7 @@ export interface ParsedMessage {
 }
 
 const ANSWER_PREFIX =
-  /\b(?:(?:and|but) )?(?:i (?:got|get|keep getting|put|wrote)|i think (?:it['’]?s|it is|the answer is)|my answer(?: is| was|:)|(?:why )?is(?:n['’]?t)? (?:it|the answer)(?: not)?) /i;
+  /\b(?:(?:and|but) )?(?:i (?:got|get|keep getting|put|wrote)|i think (?:it['’]?s|it is|the answer is)|my answer(?: is| was|:)|(?:why )?is(?:n['’]?t)? (?:it|the answer)(?: not)?) (?!(?:to|for|of|if|when|[a-z] (?:alone|by))\b)/i;
 const ANSWER_SUFFIX =
   /[,.]? (?:but|is (?:that|this|it)|am i|right|correct|why|what|and (?:it|i|my|the|that))\b[^]*|[?!.\s]+$/i;
 
@@ -24,14 +25,24 @@ export function splitStatedAnswer(text: string): { body: string; answer?: string
   return answer && tryMath(() => parse(answer)).ok ? { body, answer } : { body: text };
 }
 
+/** A bare equation in x and y reads as a graph, but may be the first equation of a system. */
+function isImplicitGraph(problemText: string): boolean {
+  const problem = readProblem(problemText);
+  return (
+    problem.ok && problem.value.task === "graph" && !/graph|plot|sketch|draw/i.test(problemText)
+  );
+}
+
 /** Parses a problem followed by lines of work. An unreadable line could change the question. */
 function parseAttempt(body: string, answer: string | undefined): ParsedMessage | undefined {
   const lines = splitWork(body);
   const [problemText = "", ...attempt] = lines;
   if (attempt.length === 0) return undefined;
   const outcome = buildTextWalkthrough(problemText);
-  if (!outcome.ok || checkWork(lines).lines.some(({ status }) => status === "unreadable"))
-    return undefined;
+  if (!outcome.ok) return undefined;
+  const report = checkWork(lines);
+  if (report.lines.some(({ status }) => status === "unreadable")) return undefined;
+  if (report.firstWrongIndex === 1 && isImplicitGraph(problemText)) return undefined;
   return { walkthrough: outcome.value, work: { answer, attempt } };
 }
 

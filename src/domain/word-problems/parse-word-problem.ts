@@ -1,6 +1,7 @@
 import { uniqBy } from "es-toolkit/array";
 import { tryMath } from "../algebra/errors";
 import { sameValue } from "../algebra/exact/value";
+import { EMOJI } from "../algebra/reading/clean";
 import { removeNumbering } from "../algebra/reading/numbering";
 import { list } from "../algebra/syntax/build";
 import type { Expr, MathNode } from "../algebra/syntax/nodes";
@@ -8,6 +9,7 @@ import { normalizeMath } from "../algebra/syntax/normalize";
 import { parse, parseExpression } from "../algebra/syntax/parse";
 import { print } from "../algebra/syntax/print";
 import { variablesOf } from "../algebra/syntax/traverse";
+import { trimChatter } from "./chatter";
 import { buildClauseGrammar, type Clause } from "./clause-grammar";
 import type { Match, ParseContext } from "./combinators";
 import { hasMisleadingNarrative } from "./narrative";
@@ -147,21 +149,33 @@ function buildWordProblem(
   };
 }
 
+/** Strips what surrounds the story. Throws if a leading dash could be punctuation or a minus sign. */
+function extractStory(input: string): string {
+  const plain = normalizeMath(input).replace(EMOJI, " ").replace(/\s+/g, " ").trim();
+  const story = trimChatter(removeNumbering(plain));
+  if (/^- [$\d.]/.test(story)) throw createUnsupportedError();
+  return story.replace(/^- (?=[a-z])/i, "");
+}
+
 /** Translates `input` to equations. Returns undefined if any part is unparsed or ambiguous. */
 export function parseWordProblem(input: string): WordProblem | undefined {
   const outcome = tryMath(() => {
-    const text = removeNumbering(normalizeMath(input).replace(/\s+/g, " ").trim());
+    const text = extractStory(input);
     const tokens = tokenize(text);
     if (hasMixedLengthUnits(tokens) || !tokens.some(({ value }) => value)) return undefined;
+    let hasRejectedNarrative = false;
     for (const type of PROBLEM_TYPES) {
+      // "A number increased by 7" fails as a percent change, but may still parse word for word.
+      if (hasRejectedNarrative && type.allowsNarrative) continue;
       const hasKeywords = type.keywords.every((keyword) =>
         tokens.some(({ word }) => keyword.test(word)),
       );
       const clauses = hasKeywords ? parseClauses(text, tokens, type) : undefined;
       if (!clauses) continue;
-      return type.allowsNarrative && hasMisleadingNarrative(text)
-        ? undefined
-        : buildWordProblem(clauses, type);
+      const problem = buildWordProblem(clauses, type);
+      if (!type.allowsNarrative) return problem;
+      if (problem) return hasMisleadingNarrative(text) ? undefined : problem;
+      hasRejectedNarrative = true;
     }
     return undefined;
   });

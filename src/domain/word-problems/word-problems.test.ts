@@ -18,6 +18,7 @@ test.each([
   ["One number is 13 more than another. Their sum is 71. Find the numbers.", ["42", "29"]],
   ["The sum of three consecutive odd integers is 159. Find the integers.", ["51", "53", "55"]],
   ["A number increased by 20% is 60. Find the number.", ["50"]],
+  ["A number increased by 7 is 12.", ["5"]],
   ["What is 20% less than 80?", ["64"]],
   ["The square of a negative number is 49. Find the number.", ["-7"]],
   ["The product of two consecutive positive integers is 56. Find the integers.", ["7", "8"]],
@@ -36,6 +37,9 @@ test.each([
   ["Two angles of a triangle measure 38 and 77 degrees. Find the third angle.", ["65"]],
   ["Find the simple interest on $1,800 at 3.5% for 18 months.", ["94.5"]],
   ["10 is what percent of 70? Round to the nearest tenth.", ["14.3"]],
+  ["I'm stuck on this one: 9 is what percent of 36? Show your work 🙏", ["25"]],
+  ["my homework says twice a number is 18 i have no idea how to do this", ["9"]],
+  ["Exercise 4 - Twice a number is 10. thanks so much", ["5"]],
 ])("solves %j", (text, expected) => {
   expect(solveText(text)).toEqual(expected);
 });
@@ -46,6 +50,8 @@ test.each([
     "an unparsed word that changes the question",
     "A rectangle is 8 feet long and 5 feet wide. Find half its area.",
   ],
+  ["a dash after its number", "Exercise 4 - 30% of what number is 12?"],
+  ["a dash after a greeting", "please help - 30% of what number is 12?"],
   ["mixed units", "A rectangle is 8 feet long and 5 inches wide. Find its area."],
   ["two possible parses", "The sum of a number and 6 divided by 2 is 10."],
   ["too few equations", "The sum of two numbers is 20. Find the numbers."],

@@ -25,6 +25,9 @@ describe("a typed problem", () => {
     ["-2x<6", "x>-3"],
     ["factor x^2+5x+6", "(x+3)(x+2)"],
     ["x+y=5\nx-y=1", "(3,2)"],
+    ["1) x+y=5\n2) x-y=1", "(3,2)"],
+    ["what is the answer to -3+9", "6"],
+    ["how do I get y alone in x+y=6", "y=6-x"],
     ["x+1=x", "none"],
     ["Five less than twice a number is 11. Find the number.", "8"],
   ])("%j has a check question that accepts %s", (text, answer) => {

@@ -11,14 +11,20 @@ const PHRASES = [
   /square (?:each|the) binomial(?=[^(]*\([^()]+\) ?\^)/,
   /(?:using|by|with|use) (?:the )?(?:binomial squares|product of conjugates) pattern/,
   /(?:using|by|with|use) (?:the )?(?:box method|area model|trial and error|plotting points)/,
-  /(?:using|by|with|use) (?:any|either) method/,
-  /(?:using|use) the (?:(?:laws|rules|properties) of exponents|exponent (?:laws|rules))/,
+  /(?:using|by|with|use) (?:any|either|whichever|(?:the|an) (?:most )?(?:appropriate|best|easiest)) method/,
+  /(?:using|by|with|use) (?:inverse|opposite) operations/,
+  /(?:exponential|numerical|numeric|algebraic|variable|mathematical)(?= expressions?)/,
+  /as far as (?:possible|you can|it goes)/,
+  /(?:over|in) the (?:set of )?real(?: number)?s/,
+  /(?:do not|dont) round/,
+  /(?:using|use|with|apply) (?:the )?(?:(?:laws|rules|properties) of exponents|exponent (?:laws|rules|properties))/,
   /(?:using|use) the (?:product|quotient|power) (?:property|rule)(?: (?:for|of) exponents)?/,
   /(?:your )?answers? should (?:contain|have) only positive exponents/,
   /assume (?:that )?(?:all )?(?:variables|denominators) are non-?zero/,
   /assume (?:that )?no denominator (?:is|equals) (?:zero|0)/,
   /(?:remember to |and )?check for extraneous (?:solutions|roots)/,
-  /if not, write prime/,
+  /(?:if (?:not|(?:it|the \w+) (?:cannot|cant|does not|doesnt|is not|isnt))(?: be)?(?: factor\w*| possible)?,?|or|otherwise,?) (?:write|say|state)(?: that)?(?: it is| its)? prime/,
+  /(?:without(?: using)?|(?:do not|dont) use|no) (?:an? |your )?calculators?(?: allowed)?|by hand/,
 ];
 const BOILERPLATE = new RegExp(`\\b(?:${PHRASES.map(({ source }) => source).join("|")})\\b`, "gi");
 
@@ -26,7 +32,12 @@ const BOILERPLATE = new RegExp(`\\b(?:${PHRASES.map(({ source }) => source).join
 const POSITIVE_VARIABLES =
   /\bassume (?:that )?(?:all )?variables (?:are|represent) (?:positive|non-?negative)(?: real)?(?: numbers)?/gi;
 
+/** The answer has a decimal only if the problem does. */
+const NO_DECIMALS = /\b(?:no|not as a|without|(?:do not|dont) use) decimals?\b/gi;
+
 export function removeBoilerplate(text: string): string {
-  const plain = text.replace(BOILERPLATE, "");
-  return /[=<>]/.test(plain) ? plain : plain.replace(POSITIVE_VARIABLES, "");
+  let plain = text.replace(BOILERPLATE, "");
+  if (!/\.\d/.test(plain)) plain = plain.replace(NO_DECIMALS, "");
+  if (!/[=<>]/.test(plain)) plain = plain.replace(POSITIVE_VARIABLES, "");
+  return plain === text ? text : plain.replace(/ \(\)/g, ": ");
 }

@@ -30,4 +30,21 @@ export const FILLERS = `
   form notation value values equal equals expression expressions polynomial polynomials trinomial
   trinomials binomial binomials monomial monomials quadratic linear literal function parabola
   unknown real completely fully possible exact exactly algebraically passes passing pass goes
-  going contains containing whose point points ordered pair comes lie lies`;
+  going contains containing whose point points ordered pair comes lie lies straight joining
+  connecting such assume assuming directions instructions task apply provide enter version include including
+  single correct correctly carefully clearly slowly detail detailed appropriate efficient choice
+  choose technique strategy process required shown provided
+
+  never come either maybe actually honestly totally literally basically anyway anyways probably something
+  anything everything thing things stuff our them they weve theyre youre thats been being
+  gives giving wanted seem seems think thought guess hope hoping promise started
+  learn learning learned taught missed absent finish finishing attempt tackle handle assist guide
+  hint hints tips advice chapter lesson section topic page sheet packet notes classwork bonus
+  challenge midterm finals mom mum dad brother sister monday tuesday wednesday thursday friday
+  saturday sunday yesterday weekend night cheers greetings howdy heyy sup yeah yep cool great
+  awesome nice oops argh haha bye helps helpful impossible frustrated frustrating stressed tired
+  stumped weird tough annoying panicking desperate`;
+
+/** Chat whose words would otherwise be read as a quantity, a negation or an operator. */
+export const CHAT_IDIOM =
+  /not sure|no (?:idea|clue|sense)|makes? sense|(?:another|last|next) one(?! ?\?$)|this one|one more(?: question| problem| thing| time|(?= ?[:,.!]))|go over|got stuck|explain it simply|warm[- ]?up|what to do first|any help|final answer|next (?:problem|question|up)|next(?=: ?(?!.*,.*,))|exit ticket|extra credit/;

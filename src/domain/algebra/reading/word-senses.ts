@@ -9,6 +9,7 @@ const UNSUPPORTED_SENSES: readonly RegExp[] = [
   /(?:#|\b(?:is|are|points?|values?|solutions?|lies?|term|goes)) (?:above|below) (?:#|the\b)/,
   /(?:^|\. )(?:is|are) # wrong\b|\bwhats? (?:is )?wrong with\b/,
   /# (?:is|are) (?:an? )?(?:even|real|linear|quadratic|function|\w+nomial)\b/,
+  /\bas an? (?:sum|product|quotient)\b/,
   /\b(?:the|an|all|which) even\b/,
   /\b(?:is|at|by|to|to the|from|above|below) zero\b/,
 ];

@@ -6,7 +6,7 @@ import type { Problem } from "../../solvers/problem";
 import { negation, product, quotient, sum } from "../../syntax/build";
 import { isExpr, type Expr } from "../../syntax/nodes";
 import { someNode, termsOf, variablesOf } from "../../syntax/traverse";
-import { getOnlyNode, takeValues } from "../items";
+import { getOnlyNode, isNumeric, takeValues } from "../items";
 import type { Reading, Request } from "../request";
 import type { Cue } from "../vocabulary";
 
@@ -104,11 +104,11 @@ function isFactoredByGcf(expr: Expr): boolean {
   return first?.multiplicity === 1 && !second;
 }
 
-/** Declines "the factors of 12", which is a list, and "factor out the GCF" where more would factor. */
+/** Declines "the factors of 12" (a list), "factor 4·21", and "factor out the GCF" where more factors. */
 function readFactoring({ cues, items }: Request): Problem | undefined {
   const expr = getOnlyNode(items);
   if (!expr || !isExpr(expr)) return undefined;
-  if (cues.has("factors") && variablesOf(expr).length === 0) return undefined;
+  if (isNumeric(expr) && (cues.has("factors") || expr.kind !== "number")) return undefined;
   return cues.has("gcf") && !isFactoredByGcf(expr) ? undefined : { task: "factor", expr };
 }
 

@@ -137,6 +137,7 @@ export const STATEMENT_READINGS: readonly Reading[] = [
     allows: [...SOLVING, "system", "substitution", "elimination", "many"],
     read: readSystem,
   },
+  { needs: ["system"], allows: [...SOLVING, "line"], read: readSystem },
   { needs: [], allows: [...SOLVING, ...METHOD_CUES, "factor", "zeros"], read: readSolve },
   { needs: ["solve"], allows: [...SOLVING, "rule", "part"], read: readSolve },
 ];
