@@ -17,6 +17,11 @@ test.each([
   expect(checkWork([problem, line]).lines[1].display).toBe(expected);
 });
 
+test("without explainsFaults, marks a wrong line but does not diagnose it", () => {
+  const report = checkWork(["3(x-2)=12", "3x-2=12"], { explainsFaults: false });
+  expect(report.lines[1]).toEqual({ status: "wrong", display: "$3x-2=12$" });
+});
+
 test("leaves the lines after the first wrong one unchecked", () => {
   expect(getStatuses(["2x+7=19", "2x=26", "x=13"])).toEqual(["problem", "wrong", "unchecked"]);
 });
