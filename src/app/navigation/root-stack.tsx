@@ -16,7 +16,7 @@ const DEFERRED: readonly (readonly [Exclude<DeferredName, keyof TabParams>, titl
   ["Lesson", "Lesson"],
   ["Practice", "Practice"],
   ["Tutor", "Tutor"],
-  ["TutorHistory", "Tutor history"],
+  ["TutorHistory", "Past help"],
   ["CheckWork", "Check my work"],
   ["Paywall", "Premium"],
   ["WeeklyReport", "Weekly report"],
