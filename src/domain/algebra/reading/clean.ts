@@ -24,30 +24,34 @@ const DECORATION: Respellings = [
 const DANGLING_EQUALS_BEFORE_CHAT =
   /([^<>!=])=\s+(?=(?:im|ty)\b(?! ?[-+*/^(])|(?:i|my) (?!(?:for|when|where|if|and|or|with|given|solve|find|what|make|isolate|in|to|please|pl[sz]|thanks?|thx|step)\b)[a-z]{2})/gi;
 
+/** Punctuation that occurs only beside words. */
+const PROSE_PUNCTUATION: Respellings = [
+  [/\btried(?: it| this)? \d+ times\b/gi, "tried:"],
+  [/\(\d+ ?(?:points?|pts?|marks?)\)/gi, " "],
+  [/(?:<-+|←) ?(?=[a-z]{5}|(?:how|can|help|what|find|this)\b)/gi, ", "],
+  [/([a-z]{4})\(s\)/gi, "$1s"],
+  [/\bw\/ ?(?=[a-z]{5})/gi, "with "],
+  [/\b(help(?: me)?) w (?=\d|[a-z]{4})/gi, "$1 with "],
+  [/\(((?:i|[a-z]{2,})(?: [a-z]+)+|[a-z]{5,})\)/gi, ", $1,"],
+  [DANGLING_EQUALS_BEFORE_CHAT, "$1, "],
+];
+
 const PUNCTUATION: Respellings = [
   [/\* ?\*/g, "^"],
   [/&/g, " and "],
-  [/\btried(?: it| this)? \d+ times\b/gi, "tried:"],
   [
     /(^|[a-z:] )([\d.]+|[a-z]) ?: ?([\d.]+|[a-z]) ?= ?([\d.]+|[a-z]) ?: ?([\d.]+|[a-z])$/i,
     "$1$2/$3=$4/$5",
   ],
   [/(\b[fgh]\([a-z]\) ?=.*(?:[\d)]|[^a-z][a-z])) (?=[fgh]\()/, "$1, "],
   [/, ?(?:\.\.\.+|\. \. \.|(?:_+,? ?)+|\?)/g, " sequence "],
-  [/\(\d+ ?(?:points?|pts?|marks?)\)/gi, " "],
   [/(\b[a-z]{3,}) ?(?:-+>|=>|→)/gi, "$1:"],
-  [/(?:<-+|←) ?(?=[a-z]{5}|(?:how|can|help|what|find|this)\b)/gi, ", "],
-  [/([a-z]{4})\(s\)/gi, "$1s"],
   [/ \(([a-z] *=[^()]+)\)/gi, ", $1,"],
-  [/\bw\/ ?(?=[a-z]{5})/gi, "with "],
-  [/\b(help(?: me)?) w (?=\d|[a-z]{4})/gi, "$1 with "],
   [/^([a-z]) ?= ?\?/i, "$1,"],
-  [/\(((?:i|[a-z]{2,})(?: [a-z]+)+|[a-z]{5,})\)/gi, ", $1,"],
   [/\{(?![^{]*\})(?=[^=]*=[^=]*=)/, " "],
   [/\b[A-Z] ?=? ?(?=\([^(),]+,[^(),]+\))/g, ""],
   [/(=.*[\w)|])[\s,;]+([a-z]) ?= ?[?_]*$/i, "$1, $2"],
   [/([^<>!=])= ?(?:[?_]+|what\b|(?=[.!\s]*$|please|pls|when|if\b))/gi, "$1 "],
-  [DANGLING_EQUALS_BEFORE_CHAT, "$1, "],
 ];
 
 /** Unambiguous spelled-out operators. "5 less than x" is left to the word-problem grammar. */
@@ -162,5 +166,8 @@ export function cleanText(text: string): string {
   refuseAmbiguousNumber(spaced);
   const unnumbered = removeNumbering(spaced);
   if (!hasProse(unnumbered)) return applyRespellings(unnumbered, PUNCTUATION);
-  return [PUNCTUATION, SPOKEN_MATH, TERMS].reduce(applyRespellings, removeBoilerplate(unnumbered));
+  return [PROSE_PUNCTUATION, PUNCTUATION, SPOKEN_MATH, TERMS].reduce(
+    applyRespellings,
+    removeBoilerplate(unnumbered),
+  );
 }
