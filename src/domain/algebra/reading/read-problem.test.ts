@@ -65,6 +65,7 @@ const SPELLINGS = {
     "Simplify. Your answer should contain only positive exponents. m^2 ⋅ m^3",
     "Simplify m^2*m^3 so that all exponents are positive. Include all steps",
     "one more thing, what's the simplified version of m^2*m^3",
+    "Simplify m^2*m^3 (no negative exponents)?",
     "Use exponent rules to simplify m^2*m^3",
     "Simplify. Assume all variables are positive. m^2*m^3",
   ],
