@@ -6,6 +6,9 @@ const LEXEME = new RegExp(`${CHAT_IDIOM.source}|[a-z]+(?:['’][a-z]+)?|\\.?\\d+
 const PUNCTUATION = /^[.,:;?!()]$/;
 /** Filler in a problem written in symbols, but part of the question in "Find both." */
 const QUANTIFIER = /^(?:both|each|together)$/;
+/** A question for a quantity ("What do I keep?"), unlike a request for help ("What do I do?"). */
+const QUANTITY_QUESTION =
+  /^(?:how much|(?:what|which)(?![^.?!]*\b(?:answer|result|it|this|steps?|method|wrong|(?:i|to|you|u) do)\b))/i;
 /** Where chatter can end or start without a punctuation mark. */
 const OPENING_END =
   /^(?:says|said|asks|so|ok|okay|u[hm]+|yo|hi|hey|hello+|please|pl[sz]|help|this)$/;
@@ -13,12 +16,13 @@ const CLOSING_START = /^(?:i|im|please|pl[sz]|thanks?|thx|ty|idk|step|show|help)
 
 interface Lexeme {
   readonly word: string;
+  readonly opensQuestion: boolean;
   readonly startOffset: number;
   readonly endOffset: number;
 }
 
-function isNeutral({ word }: Lexeme): boolean {
-  if (QUANTIFIER.test(word)) return false;
+function isNeutral({ word, opensQuestion }: Lexeme): boolean {
+  if (opensQuestion || QUANTIFIER.test(word)) return false;
   return PUNCTUATION.test(word) || getMeaning(word) === "filler" || CHAT_IDIOM.test(word);
 }
 
@@ -31,6 +35,7 @@ function findBoundary(run: readonly Lexeme[], boundaryWord: RegExp): Lexeme | un
 export function trimChatter(text: string): string {
   const lexemes = [...text.matchAll(LEXEME)].map(({ 0: typed, index }) => ({
     word: typed.toLowerCase().replace(/['’]/, ""),
+    opensQuestion: QUANTITY_QUESTION.test(text.slice(index)),
     startOffset: index,
     endOffset: index + typed.length,
   }));

@@ -18,6 +18,7 @@ import { hasMixedLengthUnits, tokenize, type Token } from "./tokenize";
 import { defineGeometryTypes } from "./types/geometry";
 import { defineMoneyTypes } from "./types/money";
 import { defineNumberTypes } from "./types/numbers";
+import { hasUnparsedQuestion, type TokenRange } from "./unparsed-question";
 import { canSkipToken, isFiller } from "./vocabulary";
 import { createUnsupportedError, type Constraint, type WordProblem } from "./word-problem";
 
@@ -26,7 +27,7 @@ const PROBLEM_TYPES = [...defineGeometryTypes(), ...defineMoneyTypes(), ...defin
 /** A textbook problem needs a few thousand pattern matches. */
 const MAX_MATCH_COUNT = 30_000;
 
-interface ParsedClause extends Clause {
+interface ParsedClause extends Clause, TokenRange {
   readonly sourceText: string;
 }
 
@@ -69,7 +70,7 @@ function parseClauses(
     const match = selectLongestMatch(matchClause(context, index));
     if (match) {
       const sourceText = text.slice(token.startOffset, tokens[match.end - 1]?.endOffset).trim();
-      clauses.push({ ...match.value, sourceText });
+      clauses.push({ ...match.value, sourceText, start: index, end: match.end });
       nextIndex = match.end;
     } else if (!canSkipToken(token, type)) {
       return undefined;
@@ -174,7 +175,11 @@ export function parseWordProblem(input: string): WordProblem | undefined {
       if (!clauses) continue;
       const problem = buildWordProblem(clauses, type);
       if (!type.allowsNarrative) return problem;
-      if (problem) return hasMisleadingNarrative(text) ? undefined : problem;
+      if (problem) {
+        const questions = clauses.filter(({ targets }) => targets);
+        const isMisread = hasMisleadingNarrative(text) || hasUnparsedQuestion(tokens, questions);
+        return isMisread ? undefined : problem;
+      }
       hasRejectedNarrative = true;
     }
     return undefined;

@@ -82,6 +82,24 @@ test.each([
   expect(solveText(text)).toBeUndefined();
 });
 
+test.each([
+  "What is 20% of 50? How much do I keep?",
+  "What is 20% of 50? What does my sister get?",
+  "A rectangle is 8 feet long and 5 feet wide. Find its area. How much paint do I need?",
+  "A rectangle is 8 feet long and 5 feet wide. Find its area and the carpet needed.",
+  "A rectangle is 8 feet long and 5 feet wide. Find its area. Will a piano fit?",
+  "Ana invested $2000 at 5% for 3 years. How much interest did she earn? How much does she have now?",
+])("declines the unknown follow-up question in %j", (text) => {
+  expect(solveText(text)).toBeUndefined();
+});
+
+test.each(["What do I do?", "What's the answer?", "How do I start?", "Can you help me?"])(
+  "ignores the request for help %j",
+  (request) => {
+    expect(solveText(`What is 20% of 50? ${request}`)).toEqual(["10"]);
+  },
+);
+
 test("the set-up quotes the words that each equation translates", () => {
   const problem = parseWordProblem("Nine less than a number is 31. Find the number.");
   expect(describeSetup(problem)).toEqual([
