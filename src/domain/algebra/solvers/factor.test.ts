@@ -49,6 +49,21 @@ test("an integer is factored into primes", () => {
   expect(formatSteps(factorExpression, "360")).toBe("2^3*45 → 2^3*3^2*5");
 });
 
+test("a numeric product is factored into primes", () => {
+  expect(formatSteps(factorExpression, "4*21")).toBe("84 → 2^2*21 → 2^2*3*7");
+});
+
+test("a partly factored number continues without repeating its line", () => {
+  expect(formatSteps(factorExpression, "2^2*21")).toBe("2^2*3*7");
+});
+
+test.each(["1", "0.5", "-4*21", "3/4", "12+18"])(
+  "the numeric expression %s is declined",
+  (text) => {
+    expect(tryMath(() => factorExpression(parseExpression(text))).fault).toBe("unsupported");
+  },
+);
+
 test.each(["x^2+x+1", "x^2+9", "x^2-2", "3x^2+5xy+y^2", "97"])("%s is prime", (text) => {
   expect(print(factorExpression(parseExpression(text)).answer)).toBe("prime");
 });

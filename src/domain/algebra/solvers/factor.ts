@@ -17,7 +17,8 @@ import type { Reason } from "../steps/reason";
 import type { Worked } from "../steps/step";
 import { phrase, power, product, rational } from "../syntax/build";
 import { isExpr, type Expr, type Sum } from "../syntax/nodes";
-import { someNode, termsOf } from "../syntax/traverse";
+import { print } from "../syntax/print";
+import { someNode, termsOf, variablesOf } from "../syntax/traverse";
 import { simplifyExpression } from "./simplify";
 
 function factorWholeNumber(whole: bigint): Worked {
@@ -35,6 +36,18 @@ function factorWholeNumber(whole: bigint): Worked {
     worked = appendStep(worked, "prime-factor", line, reason);
   }
   return worked;
+}
+
+/** A numeric sum is declined, because factoring 12 + 18 may mean 6(2 + 3). */
+function factorNumericExpression(expr: Expr): Worked {
+  const worked = andThen(simplifyExpression(expr), (value) => {
+    const whole = isExpr(value) && wholeIn(value);
+    if (whole && whole > 1n && !contains(expr, "sum")) return factorWholeNumber(whole);
+    throw new MathError("unsupported", "Only whole numbers above 1 can be factored into primes.");
+  });
+  // Skips steps that lead back to `expr`, as 2²·21 → 84 → 2²·21 does.
+  const cycleEnd = worked.steps.map(({ after }) => print(after)).lastIndexOf(print(expr));
+  return { ...worked, steps: worked.steps.slice(cycleEnd + 1) };
 }
 
 function explainPrime(polynomial: Sum): Reason {
@@ -82,8 +95,7 @@ function endsInFractionalFactors({ answer }: Worked): boolean {
 
 /** Factors a polynomial completely over the rationals, or a whole number into primes. */
 export function factorExpression(expr: Expr): Worked {
-  const whole = wholeIn(expr);
-  if (whole && whole > 1n) return factorWholeNumber(whole);
+  if (variablesOf(expr).length === 0) return factorNumericExpression(expr);
   const polynomial = polynomialOf(expr);
   if (!polynomial || contains(expr, "root")) {
     throw new MathError("unsupported", "Only polynomials can be factored.");
