@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE, TYPE, type TextVariant } from "../../constants/theme";
 import { readMarkup, type Markup } from "../../domain/typeset/markup";
@@ -13,8 +13,13 @@ interface Props extends MathColors {
   readonly align?: "left" | "center";
 }
 
-/** Prose with math in it. A line that is one formula is shown large. */
-export function MathText({ markup, variant = "body", align, ...colors }: Props): ReactElement {
+/** Prose with math in it. A line that is one formula is shown large. Memoized for use in lists. */
+export const MathText = memo(function MathText({
+  markup,
+  variant = "body",
+  align,
+  ...colors
+}: Props): ReactElement {
   const isProminent = TYPE[variant].fontSize >= TYPE.reading.fontSize;
   return (
     <View key={markup} style={[styles.paragraphs, isProminent && styles.roomy]}>
@@ -39,7 +44,7 @@ export function MathText({ markup, variant = "body", align, ...colors }: Props):
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   paragraphs: { alignSelf: "stretch", justifyContent: "center", maxWidth: "100%", gap: SPACE.sm },

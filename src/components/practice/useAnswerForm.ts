@@ -37,7 +37,8 @@ export function useAnswerForm({ question, savedAnswer, onSubmit }: AnswerFormOpt
   }
 
   const startQuestion = useEffectEvent(() => {
-    entry.setText(question.choices ? "" : savedAnswer.read(question.id));
+    // The field stays hidden for a multiple-choice question, so it does not need to render.
+    if (!question.choices) entry.setText(savedAnswer.read(question.id));
     startTime.current = performance.now();
   });
   useLayoutEffect(() => startQuestion(), [question.id]);
@@ -55,7 +56,7 @@ export function useAnswerForm({ question, savedAnswer, onSubmit }: AnswerFormOpt
   const submitAnswer = (): void => {
     if (startTime.current === undefined) return;
     // The field has rejected part of the input, and displays the reason itself.
-    if (entry.getState().exceededLimit) return;
+    if (!question.choices && entry.getState().exceededLimit) return;
     const answer = question.choices ? choice : entry.getText();
     const checkResult = checkQuestion(question, answer);
     if ("message" in checkResult) return setErrorMessage(checkResult.message);

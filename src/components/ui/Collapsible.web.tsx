@@ -1,9 +1,13 @@
 import type { CSSProperties, ReactElement } from "react";
 import type { CollapsibleProps } from "./Collapsible";
 
-/** A browser needs `visibility` to remove clipped controls from the keyboard's tab order. */
+/** A browser needs `contentVisibility` to remove clipped controls from the keyboard's tab order. */
 export function Collapsible({ isCollapsed, children }: CollapsibleProps): ReactElement {
-  return <div style={isCollapsed ? COLLAPSED : undefined}>{children}</div>;
+  return (
+    <div aria-hidden={isCollapsed} style={isCollapsed ? COLLAPSED : undefined}>
+      {children}
+    </div>
+  );
 }
 
-const COLLAPSED: CSSProperties = { height: 0, overflow: "hidden", visibility: "hidden" };
+const COLLAPSED: CSSProperties = { height: 0, overflow: "hidden", contentVisibility: "hidden" };
