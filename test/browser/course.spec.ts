@@ -1,4 +1,5 @@
 import { getButton, getText, openTab, startCourse } from "./support/app";
+import { signInSeeded } from "./support/dev-tools";
 import { expect, test } from "./support/fixtures";
 
 const searchCourse = (page, query) =>
@@ -18,6 +19,13 @@ test("acceptance 1: a new learner has 7 chapters and 23 skills at mastery 0", as
   await expect(skills).toHaveCount(23);
   await expect(getText(page, "Mastery 0")).toHaveCount(23);
   await expect(skills.first()).toHaveAccessibleName(/^Signed numbers .* New /);
+});
+
+test("the open chapter follows the progress that a sign-in brings", async ({ page }) => {
+  const firstChapter = getButton(page, /^Chapter 1 Foundations/);
+  await expect(firstChapter).toHaveAttribute("aria-expanded", "true");
+  await signInSeeded(page);
+  await expect(firstChapter).toHaveAttribute("aria-expanded", "false");
 });
 
 test("search finds a skill by a worksheet's word", async ({ page }) => {

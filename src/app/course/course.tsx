@@ -32,6 +32,7 @@ export default function Course({ navigation }: TabProps<"Course">): ReactElement
   const [typed, setTyped] = useState("");
   const query = useDeferredValue(typed.trim());
   const nextSkill = continueSkill(skills, startChapter);
+  const currentChapterId = nextSkill && skillOutline(nextSkill).chapterId;
   const openSkill = (skillId: SkillId): void => navigation.navigate("Skill", { skillId });
 
   const header = (
@@ -65,12 +66,12 @@ export default function Course({ navigation }: TabProps<"Course">): ReactElement
         CHAPTERS.map((chapter, index) => (
           <Entrance key={chapter.id} order={index}>
             <ChapterCard
+              // The tab stays mounted, so the key resets which card is open when the chapter changes.
+              key={currentChapterId}
               chapter={chapter}
               skills={listSkills(skills, [chapter.id])}
               testNote={testNote(chapter.id, scores, fullChapterTests)}
-              initiallyOpen={
-                nextSkill !== undefined && skillOutline(nextSkill).chapterId === chapter.id
-              }
+              initiallyOpen={chapter.id === currentChapterId}
               onOpenSkill={openSkill}
               onOpenTest={() =>
                 navigation.navigate("Practice", { set: "test", chapterId: chapter.id })
