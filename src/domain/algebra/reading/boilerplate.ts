@@ -26,14 +26,18 @@ const PHRASES = [
   /(?:if (?:not|(?:it|the \w+) (?:cannot|cant|does not|doesnt|is not|isnt))(?: be)?(?: factor\w*| possible)?,?|or|otherwise,?) (?:write|say|state)(?: that)?(?: it is| its)? prime/,
   /(?:without(?: using)?|(?:do not|dont) use|no) (?:an? |your )?calculators?(?: allowed)?|by hand/,
 ];
-const BOILERPLATE = new RegExp(`\\b(?:${PHRASES.map(({ source }) => source).join("|")})\\b`, "gi");
+/** Includes a trailing "?", because a leftover ", ?" would read as the gap in a sequence. */
+const BOILERPLATE = new RegExp(
+  `\\b(?:${PHRASES.map(({ source }) => source).join("|")})\\b\\??`,
+  "gi",
+);
 
 /** A simplified expression stays true under this assumption, but an equation may lose a solution. */
 const POSITIVE_VARIABLES =
   /\bassume (?:that )?(?:all )?variables (?:are|represent) (?:positive|non-?negative)(?: real)?(?: numbers)?/gi;
 
 /** The answer has a decimal only if the problem does. */
-const NO_DECIMALS = /\b(?:no|not as a|without|(?:do not|dont) use) decimals?\b/gi;
+const NO_DECIMALS = /\b(?:no|not as a|without|(?:do not|dont) use) decimals?\b\??/gi;
 
 export function removeBoilerplate(text: string): string {
   let plain = text.replace(BOILERPLATE, "");

@@ -76,6 +76,11 @@ const SPOKEN_MATH: Respellings = [
   [/(?:=|\bequals|\bis equal to) ?zero\b/gi, "=0"],
   [/\b(?:equals|is equal to)\b(?= (?:[-\d.(|√]|[a-z]\b))/gi, "="],
   [/\b((?:when|if|where|and) [a-z]) is (?=-?[\d.])/gi, "$1="],
+  [
+    /\b(?:substitute|plug)(?: in)? (-?[\d./]*\d)(?: in)? for ([a-z])(?= in(?:to)? |[:,])/gi,
+    "plug $2=$1",
+  ],
+  [/\breplace ([a-z]) (?:with|by) (-?[\d./]*\d)(?= in |[:,] )/gi, "plug $1=$2"],
 ];
 
 /** Terms of several words, joined so that each is looked up whole. */
@@ -110,6 +115,7 @@ const TERMS: Respellings = [
   [/\b(?:addition|linear combinations?) method/gi, "elimination"],
   [/\b(solve.*) with respect to\b/gi, "$1 for"],
   [/\b(what|which) numbers?(?= [a-z] (?:satisf|make))/gi, "$1"],
+  [/\blowest terms\b/gi, "lowest"],
   [/\bsolution set\b/gi, "solution"],
   [/\bcoordinates of the (?=vertex|[xy]intercept)/gi, ""],
   [/\b(?:\w+ and )?\w+ propert(?:y|ies) of (?:in)?equality/gi, ""],
@@ -127,8 +133,15 @@ const TERMS: Respellings = [
   [/\b(?:least|lowest) common multiple/gi, "lcm"],
   [/\bsci\.? not\w*/gi, "scientific"],
   [/\b(?:the )?number of (?=(?:real )?(?:solutions|roots|zeros))/gi, "many "],
-  [/\bwhere does (.+) (?:cross|hit|intersect) the ([xy])[- ]?axis/gi, "$2intercept of $1"],
-  [/\bwhere does (.+) (?:cross|hit|intersect|meet) (?:the|both) axes/gi, "intercepts of $1"],
+  [/\bx[- ]*(?:axis )?and (?:the )?y[- ]?ax[ie]s/gi, "axes"],
+  [
+    /\bwhere (?!.*never)(.+) (?:cross|hit|intersect|meet)e?s? the ([xy])[- ]?axis/gi,
+    "$2intercept of $1",
+  ],
+  [
+    /\bwhere (?!.*never)(.+) (?:cross|hit|intersect|meet)e?s? (?:the|both) axes/gi,
+    "intercepts of $1",
+  ],
   [/\b(?:which|what) expression is equivalent to/gi, "simplify"],
   [/\b(?:by )?cross[- ]?multipl\w+/gi, "equation"],
   [
@@ -141,7 +154,7 @@ const TERMS: Respellings = [
     "simplify",
   ],
   [
-    /\bsimplify (?:the|each) powers?(?!.* of )|\border of operations|\bremove (?:the )?(?:parentheses|brackets)|\bmore simply|\b(?:clean|tidy) up|\bequivalent simplified/gi,
+    /\bsimplify (?:the|each) powers?(?!.* of )|\border of operations|\b(?:remove|clear|get rid of) (?:the )?(?:parentheses|brackets)|\bmore simply|\b(?:clean|tidy) up|\bequivalent simplified/gi,
     "simplify",
   ],
   [/\bin terms of [a-z](?:(?:,| and|, and) [a-z](?= ?(?:[:,.]|and|$)))*\b/gi, ":"],

@@ -47,4 +47,4 @@ export const FILLERS = `
 
 /** Chat whose words would otherwise be read as a quantity, a negation or an operator. */
 export const CHAT_IDIOM =
-  /not sure|no (?:idea|clue|sense)|makes? sense|(?:another|last|next) one(?! ?\?$)|this one|one more(?: question| problem| thing| time|(?= ?[:,.!]))|go over|got stuck|explain it simply|warm[- ]?up|what to do first|any help|final answer|next (?:problem|question|up)|next(?=: ?(?!.*,.*,))|exit ticket|extra credit/;
+  /not sure|no (?:idea|clue|sense)|makes? sense|(?:another|last|next) one(?! ?\?$)|this one|one more(?: question| problem| thing| time|(?= ?[:,.!]))|go over|break (?:it|this) down|(?:easiest|best|fastest|quickest) way|got stuck|explain it simply|warm[- ]?up|what to do first|any help|final answer|next (?:problem|question|up)|next(?=: ?(?!.*,.*,))|exit ticket|extra credit/;

@@ -94,7 +94,7 @@ export function toRequest(typed: readonly Piece[]): Request {
     if (kind === "math") {
       // A dangling equals sign is punctuation, as in "3 + 4 =" or "slope = 2".
       found.push({
-        text: (label ? text.replace(/^=/, "") : text).replace(/([^<>!])=$/, "$1"),
+        text: (label ? text.replace(/^=/, "") : text).replace(/([^<>!])=\s*$/, "$1"),
         words,
         label,
       });
@@ -105,7 +105,8 @@ export function toRequest(typed: readonly Piece[]): Request {
     words.push(text);
     const isBeforeTerm = position === undefined && pieces[index + 1]?.text === "term";
     const ordinal = isBeforeTerm && (parseInt(text, 10) || lookUpNumber(ORDINALS, text));
-    const meaning = ordinal ? "filler" : getMeaning(text);
+    // Only sequence readings use `position`, so any other reading has to decline an ordinal.
+    const meaning = ordinal ? "sequence" : getMeaning(text);
     if (!meaning) throw createUnreadableError();
     if (ordinal) position = ordinal;
     if (meaning !== "filler") {

@@ -14,6 +14,9 @@ const NEVER_MATH =
   /^(?:is|of|if|in|on|to|or|do|so|me|it|hi|yo|um|uh|oh|we|ok|no|ft|cm|mm|km|kg|lbs?|oz|mph|hrs?|sin|cos|tan|log|ln|exp|mod|max|min|gcd|lcm|lcd)$/;
 const MAX_TERM_LETTERS = 4;
 const SINGLE_LETTER_WORD = /^[aiu]$/i;
+/** Distinguishes the article in "the equation for a line" from the variable in "solve for a". */
+const NOUN_PHRASE_START =
+  /^ (?:line|straight|horizontal|vertical|parallel|perpendicular|parabola|sequence|geometric)\b/i;
 
 interface TokenContext {
   readonly before: string;
@@ -28,11 +31,12 @@ function touchesOperator({ before, after }: TokenContext): boolean {
 /** Whether "a", "I" or "u" is English here. */
 function isEnglishLetter(letter: string, context: TokenContext): boolean {
   const { before, after, previous } = context;
-  if (touchesOperator(context) || /[^\s,.:;?!]$/.test(before) || previous?.text === "for")
-    return false;
+  if (touchesOperator(context) || /[^\s,.:;?!]$/.test(before)) return false;
+  if (previous?.text === "for") return NOUN_PHRASE_START.test(after);
   if (/^ (?:solution|point)/i.test(after)) return true;
   const isBeforeWord = /^ [a-z]{2}/i.test(after);
   if (letter === "i") return isBeforeWord;
+  if (letter === "a" && /^ (?:solve|in|if|when)\b/i.test(after)) return false;
   return previous?.kind !== "math" && (isBeforeWord || previous?.text === "thank");
 }
 

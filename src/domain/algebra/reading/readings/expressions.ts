@@ -104,11 +104,11 @@ function isFactoredByGcf(expr: Expr): boolean {
   return first?.multiplicity === 1 && !second;
 }
 
-/** Declines "the factors of 12" (a list), "factor 4·21", and "factor out the GCF" where more factors. */
+/** Declines "the factors of 12" (a list) and "factor out the GCF" where more factors. */
 function readFactoring({ cues, items }: Request): Problem | undefined {
   const expr = getOnlyNode(items);
   if (!expr || !isExpr(expr)) return undefined;
-  if (isNumeric(expr) && (cues.has("factors") || expr.kind !== "number")) return undefined;
+  if (isNumeric(expr) && cues.has("factors")) return undefined;
   return cues.has("gcf") && !isFactoredByGcf(expr) ? undefined : { task: "factor", expr };
 }
 
@@ -143,7 +143,7 @@ export const EXPRESSION_READINGS: readonly Reading[] = [
   { needs: OPERATION_CUES, allows: ["simplify", "evaluate", "part"], read: readOperation },
   {
     needs: ["simplify"],
-    allows: ["evaluate", "solve", "term", "part", "equation"],
+    allows: ["evaluate", "solve", "term", "part", "equation", ...OPERATION_CUES],
     read: (request) => readSingleExpression("simplify", request),
   },
   { needs: [], allows: ["evaluate", "solve"], read: readBareExpression },
