@@ -15,12 +15,15 @@ export interface ParsedMessage {
 
 const ANSWER_PREFIX =
   /\b(?:(?:and|but) )?(?:i (?:got|get|keep getting|put|wrote)|i think (?:it['’]?s|it is|the answer is)|my answer(?: is| was|:)|(?:why )?is(?:n['’]?t)? (?:it|the answer)(?: not)?) (?!(?:to|for|of|if|when|[a-z] (?:alone|by))\b)/i;
+/** After this, "I put" or "I get" continues a question and states no answer. */
+const HOW_QUESTION_START = /\bhow (?:do|can|should|would) $/i;
 const ANSWER_SUFFIX =
   /[,.]? (?:but|is (?:that|this|it)|am i|right|correct|why|what|and (?:it|i|my|the|that))\b[^]*|[?!.\s]+$/i;
 
 /** Separates a stated answer ("… I got 5, is that right?") from the text before it. */
 export function splitStatedAnswer(text: string): { body: string; answer?: string } {
   const [body = "", remainder] = text.split(ANSWER_PREFIX);
+  if (HOW_QUESTION_START.test(body)) return { body: text };
   const answer = remainder?.replace(ANSWER_SUFFIX, "").trim();
   return answer && tryMath(() => parse(answer)).ok ? { body, answer } : { body: text };
 }

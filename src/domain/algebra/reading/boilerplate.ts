@@ -43,5 +43,5 @@ export function removeBoilerplate(text: string): string {
   let plain = text.replace(BOILERPLATE, "");
   if (!/\.\d/.test(plain)) plain = plain.replace(NO_DECIMALS, "");
   if (!/[=<>]/.test(plain)) plain = plain.replace(POSITIVE_VARIABLES, "");
-  return plain === text ? text : plain.replace(/ \(\)/g, ": ");
+  return plain === text ? text : plain.replace(/ \(\)/g, ": ").replace(/ {2,}/g, " ");
 }

@@ -76,6 +76,7 @@ const SPELLINGS = {
     "Simplify m^2*m^3 so that all exponents are positive. Include all steps",
     "one more thing, what's the simplified version of m^2*m^3",
     "Simplify m^2*m^3 (no negative exponents)?",
+    "can u use the laws of exponents to simplify m^2*m^3",
     "Use exponent rules to simplify m^2*m^3",
     "Simplify. Assume all variables are positive. m^2*m^3",
   ],
