@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { StreakHeader } from "../../components/home/StreakHeader";
 import { ToolCard } from "../../components/home/ToolCard";
 import { Badge } from "../../components/ui/Badge";
@@ -23,6 +23,8 @@ export default function Home({ navigation }: TabProps<"Home">): ReactElement {
   const remaining = useRemaining();
   const { exam } = useLearner();
   const due = progress.dueReviews.length;
+  // The last group fades in after the others, so it mounts in a deferred render.
+  const showTools = useDeferredValue(true, false);
   useSyncOnFocus();
 
   return (
@@ -64,25 +66,27 @@ export default function Home({ navigation }: TabProps<"Home">): ReactElement {
           />
         </Card>
       </Entrance>
-      <Entrance order={2}>
-        <StatRow>
-          <ToolCard
-            icon="message-circle"
-            tone="info"
-            title="Homework help"
-            subtitle="Walk through any problem"
-            onPress={() => navigation.navigate("Tutor")}
-          />
-          <ToolCard
-            icon="check-square"
-            tone="accent"
-            title="Check my work"
-            subtitle="Find the line that went wrong"
-            onPress={() => navigation.navigate("CheckWork")}
-          />
-        </StatRow>
-        {!exam && <ExamPlanCard />}
-      </Entrance>
+      {showTools && (
+        <Entrance order={2}>
+          <StatRow>
+            <ToolCard
+              icon="message-circle"
+              tone="info"
+              title="Homework help"
+              subtitle="Walk through any problem"
+              onPress={() => navigation.navigate("Tutor")}
+            />
+            <ToolCard
+              icon="check-square"
+              tone="accent"
+              title="Check my work"
+              subtitle="Find the line that went wrong"
+              onPress={() => navigation.navigate("CheckWork")}
+            />
+          </StatRow>
+          {!exam && <ExamPlanCard />}
+        </Entrance>
+      )}
     </Screen>
   );
 }

@@ -1,13 +1,17 @@
 import type { ReactElement, ReactNode } from "react";
 import type { ViewStyle } from "react-native";
-import Animated, { useReducedMotion, type CSSAnimationProperties } from "react-native-reanimated";
+import Animated, {
+  css,
+  useReducedMotion,
+  type CSSAnimationProperties,
+} from "react-native-reanimated";
 
 const POP: CSSAnimationProperties<ViewStyle> = {
-  animationName: {
+  animationName: css.keyframes({
     "0%": { transform: [{ scale: 0.6 }] },
     "60%": { transform: [{ scale: 1.12 }] },
     "100%": { transform: [{ scale: 1 }] },
-  },
+  }),
   animationDuration: 320,
   animationTimingFunction: "ease-out",
 };
