@@ -45,7 +45,3 @@ export function useMathEntry(initialText = ""): MathEntry {
   const [entry] = useState(() => createMathEntry(initialText));
   return entry;
 }
-
-export function useEntryIsEmpty(entry: MathEntry): boolean {
-  return useSyncExternalStore(entry.subscribe, () => entry.getText() === "");
-}
